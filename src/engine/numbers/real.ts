@@ -46,12 +46,15 @@ export function parseReal(text: string): Real {
 /** What is left of two values that agree in their 32 digits is noise. */
 function withoutNoise(result: Real, x: Real, y: Real): Real {
   const cancelled = result.e <= x.e - (DIGITS - 2) && settled(x).abs().eq(settled(y).abs());
-  return cancelled ? ZERO : checked(result);
+  return cancelled ? ZERO : result;
 }
 
-export const plus = (x: Real, y: Real): Real => withoutNoise(x.plus(y), x, y);
+export const plus = (x: Real, y: Real): Real => checked(withoutNoise(x.plus(y), x, y));
 
-export const minus = (x: Real, y: Real): Real => withoutNoise(x.minus(y), x, y);
+/** For a step that may be out of range on the way to a result that is not. */
+export const uncheckedMinus = (x: Real, y: Real): Real => withoutNoise(x.minus(y), x, y);
+
+export const minus = (x: Real, y: Real): Real => checked(uncheckedMinus(x, y));
 
 export const times = (x: Real, y: Real): Real => checked(x.times(y));
 
@@ -63,3 +66,9 @@ export const negated = (x: Real): Real => (x.isZero() ? ZERO : x.negated());
 export const compareReals = (x: Real, y: Real): number => settled(x).comparedTo(settled(y));
 
 export const isWhole = (x: Real): boolean => settled(x).isInteger();
+
+/** A value whose 32 digits are whole counts as that whole number, so that it lands on a function's zero or pole. */
+export function snapped(x: Real): Real {
+  const shown = settled(x);
+  return shown.isInteger() ? shown : x;
+}
