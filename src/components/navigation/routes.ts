@@ -1,0 +1,31 @@
+import { useNavigation } from '@react-navigation/native';
+import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type Routes = {
+  Home: undefined;
+  Tools: undefined;
+  Converter: undefined;
+  Memory: undefined;
+  History: undefined;
+  Feed: undefined;
+  Plot: undefined;
+  Examples: undefined;
+  Example: { id: string };
+  Programs: undefined;
+  ProgramEditor: { name?: string };
+  Workspace: undefined;
+  Manual: undefined;
+  Chapter: { id: string };
+  Settings: undefined;
+  PrimeKeys: { slot: number } | undefined;
+  Licences: undefined;
+  ConstructionKeyboard: { level: number };
+  Value: { level: number };
+};
+
+/** The routes that can be opened with no parameters. */
+export type PlainRoute = { [Name in keyof Routes]: undefined extends Routes[Name] ? Name : never }[keyof Routes];
+
+export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
+
+export const useAppNavigation = (): NativeStackNavigationProp<Routes> => useNavigation();

@@ -1,0 +1,22 @@
+const HAIRLINE = /[ .,:;'′·|!iIjl]/;
+const NARROW = /[/″"°()[\]{}ftr²³⁴⁻₀-₉]/;
+const CAPITAL = /[A-Z]/;
+const BROAD = /[mwMW%→@]/;
+
+function emsOf(character: string): number {
+  if (HAIRLINE.test(character)) return 0.29;
+  if (NARROW.test(character)) return 0.45;
+  if (BROAD.test(character)) return 0.98;
+  return CAPITAL.test(character) ? 0.71 : 0.65;
+}
+
+/** A slightly generous width of a text in Inter, in ems. It is known before layout, so that nothing is drawn twice. */
+export function widthInEms(text: string): number {
+  let ems = 0;
+  for (const character of text) ems += emsOf(character);
+  return ems;
+}
+
+/** The largest size within the bounds at which the text takes one line. */
+export const fittingSize = (text: string, width: number, smallest: number, largest: number): number =>
+  Math.min(largest, Math.max(smallest, Math.floor((2 * width) / widthInEms(text)) / 2));
