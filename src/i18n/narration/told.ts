@@ -1,0 +1,17 @@
+import type { Step } from '../../engine/outcome';
+import type { Value } from '../../engine/value';
+
+/** Stands for a value that is too long to spell out. */
+export interface Summary {
+  readonly kind: 'summary';
+  readonly of: Value['kind'];
+  /** The items of a list. */
+  readonly count: number;
+  readonly label?: string;
+}
+
+/** A step whose values may be kept in another form. */
+export interface Told<Item = Value | Summary> extends Omit<Step, 'took' | 'gave'> {
+  readonly took: readonly Item[];
+  readonly gave: readonly Item[];
+}

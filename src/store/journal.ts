@@ -1,0 +1,91 @@
+import uuid from 'react-native-uuid';
+import { STACK_COMMANDS } from '../engine/commands/stack';
+import { displayOf } from '../engine/display';
+import type { Hint, Problem } from '../engine/errors';
+import type { Step } from '../engine/outcome';
+import type { Settings } from '../engine/settings';
+import type { Value } from '../engine/value';
+import { mentionOf, payloadOf, summaryOf } from './payloads';
+import type { HelpLine } from './slices/feed';
+import type { HistoryEntry } from './slices/history';
+
+const LONGEST_TEXT = 240;
+const MOST_MESSAGES = 20;
+
+const OPERATOR_SIGNS: ReadonlyMap<string, string> = new Map([
+  ['+', '+'],
+  ['-', '−'],
+  ['*', '×'],
+  ['/', '÷'],
+  ['^', '^'],
+]);
+const STACK_MOVES: ReadonlySet<string> = new Set(STACK_COMMANDS.map(({ name }) => name));
+
+/** Cuts at a space where there is one, so that no number loses its last digits. */
+function shortened(text: string): string {
+  if (text.length <= LONGEST_TEXT) return text;
+  const lastSpace = text.lastIndexOf(' ', LONGEST_TEXT);
+  return `${text.slice(0, lastSpace > 0 ? lastSpace : LONGEST_TEXT)} …`;
+}
+
+function commandExpression(name: string, took: readonly Value[], settings: Settings): string {
+  const texts = took.map((value) => (summaryOf(value) ? '…' : displayOf(value, settings)));
+  const sign = OPERATOR_SIGNS.get(name);
+  if (sign) {
+    const needsBrackets = (text: string): boolean => name === '^' && /[^\d.]/.test(text);
+    return texts.map((text) => (needsBrackets(text) ? `(${text})` : text)).join(` ${sign} `);
+  }
+  if (name === 'SQ') return `(${texts[0]})²`;
+  return texts.length === 0 ? name : `${name}(${texts.join(', ')})`;
+}
+
+/** How the step reads as a sum, or nothing where it only put a value on the stack or moved one. */
+function expressionOf({ action, took }: Step, settings: Settings): string | undefined {
+  switch (action.type) {
+    case 'workedOut':
+      return action.text;
+    case 'converted':
+      return displayOf(took[0], settings);
+    case 'command':
+    case 'program':
+      return STACK_MOVES.has(action.name) ? undefined : commandExpression(action.name, took, settings);
+    default:
+      return undefined;
+  }
+}
+
+/** One entry for each result of the step. */
+export function historyEntriesOf(step: Step, settings: Settings, now: number): HistoryEntry[] {
+  const expression = step.problem || step.gave.length === 0 ? undefined : expressionOf(step, settings);
+  if (expression === undefined) return [];
+  return step.gave.map((value) => ({
+    id: uuid.v4(),
+    expression: shortened(expression),
+    result: payloadOf(value),
+    summary: summaryOf(value),
+    mode: settings.mode,
+    createdAt: now,
+  }));
+}
+
+/** Only what its wording needs. A hint may quote any amount of the person's text. */
+function briefProblem({ kind, hint, command }: Problem): Problem {
+  const fields = Object.entries(hint ?? {}).map(([name, value]) => [
+    name,
+    typeof value === 'string' ? shortened(value) : value,
+  ]);
+  return { kind, command, hint: hint && (Object.fromEntries(fields) as Hint) };
+}
+
+export function helpLineOf({ action, took, gave, messages, problem }: Step, sessionId: string, now: number): HelpLine {
+  return {
+    id: uuid.v4(),
+    sessionId,
+    at: now,
+    action: 'text' in action ? { ...action, text: shortened(action.text) } : action,
+    took: took.map(mentionOf),
+    gave: gave.map(mentionOf),
+    messages: messages.slice(-MOST_MESSAGES).map(shortened),
+    problem: problem && briefProblem(problem),
+  };
+}
