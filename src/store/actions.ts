@@ -1,9 +1,11 @@
 export { deleteSession, endSession } from './slices/feed';
-export { clearHistory, deleteHistoryEntry } from './slices/history';
+export { clearHistory, deleteHistoryEntry, restoreHistoryEntry } from './slices/history';
 export { reorderUnits, resetPrimeKeys, setPrimeKey } from './slices/preferences';
 export { dismissMessages, plotOpened } from './slices/status';
 export { dismissDamage } from './slices/storage';
+export { cancelRun } from './thunks/queue';
 export { changePlot, changeSettings } from './thunks/settings';
+export { setSlot } from './thunks/slots';
 export { retrySave } from './thunks/storage';
-export { cancelRun, submit } from './thunks/submit';
+export { submit } from './thunks/submit';
 export { redo, undo } from './thunks/undo';

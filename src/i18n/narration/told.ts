@@ -15,3 +15,12 @@ export interface Told<Item = Value | Summary> extends Omit<Step, 'took' | 'gave'
   readonly took: readonly Item[];
   readonly gave: readonly Item[];
 }
+
+export interface Narration {
+  readonly sentence: string;
+  /** Labelled results, which stand under the sentence one to a line. */
+  readonly results: readonly { readonly label: string; readonly text: string }[];
+  /** What a program said, what the command does, or what its figures leave out. */
+  readonly notes: readonly string[];
+  readonly failed: boolean;
+}

@@ -16,6 +16,8 @@ export interface HistoryEntry {
 }
 
 export const deleteHistoryEntry = createAction<string>('history/delete');
+/** `older` counts the entries that stood before it. */
+export const restoreHistoryEntry = createAction<{ entry: HistoryEntry; older: number }>('history/restore');
 export const clearHistory = createAction('history/clear');
 
 function without(pages: Paged<HistoryEntry>, id: string): Paged<HistoryEntry> {
@@ -25,8 +27,18 @@ function without(pages: Paged<HistoryEntry>, id: string): Paged<HistoryEntry> {
   return rest.length === 0 ? pages.toSpliced(place, 1) : pages.toSpliced(place, 1, rest);
 }
 
+function restored(pages: Paged<HistoryEntry>, entry: HistoryEntry, older: number): Paged<HistoryEntry> {
+  let place = 0;
+  let offset = older;
+  while (place < pages.length && offset >= pages[place].length) offset -= pages[place++].length;
+  const page = pages.at(place) ?? [];
+  const halves = [[...page.slice(0, offset), entry], page.slice(offset)];
+  return pages.toSpliced(place, 1, ...halves.filter((half) => half.length > 0));
+}
+
 export function historyReducer(state: Paged<HistoryEntry> = [], action: UnknownAction): Paged<HistoryEntry> {
   if (evaluated.match(action)) return append(state, action.payload.historyEntries);
   if (deleteHistoryEntry.match(action)) return without(state, action.payload);
+  if (restoreHistoryEntry.match(action)) return restored(state, action.payload.entry, action.payload.older);
   return clearHistory.match(action) ? [] : state;
 }

@@ -3,12 +3,12 @@ import type { CalcState } from '../../engine/state';
 import type { Commit } from '../events';
 import { updateRecords } from '../records';
 import type { RootState } from '../reducer';
-import type { Submission } from './submit';
+import type { QueuedTask } from './queue';
 
 /** What the thunks of one store share. */
 export interface ThunkContext {
-  /** The input that is running, then those that wait their turn. */
-  readonly queue: Submission[];
+  /** The task that is running, then those that wait their turn. */
+  readonly queue: QueuedTask[];
   /** Writes whatever is not yet stored, and settles when that has succeeded or failed. */
   save(): Promise<void>;
 }

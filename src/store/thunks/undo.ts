@@ -1,7 +1,7 @@
 import { EMPTY_ENTRY, type CalcState } from '../../engine/state';
 import { replay, type Change } from '../changes';
 import { travelled } from '../events';
-import { cancelRun } from './submit';
+import { cancelRun } from './queue';
 import { commitOf, type AppThunk } from './thunk';
 
 /** Takes back the newest thing there is: a run, the text being typed, an open form, or the last step. */
