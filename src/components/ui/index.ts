@@ -22,3 +22,5 @@ export { FittedText } from './FittedText';
 export { KeyCap, type KeyCapProps, type KeyTone } from './KeyCap';
 export { KeySurface } from './KeySurface';
 export { fittingSize, widthInEms } from './textFit';
+export { ConfirmDialog } from './ConfirmDialog';
+export { NewestFirstList } from './NewestFirstList';
