@@ -3,11 +3,9 @@ export type NumberHint =
   | { code: 'angleTooLarge' }
   | { code: 'needsUnitInterval' }
   | { code: 'wholeNumberTooLarge' }
-  | { code: 'needsAtLeast'; least: number }
   | { code: 'needsNonZero' }
   | { code: 'needsPositiveVariance' }
   | { code: 'needsDegreesOfFreedom' }
   | { code: 'needsMoreValues'; least: number }
-  | { code: 'needsPairedValues' }
   | { code: 'valuesAllEqual' }
   | { code: 'lineIsLevel' };

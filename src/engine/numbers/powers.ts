@@ -32,7 +32,7 @@ export function raise(base: Real, exponent: Real): Real {
 
 export function nthRoot(x: Real, index: Real): Real {
   const n = snapped(index);
-  if (n.isZero()) fail('undefinedResult');
+  if (n.isZero()) fail('divisionByZero');
   if (x.isZero()) return raise(x, n);
   if (x.isNegative() && !isOdd(n)) fail('notReal');
   // Dividing by the mantissa and the power of ten in turn spares 1/n from being rounded.
