@@ -1,0 +1,51 @@
+import { defineStrings } from '../strings';
+
+/** How a screen reader says a formula. */
+export const formulaStrings = defineStrings(
+  {
+    signs: {
+      '+': 'plus',
+      '−': 'minus',
+      '·': 'times',
+      '×': 'times',
+      '=': 'equals',
+      '!': 'factorial',
+      '…': 'and so on',
+      Σ: 'the sum',
+      '∫': 'the integral',
+    },
+    squared: 'squared',
+    cubed: 'cubed',
+    over: (top: string, bottom: string) => `${top} over ${bottom}`,
+    fraction: (quotient: string) => `fraction ${quotient}, end of fraction,`,
+    power: (exponent: string) => `to the power ${exponent},`,
+    squareRoot: (body: string) => `square root of ${body},`,
+    root: (index: string, body: string) => `root ${index} of ${body},`,
+    brackets: (body: string) => `open bracket ${body} close bracket`,
+    bars: (body: string) => `absolute value of ${body},`,
+    limits: (sign: string, from: string, to: string) => `${sign} from ${from} to ${to} of`,
+  },
+  {
+    signs: {
+      '+': 'más',
+      '−': 'menos',
+      '·': 'por',
+      '×': 'por',
+      '=': 'igual a',
+      '!': 'factorial',
+      '…': 'etcétera',
+      Σ: 'la suma',
+      '∫': 'la integral',
+    },
+    squared: 'al cuadrado',
+    cubed: 'al cubo',
+    over: (top, bottom) => `${top} sobre ${bottom}`,
+    fraction: (quotient) => `fracción ${quotient}, fin de la fracción,`,
+    power: (exponent) => `elevado a ${exponent},`,
+    squareRoot: (body) => `raíz cuadrada de ${body},`,
+    root: (index, body) => `raíz de índice ${index} de ${body},`,
+    brackets: (body) => `abre paréntesis ${body} cierra paréntesis`,
+    bars: (body) => `valor absoluto de ${body},`,
+    limits: (sign, from, to) => `${sign} desde ${from} hasta ${to} de`,
+  },
+);
