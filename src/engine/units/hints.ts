@@ -1,1 +1,21 @@
-export type UnitHint = never;
+export type UnitHint =
+  | { code: 'noSuchUnit'; written: string; nearest?: string }
+  /** Each is a unit's label, or empty for a plain number. */
+  | { code: 'unlikeUnits'; first: string; second: string }
+  | { code: 'noSuchConstant'; written: string }
+  | { code: 'unitHasNoRoot'; unit: string }
+  | { code: 'readingInProduct'; unit: string }
+  | { code: 'readingPlusReading'; unit: string }
+  | {
+      code:
+        | 'unitSyntax'
+        | 'massAndForce'
+        | 'angleAndPlainNumber'
+        | 'cyclesAndRadians'
+        | 'readingAndDifference'
+        | 'belowAbsoluteZero'
+        | 'needsTemperature'
+        | 'needsReading'
+        | 'needsAngle'
+        | 'exponentHasUnit';
+    };

@@ -1,0 +1,72 @@
+import type { UnitRow } from './row';
+
+/** US and imperial weights and measures. */
+export const CUSTOMARY_UNITS: readonly UnitRow[] = [
+  { symbols: 'in', is: '0.0254 m', en: 'inch(es), ins', es: 'pulgada(s), pulg, plg', feminine: true },
+  {
+    symbols: 'ft',
+    is: '12 in',
+    en: 'foot, feet, linear foot, linear feet, lineal foot, lineal feet',
+    es: 'pie(s), pie(s) lineal(es)',
+  },
+  { symbols: 'yd', is: '3 ft', en: 'yard(s), yds', es: 'yarda(s)', feminine: true },
+  { symbols: 'mi', is: '5280 ft', en: 'mile(s)', es: 'milla(s)', feminine: true },
+  { symbols: 'mil', is: '0.001 in', en: 'mil(s), thou', es: 'milipulgada(s)', feminine: true },
+  { symbols: 'fath', is: '6 ft', en: 'fathom(s)', es: 'braza(s)', feminine: true },
+  { symbols: 'rd', is: '16.5 ft', en: 'rod(s)', es: 'pértiga(s)', feminine: true },
+  { symbols: 'chain', is: '66 ft', en: 'chain(s)', es: 'cadena(s)', feminine: true },
+  { symbols: 'furlong', is: '10 chain', en: 'furlong(s)', es: 'furlong(s)' },
+  { symbols: 'ftUS', is: '1200/3937 m', en: 'survey foot, survey feet', es: 'pie(s) de agrimensura' },
+  { symbols: 'miUS', is: '5280 ftUS', en: 'survey mile(s)', es: 'milla(s) de agrimensura', feminine: true },
+  { symbols: 'acre ac', is: '43560 ft^2', en: 'acre(s)', es: 'acre(s)' },
+
+  { symbols: 'gal', is: '231 in^3', en: 'gallon(s), US gallon(s), gals', es: 'galón, galones' },
+  { symbols: 'qt', is: '1/4 gal', en: 'quart(s), qts', es: 'cuarto(s) de galón' },
+  { symbols: 'pt', is: '1/2 qt', en: 'pint(s)', es: 'pinta(s)', feminine: true },
+  { symbols: 'cup cu', is: '1/2 pt', en: 'cup(s)', es: 'taza(s)', feminine: true },
+  { symbols: 'floz ozfl', is: '1/8 cup', en: 'fluid ounce(s), fl oz', es: 'onza(s) líquida(s)', feminine: true },
+  { symbols: 'tbsp', is: '1/2 floz', en: 'tablespoon(s)', es: 'cucharada(s)', feminine: true },
+  { symbols: 'tsp', is: '1/3 tbsp', en: 'teaspoon(s)', es: 'cucharadita(s)', feminine: true },
+  { symbols: 'bbl', is: '42 gal', en: 'barrel(s)', es: 'barril(es)' },
+  { symbols: 'bu', is: '2150.42 in^3', en: 'bushel(s)', es: 'bushel(s)' },
+  { symbols: 'pk', is: '1/4 bu', en: 'peck(s)', es: 'peck(s)' },
+  {
+    symbols: 'galUK',
+    is: '4.54609 L',
+    en: 'imperial gallon(s), UK gallon(s)',
+    es: 'galón imperial, galones imperiales',
+  },
+  { symbols: 'galC', is: 'galUK', en: 'Canadian gallon(s)', es: 'galón canadiense, galones canadienses' },
+  {
+    symbols: 'ozUK',
+    is: '1/160 galUK',
+    en: 'imperial fluid ounce(s)',
+    es: 'onza(s) líquida(s) imperial(es)',
+    feminine: true,
+  },
+
+  { symbols: 'lb lbm', is: '0.45359237 kg', en: 'pound(s), lbs', es: 'libra(s)', feminine: true },
+  { symbols: 'oz', is: '1/16 lb', en: 'ounce(s)', es: 'onza(s)', feminine: true },
+  { symbols: 'grain', is: '1/7000 lb', en: 'grain(s)', es: 'grano(s)' },
+  { symbols: 'stone', is: '14 lb', en: 'stone, stone, stones', es: 'stone(s)' },
+  { symbols: 'ton', is: '2000 lb', en: 'ton(s), short ton(s)', es: 'tonelada(s) corta(s)', feminine: true },
+  { symbols: 'tonUK', is: '2240 lb', en: 'long ton(s)', es: 'tonelada(s) larga(s)', feminine: true },
+  { symbols: 'ozt', is: '480 grain', en: 'troy ounce(s)', es: 'onza(s) troy', feminine: true },
+  { symbols: 'lbt', is: '12 ozt', en: 'troy pound(s)', es: 'libra(s) troy', feminine: true },
+  { symbols: 'slug', is: 'lbf*s^2/ft', en: 'slug(s)', es: 'slug(s)' },
+
+  { symbols: '°R degR', is: '5/9 K', en: 'degree(s) Rankine, Rankine', es: 'grado(s) Rankine, Rankine' },
+  {
+    symbols: '°F degF ℉ ºF',
+    is: '°R',
+    offset: '459.67',
+    en: 'degree(s) Fahrenheit, degree(s) F, deg F, Fahrenheit',
+    es: 'grado(s) Fahrenheit, grado(s) F, Fahrenheit',
+  },
+  {
+    symbols: 'Δ°F deltaF',
+    is: '°R',
+    en: 'Fahrenheit degree(s) of difference, delta Fahrenheit',
+    es: 'grado(s) Fahrenheit de diferencia, delta Fahrenheit',
+  },
+];

@@ -1,0 +1,113 @@
+import type { UnitRow } from './row';
+
+/** Units outside the SI that are used with it. */
+export const METRIC_UNITS: readonly UnitRow[] = [
+  { symbols: 'micron \u00b5 \u03bc', is: '1E-6 m', en: 'micron(s)', es: 'micra(s)', feminine: true },
+  { symbols: 'Å \u212b angstrom', is: '1E-10 m', en: 'angstrom(s)', es: 'ángstrom(s)' },
+  { symbols: 'fermi', is: '1E-15 m', en: 'fermi(s)', es: 'fermi(s)' },
+  { symbols: 'nmi', is: '1852 m', en: 'nautical mile(s)', es: 'milla(s) náutica(s)', feminine: true },
+  {
+    symbols: 'au AU',
+    is: '149597870700 m',
+    en: 'astronomical unit(s)',
+    es: 'unidad(es) astronómica(s)',
+    feminine: true,
+  },
+  { symbols: 'lyr ly', is: '365.25 c*d', en: 'light year(s), lightyear(s)', es: 'año(s) luz' },
+  { symbols: 'pc', is: '648000/π au', en: 'parsec(s)', es: 'pársec(s)', prefixes: 'k M G' },
+
+  { symbols: 'ha', is: '10000 m^2', en: 'hectare(s)', es: 'hectárea(s)', feminine: true },
+  { symbols: 'are a', is: '100 m^2', en: 'are(s)', es: 'área(s)', feminine: true },
+  { symbols: 'b', is: '1E-28 m^2', en: 'barn(s)', es: 'barn(s)', prefixes: 'm µ n p f' },
+  { symbols: 'L l', is: '0.001 m^3', en: 'liter(s), litre(s)', es: 'litro(s)', prefixes: 'all' },
+  { symbols: 'cc', is: 'cm^3', en: 'cc, cc', es: 'cc, cc' },
+  { symbols: 'st', is: 'm^3', en: 'stere(s)', es: 'estéreo(s)' },
+
+  {
+    symbols: 't',
+    is: '1000 kg',
+    en: 'tonne(s), metric ton(s), metric tonne(s)',
+    es: 'tonelada(s), tonelada(s) métrica(s)',
+    feminine: true,
+    prefixes: 'k M G',
+  },
+  { symbols: 'ct', is: '200 mg', en: 'carat(s)', es: 'quilate(s)' },
+  { symbols: 'u Da', is: '1.66053906892E-27 kg', en: 'dalton(s), atomic mass unit(s), amu', es: 'dalton(s), uma' },
+
+  { symbols: 'kph kmh', is: 'km/h', opens: true, en: 'kilometer(s) an hour', es: 'kilómetro(s) a la hora' },
+  { symbols: 'knot', is: 'nmi/h', opens: true, en: 'knot(s)', es: 'nudo(s)' },
+  {
+    symbols: 'c',
+    is: '299792458 m/s',
+    opens: true,
+    en: 'speed of light, times the speed of light',
+    es: 'vez la velocidad de la luz, veces la velocidad de la luz',
+    feminine: true,
+  },
+  { symbols: 'ga', is: '9.80665 m/s^2', opens: true, en: 'gee(s)', es: 'ge(s)', feminine: true },
+
+  { symbols: 'dyn', is: 'g*cm/s^2', en: 'dyne(s)', es: 'dina(s)', feminine: true },
+  { symbols: 'gf', is: 'g*ga', en: 'gram(s) force', es: 'gramo(s) fuerza' },
+  { symbols: 'kgf', is: 'kg*ga', en: 'kilogram(s) force', es: 'kilogramo(s) fuerza, kilo(s) fuerza, kilopondio(s)' },
+  { symbols: 'tf', is: 't*ga', en: 'tonne(s) force', es: 'tonelada(s) fuerza', feminine: true },
+
+  { symbols: 'bar', is: '1E5 N/m^2', opens: true, en: 'bar(s)', es: 'bar(es)', prefixes: 'm µ k M' },
+  { symbols: 'atm', is: '101325 N/m^2', opens: true, en: 'atmosphere(s)', es: 'atmósfera(s)', feminine: true },
+  { symbols: 'torr Torr', is: '1/760 atm', opens: 'N/m^2', en: 'torr, torr', es: 'torr, torr', prefixes: 'm' },
+  {
+    symbols: 'mmHg',
+    is: '13.5951 kgf/m^2',
+    opens: 'N/m^2',
+    en: 'millimeter(s) of mercury, millimetre(s) of mercury',
+    es: 'milímetro(s) de mercurio',
+  },
+  {
+    symbols: 'mH2O',
+    is: 'tf/m^2',
+    opens: 'N/m^2',
+    en: 'meter(s) of water column, metre(s) of water column',
+    es: 'metro(s) de columna de agua',
+    prefixes: 'c m',
+  },
+
+  {
+    symbols: 'Wh',
+    is: 'W*h',
+    opens: true,
+    en: 'watt hour(s)',
+    es: 'vatio(s) hora, watt(s) hora',
+    prefixes: 'm k M G T',
+  },
+  { symbols: 'cal', is: '4.1868 J', en: 'calorie(s)', es: 'caloría(s)', feminine: true, prefixes: 'M G' },
+  { symbols: 'kcal Kcal', is: '1000 cal', en: 'kilocalorie(s)', es: 'kilocaloría(s)', feminine: true },
+  {
+    symbols: 'calth',
+    is: '4.184 J',
+    en: 'thermochemical calorie(s)',
+    es: 'caloría(s) termoquímica(s)',
+    feminine: true,
+  },
+  { symbols: 'erg', is: 'dyn*cm', en: 'erg(s)', es: 'ergio(s)' },
+  {
+    symbols: 'eV',
+    is: '1.602176634E-19 J',
+    en: 'electronvolt(s), electron volt(s)',
+    es: 'electronvoltio(s)',
+    prefixes: 'all',
+  },
+  { symbols: 'CV', is: '75 kgf*m/s', en: 'metric horsepower, metric horsepower', es: 'caballo(s) de vapor' },
+
+  { symbols: 'VA', is: 'V*A', en: 'volt ampere(s), volt amp(s)', es: 'voltamperio(s)', prefixes: 'k M' },
+  { symbols: 'Ah', is: 'A*h', opens: true, en: 'ampere hour(s), amp hour(s)', es: 'amperio(s) hora', prefixes: 'm k' },
+  { symbols: 'Fdy', is: '96485.3321233100184 C', en: 'faraday(s)', es: 'faraday(s)' },
+  { symbols: 'gauss', is: '1E-4 T', en: 'gauss, gauss', es: 'gauss, gauss' },
+
+  { symbols: 'ph', is: 'lm/cm^2', opens: true, en: 'phot(s)', es: 'fot(s)' },
+  { symbols: 'sb', is: 'cd/cm^2', opens: true, en: 'stilb(s)', es: 'stilb(s)' },
+  { symbols: 'lam', is: '1/π cd/cm^2', opens: true, en: 'lambert(s)', es: 'lambert(s)' },
+  { symbols: 'Ci', is: '3.7E10 Bq', en: 'curie(s)', es: 'curio(s)', prefixes: 'k m µ n p' },
+  { symbols: 'rem', is: '0.01 Sv', en: 'rem(s)', es: 'rem(s)', prefixes: 'm µ' },
+  { symbols: 'R', is: '2.58E-4 C/kg', en: 'roentgen(s)', es: 'roentgen(s)', prefixes: 'm µ' },
+  { symbols: 'P', is: '0.1 Pa*s', opens: true, en: 'poise, poise', es: 'poise(s)', prefixes: 'c m µ' },
+  { symbols: 'St', is: 'cm^2/s', opens: 'm^2/s', en: 'stokes, stokes', es: 'stokes, stokes', prefixes: 'c m' },
+];

@@ -1,0 +1,43 @@
+import { fail } from '../errors';
+import { minus, plus, type Real } from '../numbers/real';
+import type { Quantity } from '../value';
+import { converted, isDifference, requireSameDims } from './conversion';
+import { quantityOf, unitOfQuantity, withMagnitude } from './quantity';
+import { compoundUnit, NO_UNIT, parseUnit, type Unit } from './unit';
+
+type Operation = typeof plus | typeof minus;
+
+const RADIAN = parseUnit('rad');
+
+/** Δ°C for °C. Any other unit is its own difference. */
+export const differenceUnit = (unit: Unit): Unit => (unit.offset ? compoundUnit(unit.factors) : unit);
+
+const readingUnit = (difference: Unit): Unit => parseUnit(difference.source.slice(1));
+
+function sumWithReading(x: Real, first: Unit, y: Real, second: Unit, operation: Operation): Quantity {
+  requireSameDims(first, second);
+  const result = (secondAs: Unit, unit: Unit): Quantity =>
+    quantityOf(operation(x, converted(y, second, secondAs)), unit);
+  if (!second.offset) return result(differenceUnit(first), first);
+  if (operation === minus) return result(first, differenceUnit(first));
+  if (first.offset) fail('incompatibleUnits', { code: 'readingPlusReading', unit: second.label });
+  const scale = isDifference(first) ? readingUnit(first) : first;
+  return result(scale, scale);
+}
+
+/** Beside 30°, a plain 15 could be degrees or radians. Only zero, or a number beside radians, is in no doubt. */
+function sumWithPlainAngle(x: Quantity, y: Quantity, operation: Operation): Quantity {
+  const [plain, angle] = x.kind === 'real' ? [x, unitOfQuantity(y)] : [y, x.unit];
+  requireSameDims(angle, NO_UNIT);
+  if (angle !== RADIAN && !plain.magnitude.isZero()) fail('incompatibleUnits', { code: 'angleAndPlainNumber' });
+  return quantityOf(operation(x.magnitude, y.magnitude), angle);
+}
+
+/** A sum or difference, in the unit of `x`. */
+export function sum(x: Quantity, y: Quantity, operation: Operation): Quantity {
+  const first = unitOfQuantity(x);
+  const second = unitOfQuantity(y);
+  if (first.offset || second.offset) return sumWithReading(x.magnitude, first, y.magnitude, second, operation);
+  if (x.kind !== y.kind && first.angle !== second.angle) return sumWithPlainAngle(x, y, operation);
+  return withMagnitude(x, operation(x.magnitude, converted(y.magnitude, second, first)));
+}

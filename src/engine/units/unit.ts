@@ -1,0 +1,100 @@
+import { closest, distance } from 'fastest-levenshtein';
+import { fail } from '../errors';
+import { MAX_EXPONENT, type Real } from '../numbers/real';
+import { findNamedUnit, NAMED_UNITS, namedUnit } from './catalog';
+import type { Dims } from './dims';
+import { angleOfFactors, dimsOfFactors, gathered, scaleOfFactors, type Factor, type NamedUnit } from './factors';
+import type { Scale } from './scale';
+import { readFactors, writeLabel, writeSource } from './syntax';
+
+/** A product of named units. There is one object for each way of writing it, so `===` compares units. */
+export interface Unit {
+  /** Those with positive powers first, otherwise as they were written. */
+  readonly factors: readonly Factor[];
+  readonly dims: Dims;
+  /** The power of angle in it, which `dims` does not count. */
+  readonly angle: number;
+  readonly scale: Scale;
+  /** Only `°C` or `°F` on its own has one, and that makes a value a reading. */
+  readonly offset?: Real;
+  readonly source: string;
+  readonly label: string;
+}
+
+const interned = new Map<string, Unit>();
+
+const loneOffset = (factors: readonly Factor[]): Real | undefined =>
+  factors.length === 1 && factors[0].power === 1 ? factors[0].named.offset : undefined;
+
+function intern(factors: readonly Factor[]): Unit {
+  if (!factors.every(({ power }) => Math.abs(power) <= MAX_EXPONENT)) fail('overflow');
+  const source = writeSource(factors);
+  let unit = interned.get(source);
+  if (!unit) {
+    unit = {
+      factors: [...factors.filter(({ power }) => power > 0), ...factors.filter(({ power }) => power < 0)],
+      dims: dimsOfFactors(factors),
+      angle: angleOfFactors(factors),
+      scale: scaleOfFactors(factors),
+      offset: loneOffset(factors),
+      source,
+      label: writeLabel(factors),
+    };
+    interned.set(source, unit);
+  }
+  return unit;
+}
+
+/** The unit of a plain number. */
+export const NO_UNIT = intern([]);
+
+/** Like `unitOf`, but never a reading: a °C that is left on its own becomes Δ°C. */
+export function compoundUnit(factors: readonly Factor[]): Unit {
+  const left = gathered(factors);
+  return intern(loneOffset(left) ? [{ named: namedUnit(`Δ${left[0].named.symbol}`), power: 1 }] : left);
+}
+
+/** The unit as it is written. Only repeats of one symbol are gathered: `ft*in` stays. */
+export const unitOf = (factors: readonly Factor[]): Unit =>
+  loneOffset(factors) ? intern(factors) : compoundUnit(factors);
+
+/** Longer than any unit's name, so not worth comparing. */
+const LONGEST_NAME = 24;
+
+function nearestSymbol(written: string): string | undefined {
+  const folded = written.toLowerCase();
+  const byName = new Map<string, string>();
+  for (const { symbol, words } of NAMED_UNITS.toReversed()) {
+    for (const name of [...words.es, ...words.en, symbol]) byName.set(name.toLowerCase(), symbol);
+  }
+  const nearest = closest(folded, [...byName.keys()].reverse());
+  return distance(folded, nearest) <= (folded.length > 3 ? 1 : 0) ? byName.get(nearest) : undefined;
+}
+
+function knownUnit(symbol: string): NamedUnit {
+  const written = symbol.slice(0, LONGEST_NAME);
+  return findNamedUnit(symbol) ?? fail('unknownUnit', { code: 'noSuchUnit', written, nearest: nearestSymbol(written) });
+}
+
+/** Reads a unit's source or its label. */
+export const parseUnit = (text: string): Unit => interned.get(text) ?? unitOf(readFactors(text, knownUnit));
+
+/** `ft^2` */
+export const unitSource = (unit: Unit): string => unit.source;
+
+/** `ft²` */
+export const unitLabel = (unit: Unit): string => unit.label;
+
+/** Remembers a function's result for each pair of units, so that a loop works out a conversion only once. */
+export function forEachPair<Result>(
+  work: (first: Unit, second: Unit) => Result,
+): (first: Unit, second: Unit) => Result {
+  const results = new Map<Unit, Map<Unit, Result>>();
+  return (first, second) => {
+    let withFirst = results.get(first);
+    if (!withFirst) results.set(first, (withFirst = new Map()));
+    let result = withFirst.get(second);
+    if (result === undefined) withFirst.set(second, (result = work(first, second)));
+    return result;
+  };
+}
