@@ -24,3 +24,5 @@ export { KeySurface } from './KeySurface';
 export { fittingSize, widthInEms } from './textFit';
 export { ConfirmDialog } from './ConfirmDialog';
 export { NewestFirstList } from './NewestFirstList';
+export { TitleBar } from './TitleBar';
+export { ButtonBar } from './ButtonBar';
