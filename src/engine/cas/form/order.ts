@@ -1,0 +1,98 @@
+import * as Q from '../rational';
+import { containsAtom, isCallTo, partsOf, type Atom, type Factor, type Sum, type Term } from './sum';
+
+/** The letters that people take for the unknown: a sum runs in falling powers of them. */
+const UNKNOWNS = new Set(['x', 'y', 'z', 'X', 'Y', 'Z']);
+
+const isVariable = (atom: Atom): boolean => (atom.type === 'name' && atom.name !== 'π') || atom.type === 'sealed';
+
+export const varies = (atom: Atom): boolean =>
+  isVariable(atom) || partsOf(atom).some((part) => containsAtom(part, isVariable));
+
+interface Power {
+  /** The unknowns come first, then other names, then functions and brackets. */
+  readonly tier: number;
+  readonly key: string;
+  readonly degree: number;
+}
+
+interface Ranked {
+  readonly term: Term;
+  /** The total degree in each tier. */
+  readonly degrees: readonly number[];
+  readonly powers: readonly Power[];
+}
+
+function ranked(term: Term): Ranked {
+  const degrees = [0, 0, 0];
+  const powers: Power[] = [];
+  let inOrder = true;
+  for (let i = 0; i < term.factors.length; i++) {
+    const { atom, exponent } = term.factors[i];
+    if (!varies(atom)) continue;
+    const tier = atom.type !== 'name' ? 2 : UNKNOWNS.has(atom.name) ? 0 : 1;
+    const degree = Q.toNumber(exponent);
+    degrees[tier] += degree;
+    inOrder &&= powers.length === 0 || powers[powers.length - 1].tier <= tier;
+    powers.push({ tier, key: atom.key, degree });
+  }
+  return { term, degrees, powers: inOrder ? powers : powers.sort((a, b) => a.tier - b.tier) };
+}
+
+function byFallingPowers(a: Ranked, b: Ranked): number {
+  const byDegree = b.degrees[0] - a.degrees[0] || b.degrees[1] - a.degrees[1] || b.degrees[2] - a.degrees[2];
+  if (byDegree) return byDegree;
+  for (let i = 0; i < a.powers.length || i < b.powers.length; i++) {
+    const left = a.powers[i];
+    const right = b.powers[i];
+    if (!left || !right) return left ? -left.degree : right.degree;
+    if (left.key !== right.key) {
+      return (left.tier === right.tier ? left.key < right.key : left.tier < right.tier) ? -left.degree : right.degree;
+    }
+    if (left.degree !== right.degree) return right.degree - left.degree;
+  }
+  return a.term.factors.length - b.term.factors.length || (a.term.key < b.term.key ? -1 : 1);
+}
+
+/** The terms as a person writes them: falling powers, then the alphabet, and a number before a surd. */
+export function inWrittenOrder(sum: Sum): Sum {
+  if (sum.length < 2) return sum;
+  return sum
+    .map(ranked)
+    .sort(byFallingPowers)
+    .map(({ term }) => term);
+}
+
+export const hasMinus = (term: Term): boolean => Q.isNegative(term.coefficient);
+
+/** A sum whose terms all have a minus, which an odd function passes on and an even one drops. */
+export const showsMinus = (sum: Sum): boolean => sum.length > 0 && sum.every(hasMinus);
+
+/** True of exactly one of a sum and its negative, unless the sum is 0. */
+export const leadsWithMinus = (sum: Sum): boolean => sum.some(hasMinus) && hasMinus(inWrittenOrder(sum)[0]);
+
+/** Where a factor stands in a product, as in `2*√(3)*π*a*x*(x+1)*√(x-1)*EXP(x)*SIN(x)*LN(2)`. */
+function placeInProduct({ atom, exponent }: Factor): number {
+  if (atom.type === 'unit' || (atom.type === 'bracket' && !varies(atom))) return 0;
+  if (atom.key === 'π') return 1;
+  if (isCallTo(atom, 'EXP')) return varies(atom) ? 7 : 1;
+  if (!Q.isWhole(exponent) || isCallTo(atom, 'XROOT')) return 6;
+  if (atom.type === 'name') return UNKNOWNS.has(atom.name) || atom.name === 't' ? 3 : 2;
+  if (isCallTo(atom, '^')) return 4;
+  if (atom.type === 'bracket') return 5;
+  return isCallTo(atom, 'SIN') || isCallTo(atom, 'SINH') ? 8 : 9;
+}
+
+/** Of two brackets or functions in the same place, the simpler comes first. */
+export const byPlaceInProduct = (a: Factor, b: Factor): number =>
+  placeInProduct(a) - placeInProduct(b) || (a.atom.type === 'name' ? 0 : bulkOf(a.atom) - bulkOf(b.atom));
+
+function bulkOf(atom: Atom): number {
+  let bulk = 1;
+  for (const part of partsOf(atom)) {
+    for (const { factors } of part) {
+      for (const factor of factors) bulk += Math.abs(Q.toNumber(factor.exponent)) * bulkOf(factor.atom);
+    }
+  }
+  return bulk;
+}

@@ -1,0 +1,166 @@
+import * as Q from '../rational';
+import type { Rational } from '../rational';
+import {
+  addAll,
+  asRational,
+  atomOf,
+  callAtom,
+  factorOf,
+  isCallTo,
+  scale,
+  termOf,
+  withCoefficient,
+  type CallAtom,
+  type Factor,
+  type Sum,
+  type Term,
+} from './sum';
+import { surdFactors } from './surds';
+
+/** A product that is not yet in order or in normal form. */
+export type Product = Pick<Term, 'coefficient' | 'factors'>;
+
+/** Some factors of a term, and what takes their place. */
+interface Rewrite {
+  readonly from: readonly Factor[];
+  readonly to: readonly Product[];
+}
+
+const only = (factor: Factor): Product => ({ coefficient: Q.ONE, factors: [factor] });
+
+function raised({ coefficient, factors }: Product, count: bigint): Product {
+  const times = Q.of(count);
+  return {
+    coefficient: Q.power(coefficient, count),
+    factors: factors.map(({ atom, exponent }) => factorOf(atom, Q.multiply(exponent, times))),
+  };
+}
+
+/** A sum other than 0 as one term, in brackets if need be. */
+export const asTerm = (sum: Sum): Term => (sum.length === 1 ? sum[0] : termOf(Q.ONE, [factorOf(atomOf(sum))]));
+
+/** xᵃ·xᵇ is xᵃ⁺ᵇ. The whole part of the exponent is a factor of its own, so that xⁿ⁺¹ and x·xⁿ are alike. */
+function joinPowers({ args: [base] }: CallAtom, factors: readonly Factor[]): Rewrite | undefined {
+  const atom = atomOf(base);
+  const from = factors.filter((factor) => isCallTo(factor.atom, '^') && atomOf(factor.atom.args[0]).key === atom.key);
+  const side = from.every(({ exponent }) => Q.isNegative(exponent)) ? Q.MINUS_ONE : Q.ONE;
+  const total = addAll(from.map((like) => scale((like.atom as CallAtom).args[1], Q.multiply(like.exponent, side))));
+  const number = asRational(total);
+  if (number) return { from, to: [only(factorOf(atom, Q.multiply(number, side)))] };
+  const staysWhole = atom.type === 'bracket' && base.length < 2;
+  const wholePart = staysWhole ? undefined : total.find((term) => term.key === '' && Q.isWhole(term.coefficient));
+  if (!wholePart && from.length === 1 && Q.equals(from[0].exponent, side)) return undefined;
+  const power = factorOf(callAtom('^', [base, total.filter((term) => term !== wholePart)]), side);
+  return { from, to: [only(power), only(factorOf(atom, Q.multiply(wholePart?.coefficient ?? Q.ZERO, side)))] };
+}
+
+/** SIGN(u)·|u| is u, and SIGN(u)·u is |u|. */
+function absorbSign(sign: Factor, argument: Sum, factors: readonly Factor[]): Rewrite | undefined {
+  const plain = atomOf(argument);
+  const size = callAtom('ABS', [argument]);
+  const partner = factors.find(({ atom, exponent }) => Q.isWhole(exponent) && [plain.key, size.key].includes(atom.key));
+  if (!partner || !Q.isOdd(sign.exponent)) return undefined;
+  const one = Q.signOf(partner.exponent);
+  const turned = factorOf(partner.atom.key === size.key ? plain : size, one);
+  return { from: [sign, partner], to: [only(turned), only(factorOf(partner.atom, Q.subtract(partner.exponent, one)))] };
+}
+
+function rewriteCall(factor: Factor, atom: CallAtom, factors: readonly Factor[]): Rewrite | undefined {
+  if (!Q.isWhole(factor.exponent)) return undefined;
+  const count = factor.exponent.numerator;
+  switch (atom.name) {
+    case '^':
+      return joinPowers(atom, factors);
+    case 'SIGN':
+      return absorbSign(factor, atom.args[0], factors);
+    case 'ABS': {
+      const odd = count % 2n;
+      if (odd === count) return undefined;
+      return { from: [factor], to: [raised(asTerm(atom.args[0]), count - odd), only(factorOf(atom, Q.of(odd)))] };
+    }
+    case 'XROOT': {
+      const index = asRational(atom.args[0])?.numerator;
+      if (!index || count % index !== 0n) return undefined;
+      return { from: [factor], to: [raised(asTerm(atom.args[1]), count / index)] };
+    }
+    default:
+      return undefined;
+  }
+}
+
+function rewriteOf(factor: Factor, factors: readonly Factor[]): Rewrite | undefined {
+  const { atom, exponent } = factor;
+  if (atom.type === 'call') return rewriteCall(factor, atom, factors);
+  if (atom.type === 'surd') {
+    const count = Q.floor(exponent);
+    if (count === 0n) return undefined;
+    const rest = factorOf(atom, Q.subtract(exponent, Q.of(count)));
+    return { from: [factor], to: [{ coefficient: Q.power(Q.of(atom.base), count), factors: [rest] }] };
+  }
+  if (atom.type !== 'bracket' || atom.sum.length !== 1) return undefined;
+  if (Q.isWhole(exponent)) return { from: [factor], to: [raised(atom.sum[0], exponent.numerator)] };
+  const number = asRational(atom.sum);
+  if (!number || Q.isNegative(number)) return undefined;
+  return { from: [factor], to: [{ coefficient: Q.ONE, factors: surdFactors(number, exponent) }] };
+}
+
+function merged(left: readonly Factor[], right: readonly Factor[]): Factor[] {
+  const factors: Factor[] = [];
+  let i = 0;
+  let j = 0;
+  while (i < left.length && j < right.length) {
+    const { atom } = left[i];
+    if (atom.key === right[j].atom.key) {
+      const exponent = Q.add(left[i++].exponent, right[j++].exponent);
+      if (!Q.isZero(exponent)) factors.push(factorOf(atom, exponent));
+    } else factors.push(atom.key < right[j].atom.key ? left[i++] : right[j++]);
+  }
+  while (i < left.length) factors.push(left[i++]);
+  while (j < right.length) factors.push(right[j++]);
+  return factors;
+}
+
+function rewritten(coefficient: Rational, factors: readonly Factor[]): Term {
+  for (let i = 0; i < factors.length; i++) {
+    const rewrite = factors[i].atom.type === 'name' ? undefined : rewriteOf(factors[i], factors);
+    if (!rewrite) continue;
+    return normalTerm(
+      rewrite.to.reduce((total, product) => Q.multiply(total, product.coefficient), coefficient),
+      factors.filter((factor) => !rewrite.from.includes(factor)).concat(rewrite.to.flatMap((to) => to.factors)),
+    );
+  }
+  return termOf(coefficient, factors);
+}
+
+/** The product of any factors, in any order. */
+export function normalTerm(coefficient: Rational, factors: readonly Factor[]): Term {
+  let ordered: readonly Factor[] = [];
+  for (const factor of factors) if (!Q.isZero(factor.exponent)) ordered = merged(ordered, [factor]);
+  return rewritten(coefficient, ordered);
+}
+
+export function multiplyTerms(a: Term, b: Term): Term {
+  const coefficient = Q.multiply(a.coefficient, b.coefficient);
+  if (a.factors.length === 0) return withCoefficient(b, coefficient);
+  if (b.factors.length === 0) return withCoefficient(a, coefficient);
+  return rewritten(coefficient, merged(a.factors, b.factors));
+}
+
+export function termPower(term: Term, count: bigint): Term {
+  if (count === 1n) return term;
+  const { coefficient, factors } = raised(term, count);
+  return rewritten(coefficient, count === 0n ? [] : factors);
+}
+
+export const divideTerms = (a: Term, b: Term): Term => multiplyTerms(a, termPower(b, -1n));
+
+/** A term as a sum. A number times one bracket is multiplied out. */
+export function fromTerm(term: Term): Sum {
+  if (term.factors.length !== 1) return [term];
+  const { atom, exponent } = term.factors[0];
+  return atom.type === 'bracket' && Q.isOne(exponent) ? scale(atom.sum, term.coefficient) : [term];
+}
+
+/** The term with only those of its factors that pass the test. */
+export const keeping = (term: Term, test: (factor: Factor) => boolean): Term =>
+  termOf(term.coefficient, term.factors.filter(test));

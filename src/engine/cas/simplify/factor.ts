@@ -1,0 +1,100 @@
+import type { Job } from '../../job';
+import { LIMITS } from '../../limits';
+import { addAll, withCoefficient, type Factor, type Sum, type Term } from '../form/sum';
+import { normalTerm } from '../form/term';
+import { factorPolynomial } from '../polynomial/factor';
+import { product, type Polynomial } from '../polynomial/polynomial';
+import * as Q from '../rational';
+import {
+  joinBases,
+  rewriteBrackets,
+  sharedDivisor,
+  splitBy,
+  standardProduct,
+  wholeBrackets,
+  type Bracket,
+} from './cancel';
+import { degreeIn, ringOf, variablePower, type Ring } from './ring';
+
+const MOST_SUBSETS = 2000;
+
+/** Kronecker's stand-in in one variable t: the ring's variables become t, t^m, t^(m·n) and so on. */
+function packing(sum: Sum, ring: Ring): { degree: number; pack(): Polynomial; unpack(packed: Polynomial): Sum } {
+  const sizes = ring.map((variable) => 1 + sum.reduce((most, term) => Math.max(most, degreeIn(term, variable)), 0));
+  const weights = sizes.map((_, place) => sizes.slice(0, place).reduce((weight, size) => weight * size, 1));
+  const powers = sum.map((term) =>
+    ring.reduce((power, variable, i) => power + degreeIn(term, variable) * weights[i], 0),
+  );
+  const degree = powers.reduce((most, power) => Math.max(most, power));
+  const factorsAt = (power: number): Factor[] =>
+    ring.map((variable, i) => variablePower(variable, Math.floor(power / weights[i]) % sizes[i]));
+  return {
+    degree,
+    pack: () =>
+      Array.from({ length: degree + 1 }, (_, power) => sum[powers.indexOf(power)]?.coefficient.numerator ?? 0n),
+    unpack: (packed) => addAll(packed.map((n, power) => (n === 0n ? [] : [normalTerm(Q.of(n), factorsAt(power))]))),
+  };
+}
+
+/** A factor that lacks one of the variables, or that is repeated. */
+function* evidentDivisor(sum: Sum, ring: Ring): Job<Sum | undefined> {
+  for (const variable of ring) {
+    const slope = sum
+      .map((term) => withCoefficient(term, Q.multiply(term.coefficient, Q.of(BigInt(degreeIn(term, variable))))))
+      .filter(({ coefficient }) => !Q.isZero(coefficient));
+    const divisor = slope.length > 1 ? yield* sharedDivisor(sum, slope) : undefined;
+    if (divisor && isProperDivisor(divisor, sum)) return divisor;
+  }
+  return undefined;
+}
+
+const isProperDivisor = (divisor: Sum, sum: Sum): boolean =>
+  divisor.length > 1 && splitBy(sum, divisor).filter((part) => part.length > 1).length === 2;
+
+/** Every factor of the sum is some product of factors of its stand-in. */
+function* packedDivisor(sum: Sum, ring: Ring, reach: number): Job<Sum | undefined> {
+  const { degree, pack, unpack } = packing(sum, ring);
+  const isLinearInOne = ring.some((variable) => sum.every((term) => degreeIn(term, variable) < 2));
+  if (isLinearInOne || degree > reach) return undefined;
+  const products: Polynomial[] = [[1n]];
+  for (const { polynomial, multiplicity } of (yield* factorPolynomial(pack())).factors) {
+    const count = products.length * multiplicity;
+    for (let i = 0; i < count && products.length < MOST_SUBSETS; i++) products.push(product(products[i], polynomial));
+  }
+  for (const packed of products) {
+    const divisor = 2 * (packed.length - 1) <= degree && unpack(packed);
+    if (divisor && isProperDivisor(divisor, sum)) return divisor;
+    yield;
+  }
+  return undefined;
+}
+
+/** The factors of a sum with whole coefficients, each as often as it divides. */
+function* factorsOf(sum: Sum, reach: number): Job<Sum[]> {
+  const ring = ringOf([sum]);
+  if (!ring || !sum.every(({ coefficient }) => Q.isWhole(coefficient))) return [sum];
+  const { degree, pack, unpack } = packing(sum, ring);
+  if (degree < 2) return [sum];
+  if (ring.length > 1 || degree > reach) {
+    const divisor = (yield* evidentDivisor(sum, ring)) ?? (yield* packedDivisor(sum, ring, reach));
+    if (!divisor) return [sum];
+    const [first, second] = splitBy(sum, divisor);
+    return (yield* factorsOf(first, reach)).concat(yield* factorsOf(second, reach));
+  }
+  const { content, factors } = yield* factorPolynomial(pack());
+  const repeated = factors.flatMap(({ polynomial, multiplicity }) => Array<Sum>(multiplicity).fill(unpack(polynomial)));
+  return [unpack([content]), ...repeated];
+}
+
+/**
+ * Factors the brackets of a term that `combine` gave. `reach` is the highest degree, of a polynomial or of its stand-in,
+ * that is factored completely. Past it, only factors that are repeated or that lack a variable are found.
+ */
+export function* factorBrackets(term: Term, reach: number = LIMITS.degree): Job<Term> {
+  const products: [Bracket, Term][] = [];
+  for (const bracket of wholeBrackets(term)) {
+    const factors = yield* factorsOf(bracket.sum, reach);
+    if (factors.filter((sum) => sum.length > 1).length > 1) products.push([bracket, standardProduct(factors)]);
+  }
+  return products.length === 0 ? term : joinBases(rewriteBrackets(term, products));
+}

@@ -1,0 +1,122 @@
+import { differentiated, expanded, factored, simplified, taylorPolynomial } from '../cas/algebra';
+import { substitute } from '../cas/substitute';
+import { callExpr, isCall } from '../expr';
+import { realOf, ZERO } from '../numbers/real';
+import { withinLimits } from '../rpl/extent';
+import { algebraicValue } from '../rpl/objects';
+import { add } from '../units/arithmetic';
+import { isQuantity, realValue, type Quantity } from '../value';
+import {
+  assignment,
+  eachExpression,
+  namesAndValues,
+  plainestValue,
+  polynomialAt,
+  sideOfEquation,
+  withFractions,
+} from './algebraValues';
+import { defineCommand, defineTask, type Command } from './declare';
+import { anything, expression, list, name, wholeBetween } from './readers';
+
+const index = wholeBetween(-Number.MAX_SAFE_INTEGER, Number.MAX_SAFE_INTEGER);
+
+export const ALG_COMMANDS: readonly Command[] = [
+  defineTask({
+    name: 'EXPAND',
+    takes: [anything],
+    example: ["'(x+1)^2' EXPAND", ["'x^2+2*x+1'"]],
+    run: (f, { settings }) => eachExpression(f, (expr) => expanded(expr, settings.angle)),
+  }),
+  defineTask({
+    name: 'DERIV',
+    takes: [anything, name],
+    example: ["'x^3' 'x' DERIV", ["'3*x^2'"]],
+    run: (f, x, { settings }) => eachExpression(f, (expr) => differentiated(expr, x, settings.angle)),
+  }),
+  defineTask({
+    name: 'FACTOR',
+    takes: [anything],
+    example: ["'x^2-x-6' FACTOR", ["'(x-3)*(x+2)'"]],
+    run: (f, { settings }) => eachExpression(f, (expr) => factored(expr, settings.angle)),
+  }),
+  defineTask({
+    name: 'SIMPLIFY',
+    takes: [anything],
+    example: ["'(x^2-1)/(x-1)' SIMPLIFY", ["'x+1'"]],
+    run: (f, { settings }) => eachExpression(f, (expr) => simplified(expr, settings.angle)),
+  }),
+  defineCommand({
+    name: 'SUBST',
+    takes: [expression, assignment],
+    example: ["'x^2' 'x=y+1' SUBST", ["'(y+1)^2'"]],
+    run: (f, values) => algebraicValue(substitute(f, values)),
+  }),
+  defineTask({
+    name: '|',
+    takes: [expression, namesAndValues],
+    example: ["'x^2+y' { x 3 y 4 } |", ['13']],
+    run(f, values, machine) {
+      // As locals, quantities keep the guard digits that they would lose as text.
+      if (values.every(([, value]) => isQuantity(value)))
+        return machine.evaluate(algebraicValue(f), { locals: values });
+      const exprs = new Map(values.map(([key, value]) => [key, sideOfEquation(value)]));
+      return machine.evaluate(withinLimits(algebraicValue(substitute(f, exprs))));
+    },
+  }),
+  defineTask({
+    name: '→NUM',
+    takes: [anything],
+    example: ["'3/8' →NUM", ['0.375']],
+    run: (value, machine) => machine.toNumber(value),
+  }),
+  defineCommand({
+    name: '→Q',
+    takes: [anything],
+    example: ['0.75 →Q', ["'3/4'"]],
+    run: (x, { settings }) => withFractions(x, settings, false),
+  }),
+  defineCommand({
+    name: '→Qπ',
+    takes: [anything],
+    example: ['135 D→R →Qπ', ["'3*π/4'"]],
+    run: (x, { settings }) => withFractions(x, settings, true),
+  }),
+  defineTask({
+    name: 'TAYLR',
+    takes: [anything, name, wholeBetween(0)],
+    example: ["'EXP(x)' 'x' 3 TAYLR", ["'1+x+x^2/2+x^3/6'"]],
+    run: (f, x, degree, { settings }) => eachExpression(f, (expr) => taylorPolynomial(expr, x, degree, settings.angle)),
+  }),
+  defineTask({
+    name: 'Σ',
+    takes: [name, index, index, anything],
+    inAlgebraic: { quoted: [0, 3] },
+    example: ["'k' 1 10 'k^2' Σ", ['385']],
+    *run(k, from, to, f, machine) {
+      let total: Quantity | undefined;
+      for (let count = from; count <= to; count++) {
+        const term = yield* machine.toNumber(f, { locals: [[k, realValue(realOf(count))]] });
+        total = total ? add(total, term) : term;
+      }
+      return total ?? ZERO;
+    },
+  }),
+  defineCommand({
+    name: '=',
+    takes: [sideOfEquation, sideOfEquation],
+    example: ["'x^2' 9 =", ["'x^2=9'"]],
+    run: (left, right) => algebraicValue(callExpr('=', [left, right])),
+  }),
+  defineCommand({
+    name: 'EQ→',
+    takes: [expression],
+    example: ["'x^2=9' EQ→", ["'x^2'", '9']],
+    run: (f) => (isCall(f, '=') ? f.args.map(plainestValue) : [plainestValue(f), ZERO]),
+  }),
+  defineCommand({
+    name: 'PEVAL',
+    takes: [list, anything],
+    example: ['{ 2 0 -1 } 5 PEVAL', ['49']],
+    run: (coefficients, x, { settings }) => polynomialAt(coefficients, x, settings.angle),
+  }),
+];

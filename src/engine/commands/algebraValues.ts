@@ -1,0 +1,91 @@
+import { toExpr } from '../cas/form/toExpr';
+import { fromExprAsWritten } from '../cas/form/fromExpr';
+import { styleOf } from '../cas/form/numberExpr';
+import { nearestFraction } from '../cas/nearestFraction';
+import { fail } from '../errors';
+import { callExpr, isCall, numberExpr, type Expr } from '../expr';
+import type { Job } from '../job';
+import { parseReal } from '../numbers/real';
+import { ListBuilder } from '../rpl/extent';
+import { foldExpr } from '../rpl/foldExpr';
+import { algebraicValue, exprOf, listValue } from '../rpl/objects';
+import type { AngleMode, NumberFormat } from '../settings';
+import { add, multiply, negate } from '../units/arithmetic';
+import { isQuantity, realValue, type Quantity, type Value } from '../value';
+import { expression, list, name, real } from './readers';
+
+// How the commands of the ALG menu read their arguments, and treat objects that are not plain expressions.
+
+/** `'x=y+1'` as the one value that it gives. */
+export function assignment(value: Value): Map<string, Expr> {
+  const expr = expression(value);
+  if (!isCall(expr, '=') || expr.args[0].type !== 'name') fail('badArgumentValue', { code: 'needsAssignment' });
+  return new Map([[expr.args[0].name, expr.args[1]]]);
+}
+
+/** `{ x 3 y 4 }` */
+export function namesAndValues(value: Value): [string, Value][] {
+  const items = list(value);
+  const values = new Map<string, Value>();
+  for (let place = 0; place < items.length; place += 2) values.set(name(items[place]), items[place + 1]);
+  if (2 * values.size !== items.length) fail('badArgumentValue', { code: 'needsNamesAndValues' });
+  return [...values];
+}
+
+export function sideOfEquation(value: Value): Expr {
+  const expr = expression(value);
+  return isCall(expr, '=') ? fail('badArgumentValue', { code: 'alreadyAnEquation' }) : expr;
+}
+
+/** Changes an expression, each side of an equation, or each element of a list. */
+export function* eachExpression(value: Value, change: (expr: Expr) => Job<Expr>): Job<Value> {
+  if (value.kind === 'list') {
+    const results = new ListBuilder();
+    for (const item of value.items) {
+      results.add([yield* eachExpression(item, change)]);
+      yield;
+    }
+    return results.finish();
+  }
+  const expr = expression(value);
+  if (isCall(expr, '='))
+    return algebraicValue(callExpr('=', [yield* change(expr.args[0]), yield* change(expr.args[1])]));
+  const result = yield* change(expr);
+  return isQuantity(value) ? plainestValue(result) : algebraicValue(result);
+}
+
+function quantityIn(expr: Expr): Quantity | undefined {
+  if (expr.type === 'number') return realValue(parseReal(expr.text));
+  if (expr.type === 'quantity') return expr.quantity;
+  const size = isCall(expr, 'NEG') ? quantityIn(expr.args[0]) : undefined;
+  return size && negate(size);
+}
+
+/** A lone number as a real or a unit object, and anything else as an algebraic. */
+export const plainestValue = (expr: Expr): Value => quantityIn(expr) ?? algebraicValue(expr);
+
+/** A real as a fraction, or each number in a list or an algebraic. */
+export function withFractions(value: Value, format: NumberFormat, withPi: boolean): Value {
+  if (value.kind === 'list') return listValue(value.items.map((item) => withFractions(item, format, withPi)));
+  if (value.kind === 'algebraic') {
+    const leaf = (expr: Expr): Expr =>
+      expr.type === 'number' && /\D/.test(expr.text)
+        ? toExpr(nearestFraction(parseReal(expr.text), format, withPi))
+        : expr;
+    return algebraicValue(foldExpr<Expr>(value.expr, { leaf, call: (call, args) => callExpr(call.name, args) }));
+  }
+  return plainestValue(toExpr(nearestFraction(real(value), format, withPi)));
+}
+
+export function polynomialAt(coefficients: readonly Value[], x: Value, angle: AngleMode): Value {
+  if (coefficients.length === 0) fail('invalidDimension');
+  if (isQuantity(x) && coefficients.every(isQuantity)) {
+    return coefficients.reduce((total, coefficient) => add(multiply(total, x), coefficient));
+  }
+  const power = (place: number): Expr => callExpr('^', [exprOf(x), numberExpr(`${coefficients.length - 1 - place}`)]);
+  const polynomial = callExpr(
+    '+',
+    coefficients.map((coefficient, place) => callExpr('*', [exprOf(coefficient), power(place)])),
+  );
+  return algebraicValue(toExpr(fromExprAsWritten(polynomial, angle), styleOf(polynomial)));
+}
