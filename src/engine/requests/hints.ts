@@ -1,1 +1,21 @@
-export type RequestHint = never;
+export type RequestHint =
+  | { code: 'unknownWord' | 'misspeltWord' | 'outOfPlace'; word: string }
+  | {
+      code:
+        | 'numberMissing'
+        | 'unitMissing'
+        | 'malformedNumber'
+        | 'twoNumbers'
+        | 'clockTime'
+        | 'partsOutOfOrder'
+        | 'unitRepeated'
+        | 'unlikeParts'
+        | 'improperPart'
+        | 'unpairedBracket'
+        | 'decimalOrThousands'
+        | 'joinOrSubtract'
+        | 'countOrSize'
+        | 'unitOrValuePower'
+        | 'twoUnits'
+        | 'twoValues';
+    };

@@ -1,4 +1,47 @@
 import type { RequestHint } from '../../engine/requests/hints';
 import { defineStrings, type HintWording } from '../strings';
 
-export const requestHints = defineStrings<HintWording<RequestHint>>({}, {});
+export const requestHints = defineStrings<HintWording<RequestHint>>(
+  {
+    unknownWord: ({ word }) => `“${word}” is not a number or a unit.`,
+    misspeltWord: ({ word }) => `Did you mean “${word}”?`,
+    outOfPlace: ({ word }) => `“${word}” doesn’t fit there.`,
+    numberMissing: 'A number is missing.',
+    unitMissing: 'That number needs its unit.',
+    malformedNumber: 'Check the number’s points and commas.',
+    twoNumbers: 'Put a unit or an operator between the two numbers.',
+    clockTime: 'That looks like a clock time. Give each number its unit.',
+    partsOutOfOrder: 'Put the larger unit first.',
+    unitRepeated: 'The same unit comes twice.',
+    unlikeParts: 'Those two parts measure different things.',
+    improperPart: 'A fraction there must be less than 1.',
+    unpairedBracket: 'That bracket has no partner.',
+    decimalOrThousands: 'The mark could be for decimals or thousands.',
+    joinOrSubtract: 'The dash could join or subtract.',
+    countOrSize: 'The bare number could be a count or a side.',
+    unitOrValuePower: 'The power could be on the unit or the whole length.',
+    twoUnits: 'That could be either unit.',
+    twoValues: 'That can be read two ways.',
+  },
+  {
+    unknownWord: ({ word }) => `«${word}» no es un número ni una unidad.`,
+    misspeltWord: ({ word }) => `¿Quisiste decir «${word}»?`,
+    outOfPlace: ({ word }) => `«${word}» no encaja ahí.`,
+    numberMissing: 'Falta un número.',
+    unitMissing: 'A ese número le falta la unidad.',
+    malformedNumber: 'Revisa los puntos y las comas del número.',
+    twoNumbers: 'Pon una unidad o un operador entre los dos números.',
+    clockTime: 'Parece una hora del reloj. Ponle su unidad a cada número.',
+    partsOutOfOrder: 'Pon primero la unidad mayor.',
+    unitRepeated: 'La misma unidad aparece dos veces.',
+    unlikeParts: 'Esas dos partes miden cosas distintas.',
+    improperPart: 'Ahí la fracción debe ser menor que 1.',
+    unpairedBracket: 'A ese paréntesis le falta su pareja.',
+    decimalOrThousands: 'El signo puede ser de decimales o de miles.',
+    joinOrSubtract: 'El guion puede unir o restar.',
+    countOrSize: 'El número sin unidad puede ser una cantidad o un lado.',
+    unitOrValuePower: 'La potencia puede ser de la unidad o de toda la medida.',
+    twoUnits: 'Puede ser cualquiera de las dos unidades.',
+    twoValues: 'Se puede leer de dos maneras.',
+  },
+);

@@ -1,0 +1,92 @@
+import { distance } from 'fastest-levenshtein';
+import { LOCALES, type Locale } from '../settings';
+import { NAMED_UNITS } from '../units/catalog';
+import { startsNumber } from './amount';
+import type { Cursor } from './cursor';
+import { fold } from './scan';
+import type { Token } from './tokens';
+import { isEveryday, NO_MEANING } from './vocabulary';
+import { CARDINALS, DENOMINATOR_WORDS, SCALES, SOUNDALIKES } from './words/numbers';
+import { ROLE_WORDS } from './words/roles';
+
+const LONGEST_QUOTE = 24;
+
+const shortened = (word: string): string => (word.length > LONGEST_QUOTE ? `${word.slice(0, LONGEST_QUOTE)}…` : word);
+
+/** Lengths come first, so that of two words equally near, "feat" finds "feet". */
+function suggestibleWords(locale: Locale): string[] {
+  const units = NAMED_UNITS.filter(isEveryday);
+  const tapeUnits = units.filter(({ symbol }) => ['ft', 'in', 'yd', 'm', 'cm', 'mm'].includes(symbol));
+  const numbers = [...CARDINALS[locale], ...SCALES[locale], ...DENOMINATOR_WORDS[locale]];
+  const operators = [ROLE_WORDS.plus, ROLE_WORDS.minus, ROLE_WORDS.times];
+  return [
+    ...[...tapeUnits, ...units].flatMap(({ words }) => words[locale].slice(0, 2).reverse()),
+    ...numbers.flatMap(([, ...forms]) => forms),
+    ...operators.map((row) => row[locale]),
+    ...(locale === 'en'
+      ? [ROLE_WORDS.squareBefore.en, ROLE_WORDS.cubicBefore.en]
+      : [ROLE_WORDS.squareAfter.es, ROLE_WORDS.cubicAfter.es]),
+    ...tapeUnits.map(({ symbol }) => symbol),
+  ].flatMap((spellings) => spellings.split('|'));
+}
+
+const sortedLetters = (word: string): string => [...word].sort().join('');
+
+/** Two letters that changed places count as one slip. */
+function slipsBetween(written: string, word: string): number {
+  const edits = distance(written, word);
+  return edits === 2 && sortedLetters(written) === sortedLetters(word) ? 1 : edits;
+}
+
+function nearestWord(written: string, preferred: Locale): string | undefined {
+  let nearest: string | undefined;
+  let fewest = written.length > 5 ? 3 : Math.min(written.length, 2);
+  for (const locale of new Set([preferred, ...LOCALES])) {
+    for (const word of suggestibleWords(locale)) {
+      const slips = slipsBetween(written, fold(word));
+      if (slips < fewest) [nearest, fewest] = [word, slips];
+    }
+  }
+  return nearest;
+}
+
+function refuseUnknown(cursor: Cursor, token: Token, suggests: boolean): never {
+  const written = fold(shortened(token.text));
+  const word = suggests && (SOUNDALIKES.get(written) ?? nearestWord(written, cursor.options.settings.locale));
+  if (word) cursor.refuse({ code: 'misspeltWord', word }, token, [cursor.reading(token, word)]);
+  return cursor.refuse({ code: 'unknownWord', word: shortened(token.text) }, token);
+}
+
+/** An unknown word is named before anything is worked out, with a guess at it unless the text is plainly talk. */
+export function refuseUnknownWords(cursor: Cursor): void {
+  const unknown = cursor.tokens.filter(({ type, meaning }) => type === 'word' && meaning === NO_MEANING);
+  if (unknown.length === 0) return;
+  const telling = cursor.tokens.filter((token) => startsNumber(token) || token.meaning.unit);
+  refuseUnknown(cursor, unknown[0], telling.length >= unknown.length);
+}
+
+function refuseSecondNumber(cursor: Cursor, first: Token, second: Token): never {
+  const span = { start: first.start, end: second.end };
+  const grouped = /^\d{1,3}\s\d{3}\b/.test(cursor.quote(span));
+  return cursor.refuse(
+    { code: 'twoNumbers' },
+    span,
+    grouped ? [cursor.reading(span, first.text + second.text)] : undefined,
+  );
+}
+
+/** Says why no rule could take the token at the cursor. */
+export function refuseHere(cursor: Cursor): never {
+  const [before, token, after] = [cursor.peek(-1), cursor.peek(), cursor.peek(1)];
+  if (cursor.done) cursor.refuse({ code: 'numberMissing' }, before);
+  if (cursor.has('close') && !cursor.has('open', -1)) cursor.refuse({ code: 'unpairedBracket' }, token);
+  if (token.text === ':' && startsNumber(before) && startsNumber(after)) {
+    cursor.refuse({ code: 'clockTime' }, { start: before.start, end: after.end });
+  }
+  // A phone turns two hyphens into one long dash, and `5--3` is 8.
+  if (token.text === '—') cursor.ask({ code: 'twoValues' }, token, ['-', '- -']);
+  if (startsNumber(token) && startsNumber(before)) refuseSecondNumber(cursor, before, token);
+  if (token.meaning.unit && !before.meaning.unit && !startsNumber(before))
+    cursor.refuse({ code: 'numberMissing' }, token);
+  return cursor.refuse({ code: 'outOfPlace', word: shortened(cursor.quote(token)) }, token);
+}

@@ -1,0 +1,73 @@
+import type { Span } from '../errors';
+import { ONE } from '../numbers/real';
+import { FOOT, INCH } from '../tape/marks';
+import { parseUnit, type Unit } from '../units/unit';
+import { readAmount, type Amount } from './amount';
+import type { Cursor } from './cursor';
+import { fractionOf, fractionText, isTapeFraction } from './fractions';
+import { isMark, readUnit } from './unitPhrase';
+
+/** One number of a measure, with its unit if it was given one. */
+export interface Part extends Span {
+  readonly amount: Amount;
+  readonly unit: Unit | null;
+  /** Its unit is `'` or `"`. */
+  readonly marked: boolean;
+}
+
+export const METRE = parseUnit('m');
+
+/** After degrees, the marks for feet and inches and the words for times are minutes and seconds of arc. */
+const IN_AN_ANGLE = new Map([
+  [FOOT, parseUnit('arcmin')],
+  [INCH, parseUnit('arcs')],
+  [parseUnit('min'), parseUnit('arcmin')],
+  [parseUnit('s'), parseUnit('arcs')],
+]);
+
+/** "Of an inch", "de pulgada", or RPL's `_in`. */
+function readLinkedUnit(cursor: Cursor): Unit | null {
+  if (cursor.peek().text === '_') cursor.take();
+  else cursor.skip('of');
+  const beforeUnit = cursor.peek(1).meaning.unit || cursor.has('squareBefore', 1) || cursor.has('cubicBefore', 1);
+  if (beforeUnit) cursor.skip('article');
+  return readUnit(cursor);
+}
+
+/** A stacked fraction that is copied from a drawing loses its space: 3 1/2″ comes as `31/2"`. */
+function askIfRunTogether(cursor: Cursor, { whole, fraction }: Amount, span: Span): void {
+  if (!fraction || whole !== undefined || !cursor.options.typed) return;
+  const { numerator, denominator } = fraction;
+  if (Number(numerator) < 2 * Number(denominator)) return;
+  const mixed = [1, 2]
+    .filter((length) => length < numerator.length && numerator.at(-length) !== '0')
+    .map((length) => ({ front: numerator.slice(0, -length), rest: fractionOf(numerator.slice(-length), denominator) }))
+    .filter(({ rest }) => isTapeFraction(rest))
+    .map(({ front, rest }) => `${front} ${fractionText(rest)}`);
+  if (mixed.length === 0) return;
+  const quotient = `${numerator} ÷ ${denominator}`;
+  cursor.ask({ code: 'twoValues' }, span, [...mixed, cursor.reading(span, `(${quotient})`, quotient)]);
+}
+
+/** `after` is the unit of the part before, if there is one. */
+export function readPart(cursor: Cursor, after?: Unit): Part | null {
+  const { start } = cursor.peek();
+  const amount = readAmount(cursor);
+  if (!amount) return null;
+  const { end } = cursor.peek(-1);
+  const marked = isMark(cursor.peek());
+  let unit = cursor.tryTo(readLinkedUnit);
+  if (unit && after?.angle === 1 && (marked || unit.dims[0] === 0)) unit = IN_AN_ANGLE.get(unit) ?? unit;
+  if (unit === INCH) askIfRunTogether(cursor, amount, { start, end });
+  return { amount, unit, marked, start, end: cursor.peek(-1).end };
+}
+
+/** One of a unit goes unsaid in "inch and a half" and "metro ochenta". */
+export function readUnsaidOne(cursor: Cursor): Part | null {
+  const { start, meaning } = cursor.peek();
+  const unit = meaning.singular ? readUnit(cursor) : null;
+  const goesOn = cursor.has('and') || (unit === METRE && cursor.peek().meaning.cardinal !== undefined);
+  return unit && goesOn
+    ? { amount: { value: ONE, whole: '1' }, unit, marked: false, start, end: cursor.peek(-1).end }
+    : null;
+}

@@ -1,0 +1,46 @@
+import type { Span } from '../errors';
+
+/** A run of the text, with its marks, dashes and glyphs in their plain forms. */
+export interface Piece extends Span {
+  readonly type: 'digits' | 'word' | 'glyphFraction' | 'superscript' | 'symbol' | 'end';
+  readonly text: string;
+  /** A space stands before it. */
+  readonly spaced: boolean;
+}
+
+const LOOKALIKES = { "'": '’‘′‵´`ʹʼ‛', '"': '”“″‶„ʺ˝〃', '-': '–−‐‑‒', '°': 'º˚', '·': '⋅∙•', '/': '∕' };
+const PLAIN_FORMS = new Map(
+  Object.entries(LOOKALIKES).flatMap(([plain, others]) => [...others].map((other) => [other, plain] as const)),
+);
+const FULL_WIDTH = /[！-～]/;
+
+/** One character for one, so that offsets still point into the text as it was given. */
+const plainForm = (character: string): string =>
+  PLAIN_FORMS.get(character) ?? (FULL_WIDTH.test(character) ? character.normalize('NFKC') : character);
+
+/** Space, then digits, a word (less an abbreviation's point), a fraction glyph, a superscript or a sign. */
+const PIECE =
+  /([\s\p{Cf}]*)(?:((?:\d+|\.\d+)(?:[.,]\d+)*(?:\.?[eE][+-]?\d+)?)|([\p{L}°][\p{L}\p{M}°∞]*(?:'\p{L}+)?)(?:\.(?!\d))?|([¼-¾⅐-⅞]|[⁰¹²³⁴-⁹]+(?:[/⁄][₀-₉]+|⁄\d+))|(⁻?[⁰¹²³⁴-⁹]+)|(''|->|\*\*|[^\s\p{Cf}]))/uy;
+
+const withoutGlyphs = (text: string): string => text.normalize('NFKC').replace('⁄', '/').replace('−', '-');
+
+export function scan(source: string): Piece[] {
+  const text = source.replace(/[^ -_a-~]/g, plainForm);
+  const pieces: Piece[] = [];
+  PIECE.lastIndex = 0;
+  for (let match = PIECE.exec(text); match; match = PIECE.exec(text)) {
+    const { 1: space, 2: digits, 3: word, 4: fraction, 5: superscript, 6: symbol } = match;
+    pieces.push({
+      type: digits ? 'digits' : word ? 'word' : fraction ? 'glyphFraction' : superscript ? 'superscript' : 'symbol',
+      text: digits ?? word ?? withoutGlyphs(fraction ?? superscript ?? symbol),
+      start: match.index + space.length,
+      end: PIECE.lastIndex,
+      spaced: space !== '',
+    });
+  }
+  return pieces;
+}
+
+/** A word without its capitals and accents. */
+export const fold = (word: string): string =>
+  (/[^ -~]/.test(word) ? word.normalize('NFD').replace(/\p{M}/gu, '') : word).toLowerCase();

@@ -1,0 +1,149 @@
+import { attempt, CalcError, type Reading, type Span } from '../errors';
+import { isLength } from '../tape/readout';
+import { add, divide, multiply, subtract } from '../units/arithmetic';
+import { formatQuantity } from '../units/format';
+import { quantityOf } from '../units/quantity';
+import type { Unit } from '../units/unit';
+import type { Quantity } from '../value';
+import type { Cursor } from './cursor';
+import { refuseHere } from './faults';
+import { readOperand, worked, type Operand } from './operand';
+import type { Token } from './tokens';
+
+/** A bare number beside a length. In `4 x 8 ft` it may count four boards, or be the short side of a sheet. */
+interface Doubt {
+  readonly number: Span;
+  readonly operator: Span;
+  readonly unit: Unit;
+}
+
+/** One reading of a request, which takes every doubtful number the same way. */
+interface Pass {
+  readonly cursor: Cursor;
+  readonly asSides: boolean;
+  readonly doubts: Doubt[];
+}
+
+const sideUnit = ({ parts, value }: Operand): Unit | undefined => (parts && isLength(value) ? value.unit : undefined);
+
+const isBare = ({ value, percent }: Operand): boolean => value.kind === 'real' && !percent;
+
+/** `13 x 7 1/4"` and `3 x 5' 6"` are how a cut list counts its pieces, and nobody gives a side as `π` or `1/2`. */
+function isPlainlyCount(number: Operand, length: Operand): boolean {
+  const amount = number.parts?.[0].amount;
+  if (!amount) return true;
+  if (amount.fraction) return amount.whole === undefined && !length.parts?.[0].marked;
+  return amount.whole !== undefined && length.value.kind === 'unit' && length.value.tape === true;
+}
+
+/** Gives the bare sides of a size their unit: "10 by 12 feet" is an area. Operator `n` stands after operand `n`. */
+function withSides(pass: Pass, operands: readonly Operand[], operators: readonly Token[]): Quantity[] {
+  const units = operands.map(sideUnit);
+  const lend = (from: number, to: number, certain: boolean): void => {
+    const unit = units[from];
+    if (!unit || units[to] || !isBare(operands[to]) || operators[to - 1]?.meaning.roles.has('divide')) return;
+    if (!certain) pass.doubts.push({ number: operands[to], operator: operators[Math.min(from, to)], unit });
+    if (certain || pass.asSides) units[to] = unit;
+  };
+  for (let at = operators.length - 1; at >= 0; at--) {
+    const { roles } = operators[at].meaning;
+    if (roles.has('by')) lend(at + 1, at, true);
+    else if (roles.has('cross') && !isPlainlyCount(operands[at], operands[at + 1])) lend(at + 1, at, false);
+  }
+  operators.forEach(({ meaning }, at) => meaning.roles.has('by') && lend(at, at + 1, false));
+  return operands.map(({ value }, at) =>
+    value.kind === 'real' && units[at] ? quantityOf(value.magnitude, units[at]) : value,
+  );
+}
+
+const isProductSign = (cursor: Cursor): boolean =>
+  cursor.has('times') || cursor.has('cross') || cursor.has('divide') || cursor.has('by');
+
+/** `12 ft/3/4` */
+function askIfSlashesChain(cursor: Cursor): void {
+  if (!cursor.hasTight('/') || !cursor.hasTight('/', 2) || cursor.peek(4).meaning.unit) return;
+  const [slash, first, , second] = [0, 1, 2, 3].map((ahead) => cursor.peek(ahead));
+  if (first.type !== 'digits' || second.type !== 'digits') return;
+  const choices = [`÷ (${first.text}/${second.text})`, `÷ ${first.text} ÷ ${second.text}`];
+  cursor.ask({ code: 'twoValues' }, { start: slash.start, end: second.end }, choices);
+}
+
+function readProduct(pass: Pass, depth: number): Operand {
+  const { cursor } = pass;
+  const nesting = { depth, readSum: (deeper: number) => readSum(pass, deeper).value };
+  const first = readOperand(cursor, nesting);
+  if (!isProductSign(cursor)) return first;
+
+  const operands = [first];
+  const operators: Token[] = [];
+  while (isProductSign(cursor)) {
+    askIfSlashesChain(cursor);
+    operators.push(cursor.take());
+    operands.push(readOperand(cursor, nesting));
+  }
+  return worked(cursor.spanFrom(first), () =>
+    withSides(pass, operands, operators).reduce((product, value, at) =>
+      operators[at - 1].meaning.roles.has('divide') ? divide(product, value) : multiply(product, value),
+    ),
+  );
+}
+
+function readSum(pass: Pass, depth: number): Operand {
+  const { cursor } = pass;
+  const first = readProduct(pass, depth);
+  let total = first;
+  while (cursor.has('plus') || cursor.has('minus')) {
+    const tight = cursor.hasTight('-');
+    const operate = cursor.has('plus') ? add : subtract;
+    const sign = cursor.take();
+    const left = total.value;
+    const { value, percent, parts } = readProduct(pass, depth);
+    // "Plus 10%" adds a tenth of what stands before it.
+    total = worked(cursor.spanFrom(first), () =>
+      operate(left, percent && !first.percent ? multiply(left, value) : value),
+    );
+    // `10'-12'` is a range, or a slip for `10'-12"`, far more often than it is minus two feet.
+    if (tight && parts && isLength(value) && total.value.magnitude.isNegative()) {
+      cursor.refuse({ code: 'unitRepeated' }, total, [
+        cursor.reading(sign, ' - ', formatQuantity(total.value, cursor.options.settings)),
+      ]);
+    }
+  }
+  return total;
+}
+
+function rewritten(cursor: Cursor, edits: readonly (Span & { text: string })[], result: Quantity): Reading {
+  const lastFirst = [...edits].sort((one, other) => other.start - one.start);
+  return {
+    label: formatQuantity(result, cursor.options.settings),
+    text: lastFirst.reduce((text, edit) => text.slice(0, edit.start) + edit.text + text.slice(edit.end), cursor.text),
+  };
+}
+
+/**
+ * Works out all of a cursor's tokens, and hands the result to `finish`. A sum with a doubtful bare number is worked both
+ * ways, and the person is asked only if both make sense.
+ */
+export function workOut(cursor: Cursor, finish: (sum: Operand) => Operand): Operand {
+  const run = (pass: Pass): Operand => {
+    cursor.at = 0;
+    const sum = readSum(pass, 0);
+    return cursor.done ? finish(sum) : refuseHere(cursor);
+  };
+  const counting: Pass = { cursor, asSides: false, doubts: [] };
+  const sizing: Pass = { cursor, asSides: true, doubts: [] };
+  const counted = attempt(() => run(counting));
+  const sized = counting.doubts.length > 0 ? attempt(() => run(sizing)).result : undefined;
+  if (counted.problem) {
+    if (sized && counted.problem.kind === 'incompatibleUnits') return sized;
+    throw new CalcError(counted.problem);
+  }
+  if (!sized) return counted.result;
+
+  const times = counting.doubts.map(({ operator: { start, end } }) => ({ start, end, text: '*' }));
+  const units = sizing.doubts.map(({ number: { end }, unit }) => ({ start: end, end, text: ` ${unit.label} ` }));
+  return cursor.ask({ code: 'countOrSize' }, counting.doubts[0].number, [
+    rewritten(cursor, times, counted.result.value),
+    rewritten(cursor, units, sized.value),
+  ]);
+}

@@ -1,0 +1,105 @@
+import { findNamedUnit, namedUnit } from '../units/catalog';
+import { findConstant } from '../units/constants';
+import { parseUnit } from '../units/unit';
+import { scan, type Piece } from './scan';
+import { isEveryday, NO_MEANING, phraseAt, type Meaning } from './vocabulary';
+import { DOUBTFUL_SYMBOLS, TYPED_SYMBOLS } from './words/units';
+
+/** A number, a sign, or a word or phrase with all that it can mean. */
+export interface Token extends Piece {
+  readonly meaning: Meaning;
+}
+
+const tokenOf = ({ type, text, start, end, spaced }: Piece, meaning: Meaning): Token => ({
+  type,
+  text,
+  start,
+  end,
+  spaced,
+  meaning,
+});
+
+export const endToken = (at: number): Token =>
+  tokenOf({ type: 'end', text: '', start: at, end: at, spaced: true }, NO_MEANING);
+
+/** A symbol in its exact case is that unit, unless it is more likely an everyday one in capitals: `PT`, `Mm`. */
+function withExactCase(word: string, meaning: Meaning, typed: boolean): Meaning {
+  const meant = typed && TYPED_SYMBOLS.get(word);
+  if (meant) return { ...meaning, unit: parseUnit(meant).factors, doubts: undefined };
+  const named = findNamedUnit(word);
+  if (!named) return meaning === NO_MEANING ? constantNamed(word) : meaning;
+  if (typed && meaning.unit && !isEveryday(named) && /^[A-Z]/.test(word)) return meaning;
+  const doubts = typed ? DOUBTFUL_SYMBOLS.get(word)?.map(namedUnit) : undefined;
+  const unchanged = meaning.unit?.length === 1 && meaning.unit[0].named === named && doubts === meaning.doubts;
+  return unchanged ? meaning : { ...meaning, unit: [{ named, power: 1 }], doubts };
+}
+
+function constantNamed(name: string): Meaning {
+  const constant = findConstant(name)?.quantity;
+  return constant ? { ...NO_MEANING, constant } : NO_MEANING;
+}
+
+/** `10ftx12ft` */
+function splitAtCross(piece: Piece, typed: boolean): Token[] | null {
+  if (!/.[xX]$/.test(piece.text)) return null;
+  const seam = piece.start + piece.text.length - 1;
+  const unit = { ...piece, text: piece.text.slice(0, -1), end: seam };
+  const cross = { ...piece, text: 'x', start: seam, spaced: false };
+  const meaning = withExactCase(unit.text, phraseAt([unit], 0).meaning, typed);
+  return meaning.unit ? [tokenOf(unit, meaning), tokenOf(cross, phraseAt([cross], 0).meaning)] : null;
+}
+
+function lookUp(text: string, typed: boolean): Token[] {
+  const pieces = scan(text);
+  const tokens: Token[] = [];
+  for (let at = 0; at < pieces.length; at++) {
+    const piece = pieces[at];
+    let { meaning, last } = phraseAt(pieces, at);
+    const after = pieces[at + 1];
+    if (piece.type === 'word' && last === at && after?.type === 'digits' && !after.spaced) {
+      const numbered = constantNamed(piece.text + after.text);
+      if (numbered.constant) [meaning, last] = [numbered, at + 1];
+    }
+
+    if (last > at) {
+      const { end } = pieces[(at = last)];
+      tokens.push(tokenOf({ ...piece, type: 'word', text: text.slice(piece.start, end), end }, meaning));
+    } else if (piece.type === 'word') {
+      meaning = withExactCase(piece.text, meaning, typed);
+      tokens.push(...((meaning === NO_MEANING && splitAtCross(piece, typed)) || [tokenOf(piece, meaning)]));
+    } else {
+      tokens.push(tokenOf(piece, meaning));
+    }
+  }
+  return tokens;
+}
+
+/** The hyphens of "two-and-a-half" and "16-ft" are spelling, and say nothing. */
+function isSpellingHyphen(hyphen: Token, at: number, tokens: readonly Token[]): boolean {
+  if (hyphen.text !== '-' || hyphen.spaced || at === 0) return false;
+  const [before, after] = [tokens[at - 1], tokens[at + 1]];
+  if (after?.type !== 'word' || after.spaced) return false;
+  const { unit, cardinal, scale, denominator, singular, roles } = after.meaning;
+  if (before.type !== 'word')
+    return before.type !== 'symbol' && Boolean(unit || (denominator && !singular) || roles.has('and'));
+  return (
+    !before.meaning.constant &&
+    Boolean(unit || cardinal || scale || denominator || roles.has('and') || roles.has('article') || roles.has('of'))
+  );
+}
+
+/** `mil` is a thousand among Spanish numbers or before a unit, and otherwise a thousandth of an inch. */
+function settleMil(token: Token, at: number, tokens: readonly Token[]): Token {
+  const { meaning } = token;
+  if (!meaning.scale || !meaning.unit) return token;
+  const before = tokens[at - 1];
+  const after = tokens[at + 1]?.meaning ?? NO_MEANING;
+  const leads = after.cardinal !== undefined || (after.unit !== undefined && !after.roles.has('convert'));
+  const follows = !before || (before.meaning.locale === 'es' && !before.meaning.roles.has('convert'));
+  return tokenOf(token, leads || follows ? { ...meaning, unit: undefined } : { ...meaning, scale: undefined });
+}
+
+export const tokenize = (text: string, typed: boolean): Token[] =>
+  lookUp(text, typed)
+    .filter((token, at, tokens) => !isSpellingHyphen(token, at, tokens))
+    .map(settleMil);

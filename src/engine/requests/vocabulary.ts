@@ -1,0 +1,142 @@
+import { PI } from '../numbers/real';
+import { LOCALES, type Locale } from '../settings';
+import { NAMED_UNITS } from '../units/catalog';
+import { CONSTANTS } from '../units/constants';
+import type { Factor, NamedUnit } from '../units/factors';
+import { parseUnit } from '../units/unit';
+import { realValue, type Quantity } from '../value';
+import { fold, scan, type Piece } from './scan';
+import { CARDINALS, DENOMINATOR_WORDS, SCALES } from './words/numbers';
+import { ROLE_WORDS, type Role } from './words/roles';
+import { CONSTANT_WORDS, UNIT_SHORTHAND } from './words/units';
+
+/** Everything that a word, phrase or sign can mean. */
+export interface Meaning {
+  readonly roles: ReadonlySet<Role>;
+  readonly locale?: Locale;
+  readonly cardinal?: number;
+  readonly scale?: number;
+  readonly denominator?: number;
+  readonly unit?: readonly Factor[];
+  /** The units that it could be, where only its case would tell. */
+  readonly doubts?: readonly NamedUnit[];
+  /** A denominator or a unit's full name, in the singular. */
+  readonly singular?: boolean;
+  readonly constant?: Quantity;
+}
+
+export const NO_MEANING: Meaning = { roles: new Set() };
+
+/** A tree of phrases, one piece to a branch. */
+interface Branch {
+  meaning: Meaning;
+  next?: Map<string, Branch>;
+}
+
+const EVERYDAY_PREFIXES = ['', 'k', 'c', 'm', 'M', 'G'];
+
+export const isEveryday = ({ prefix }: NamedUnit): boolean => EVERYDAY_PREFIXES.includes(prefix);
+
+const isHyphenInPhrase = (pieces: readonly Piece[], at: number): boolean =>
+  pieces[at].text === '-' && !pieces[at].spaced && pieces[at - 1]?.type === 'word' && pieces[at + 1]?.type === 'word';
+
+/** A space counts only beside digits, where it tells `3rd` from `3 rd`. */
+function keyOf(pieces: readonly Piece[], at: number, first: number): string {
+  const { type, text, spaced } = pieces[at];
+  const apart = at > first && spaced && (type === 'digits' || pieces[at - 1].type === 'digits');
+  return (apart ? ' ' : '') + (type === 'word' ? fold(text) : text);
+}
+
+function branchFor(root: Branch, phrase: string): Branch {
+  const pieces = scan(phrase);
+  return pieces.reduce((branch, _, at) => {
+    if (isHyphenInPhrase(pieces, at)) return branch;
+    const key = keyOf(pieces, at, 0);
+    const next = (branch.next ??= new Map()).get(key) ?? { meaning: NO_MEANING };
+    branch.next.set(key, next);
+    return next;
+  }, root);
+}
+
+/** A sense that a phrase already has is kept, so the order of teaching settles any clash. */
+function teach(root: Branch, spellings: string, senses: Partial<Meaning>, role?: Role): void {
+  for (const phrase of spellings.split('|')) {
+    const branch = branchFor(root, phrase);
+    const { roles } = branch.meaning;
+    branch.meaning = { ...senses, ...branch.meaning, roles: role ? new Set([...roles, role]) : roles };
+  }
+}
+
+function teachWords(root: Branch): void {
+  for (const [role, row] of Object.entries(ROLE_WORDS) as [Role, Record<string, string>][]) {
+    for (const [language, spellings] of Object.entries(row)) {
+      teach(root, spellings, { locale: LOCALES.find((locale) => locale === language) }, role);
+    }
+  }
+  for (const locale of LOCALES) {
+    for (const [cardinal, spellings] of CARDINALS[locale]) teach(root, spellings, { cardinal, locale });
+    for (const [scale, spellings] of SCALES[locale]) teach(root, spellings, { scale, locale });
+    for (const [denominator, singular, plural] of DENOMINATOR_WORDS[locale]) {
+      teach(root, singular, { denominator, singular: true });
+      teach(root, plural, { denominator });
+    }
+  }
+}
+
+function teachUnits(root: Branch): void {
+  for (const [source, spellings] of Object.entries(UNIT_SHORTHAND)) {
+    teach(root, spellings, { unit: parseUnit(source).factors });
+  }
+  const byLetters = new Map<string, Set<NamedUnit>>();
+  for (const named of NAMED_UNITS) {
+    const unit = [{ named, power: 1 }];
+    for (const words of Object.values(named.words)) {
+      // "Times the speed of light" would swallow an operator.
+      const names = words.filter((word) => !root.next?.get(word.split(' ')[0])?.meaning.roles.has('times'));
+      for (const name of names) teach(root, name, { unit, singular: name === words[0] });
+    }
+    for (const symbol of isEveryday(named) ? [named.symbol, ...named.spellings] : []) {
+      if (symbol.length > 1)
+        byLetters.set(fold(symbol), (byLetters.get(fold(symbol)) ?? new Set<NamedUnit>()).add(named));
+    }
+  }
+  for (const [letters, [named, ...others]] of byLetters) {
+    if (branchFor(root, letters).meaning.unit) continue;
+    teach(root, letters, { unit: [{ named, power: 1 }], doubts: others.length > 0 ? [named, ...others] : undefined });
+  }
+}
+
+function teachConstants(root: Branch): void {
+  teach(root, 'π|pi', { constant: realValue(PI) });
+  for (const { name, title, quantity } of CONSTANTS) {
+    for (const spellings of [title.en, title.es, CONSTANT_WORDS[name]]) {
+      if (spellings) teach(root, spellings, { constant: quantity });
+    }
+  }
+}
+
+let built: Branch | undefined;
+
+/** Both languages at once, since crews mix them. It is built on first use, to keep it out of the app's start. */
+function vocabulary(): Branch {
+  if (!built) {
+    built = { meaning: NO_MEANING };
+    for (const teachSome of [teachWords, teachUnits, teachConstants]) teachSome(built);
+  }
+  return built;
+}
+
+/** The longest phrase that starts at a piece, and the last piece in it. */
+export function phraseAt(pieces: readonly Piece[], first: number): { meaning: Meaning; last: number } {
+  const found = { meaning: NO_MEANING, last: first };
+  let branch: Branch | undefined = vocabulary();
+  for (let at = first; branch?.next && at < pieces.length; at++) {
+    if (at > first && isHyphenInPhrase(pieces, at)) continue;
+    branch = branch.next.get(keyOf(pieces, at, first));
+    if (branch && branch.meaning !== NO_MEANING) {
+      found.meaning = branch.meaning;
+      found.last = at;
+    }
+  }
+  return found;
+}
