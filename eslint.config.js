@@ -24,6 +24,8 @@ const iteratorHelper = {
 module.exports = defineConfig([
   { ignores: ['dist', '**/.expo', 'android', 'ios', 'test-results'] },
   expo,
+  // tsc checks this, and allows a class-like pair of a value and a type.
+  { rules: { '@typescript-eslint/no-redeclare': 'off' } },
   { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   {
     files: ['index.tsx', 'src/**/*.{ts,tsx}'],

@@ -51,6 +51,8 @@ export interface Outcome {
   readonly state: CalcState;
   /** None for a key that only types; two where an operator first enters what was being typed. */
   readonly steps: readonly Step[];
+  /** The state between two steps, so that Undo can take them back one at a time. */
+  readonly entered?: CalcState;
   /** Its span, if any, marks a part of `state.entry.text`. */
   readonly error: Problem | null;
   /** The line ran `DRAW`. */

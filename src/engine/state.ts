@@ -76,8 +76,10 @@ export interface MenuPlace {
 export interface CalcState extends Memory {
   readonly entry: Entry;
   readonly form: InputForm | null;
-  /** The values with which each form last ran, by the name of its command or program. */
+  /** The values with which each form last ran, by the name of its command or program, newest first. */
   readonly lastInputs: readonly { readonly name: string; readonly values: readonly Value[] }[];
+  /** Level 1 as the last form left it, so that opening that form again does not feed it its own result. */
+  readonly formResult: Value | null;
   readonly menus: Readonly<Record<Mode, MenuPlace>>;
   /** The list of menus stands open in the display's place. */
   readonly choosingMenu: boolean;
@@ -97,6 +99,7 @@ export const FRESH_STATE: CalcState = {
   entry: EMPTY_ENTRY,
   form: null,
   lastInputs: [],
+  formResult: null,
   menus: { ft: { id: 'BUILD', page: 0 }, rpl: { id: 'ALG', page: 0 } },
   choosingMenu: false,
 };

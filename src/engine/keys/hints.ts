@@ -1,1 +1,2 @@
-export type KeyHint = never;
+export type KeyHint =
+  { code: 'formIsOpen' } | { code: 'fieldIsEmpty' } | { code: 'oneValueToAField' } | { code: 'numberBeforeUnit' };

@@ -1,0 +1,39 @@
+import { findCommand } from '../commands/table';
+import type { Job } from '../job';
+import { readRequest } from '../requests/read';
+import { runCommand, runLine, runName } from '../rpl/run';
+import type { Memory } from '../state';
+import type { Turn } from '../turn';
+import { isBlank } from './entry';
+
+/** Runs a command, or else a variable as its bare name would. */
+export function runByName(name: string, turn: Turn, memory: Memory = turn.state): Job<void> {
+  return findCommand(name)
+    ? turn.run({ type: 'command', name }, runCommand(name, memory, turn.host), memory.stack)
+    : turn.run({ type: 'program', name }, runName(name, memory, turn.host), memory.stack);
+}
+
+function* enterRequest(turn: Turn): Job<void> {
+  const { entry, settings } = turn.state;
+  turn.begin({ type: 'entered', text: entry.text });
+  const request = readRequest(entry.text, { settings, typed: entry.typed });
+  if (request.type === 'command') yield* runByName(request.name, turn);
+  if (request.type === 'value')
+    turn.push({ type: request.workedOut ? 'workedOut' : 'entered', text: entry.text }, request.value);
+}
+
+const ONE_OBJECT = /^\s*(?:-?[\d.]\S*|'[^']*'|"[^"]*"|\{[^{}]*\}|«.*»)\s*$/s;
+
+function enterRpl(turn: Turn): Job<void> {
+  const { text } = turn.state.entry;
+  return turn.run(
+    { type: ONE_OBJECT.test(text) ? 'entered' : 'workedOut', text },
+    runLine(text, turn.state, turn.host),
+  );
+}
+
+/** Enters what is being typed, if anything. Text that fails stays in the entry line. */
+export function* enterLine(turn: Turn): Job<void> {
+  if (!isBlank(turn.state.entry)) yield* turn.state.settings.mode === 'ft' ? enterRequest(turn) : enterRpl(turn);
+  turn.clearEntry();
+}

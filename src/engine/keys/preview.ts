@@ -1,0 +1,27 @@
+import { attempt } from '../errors';
+import { fromEnd } from '../paged';
+import { readRequest } from '../requests/read';
+import { parseObject } from '../rpl/parse';
+import type { CalcState } from '../state';
+import { isQuantity, type Quantity, type Value } from '../value';
+import { isBlank } from './entry';
+
+/** A slash, point or operator that still waits for its digits. */
+const UNFINISHED = /(?: \d+\/| ?\.| ?[-+−×÷*/] ?)$/;
+const LONGEST_QUANTITY = 200;
+
+function typedValue({ entry, settings }: Pick<CalcState, 'entry' | 'settings'>): Value | undefined {
+  if (settings.mode === 'rpl') {
+    return entry.text.length > LONGEST_QUANTITY ? undefined : attempt(() => parseObject(entry.text)).result;
+  }
+  const { result } = attempt(() => readRequest(entry.text.replace(UNFINISHED, ''), { settings, typed: entry.typed }));
+  return result?.type === 'value' ? result.value : undefined;
+}
+
+/** What the tape and the unit column follow: the entry while it is typed, and level 1 otherwise. */
+export function shownQuantity(state: Pick<CalcState, 'entry' | 'settings' | 'stack' | 'form'>): Quantity | null {
+  const { entry, form, stack } = state;
+  const resting = form ? form.fields[form.focus].value : fromEnd(stack, 1);
+  const value = isBlank(entry) ? resting : typedValue(state);
+  return value && isQuantity(value) ? value : null;
+}

@@ -1,0 +1,96 @@
+import { CalcError, problemOf, type Problem } from './errors';
+import type { Job } from './job';
+import type { Action, Host, Outcome, Step } from './outcome';
+import { append, fromEnd, splitEnd, type Paged } from './paged';
+import { EMPTY_ENTRY, type CalcState, type Memory } from './state';
+import type { Value } from './value';
+
+const LEVELS_IN_A_STEP = 8;
+
+export interface Change {
+  readonly memory: Memory;
+  /** How many levels it removed, and how many it left in their place. */
+  readonly took: number;
+  readonly gave: number;
+  readonly messages: readonly string[];
+  readonly opensPlot: boolean;
+}
+
+export function topLevels(stack: Paged<Value>, count: number): Value[] {
+  const levels: Value[] = [];
+  for (let level = count; level >= 1; level--) {
+    const value = fromEnd(stack, level);
+    if (value) levels.push(value);
+  }
+  return levels;
+}
+
+/** One input on its way through the engine: the state so far, and the steps that led to it. */
+export class Turn {
+  private readonly steps: Step[] = [];
+  private opensPlot = false;
+  private entered?: CalcState;
+  /** What is being tried, so that a failure can be narrated too. */
+  private action: Action | null = null;
+
+  constructor(
+    public state: CalcState,
+    readonly host: Host,
+  ) {}
+
+  update(changes: Partial<CalcState>): void {
+    this.state = { ...this.state, ...changes };
+  }
+
+  begin(action: Action | null): void {
+    this.action = action;
+  }
+
+  /** What was being typed is now on the stack. */
+  clearEntry(): void {
+    this.update({ entry: EMPTY_ENTRY });
+    this.entered = this.state;
+  }
+
+  record(action: Action, took: readonly Value[], gave: readonly Value[], messages: readonly string[] = []): void {
+    this.steps.push({ action, took, gave, messages });
+    this.action = null;
+  }
+
+  push(action: Action, value: Value): void {
+    this.update({ stack: append(this.state.stack, [value]) });
+    this.record(action, [], [value]);
+  }
+
+  replace(level: number, value: Value): void {
+    const { rest, taken } = splitEnd(this.state.stack, level);
+    if (taken.length < level) throw new CalcError({ kind: 'tooFewArguments' });
+    this.update({ stack: append(rest, [value].concat(taken.slice(1))) });
+    this.record({ type: 'edited', level }, [taken[0]], [value]);
+  }
+
+  *run(action: Action, job: Job<Change>, before: Paged<Value> = this.state.stack): Job<void> {
+    this.begin(action);
+    const { memory, took, gave, messages, opensPlot } = yield* job;
+    const { stack, variables, slots, flags, settings, plot, seed, lastError } = memory;
+    this.update({ stack, variables, slots, flags, settings, plot, seed, lastError });
+    this.opensPlot ||= opensPlot;
+    const noted = (levels: Paged<Value>, count: number): Value[] =>
+      topLevels(levels, Math.min(count, LEVELS_IN_A_STEP));
+    this.record(action, noted(before, took), noted(stack, gave), messages);
+  }
+
+  done(): Outcome {
+    const { state, steps, opensPlot } = this;
+    return { state, steps, opensPlot, error: null, entered: steps.length > 1 ? this.entered : undefined };
+  }
+
+  failed(thrown: unknown): Outcome {
+    const { action, state } = this;
+    const found = problemOf(thrown);
+    const inEntry = action !== null && 'text' in action && action.text === state.entry.text;
+    const problem: Problem = inEntry ? found : { ...found, span: undefined };
+    if (action) this.steps.push({ action, took: [], gave: [], messages: [], problem });
+    return { ...this.done(), error: problem };
+  }
+}
