@@ -1,0 +1,82 @@
+import type { NameExpr } from '../expr';
+import { finish } from '../job';
+import { ONE } from '../numbers/real';
+import { isName, listValue, nameValue } from '../rpl/objects';
+import { realValue, type Value } from '../value';
+import { contentsOf } from './contents';
+import { defineCommand, type Command, type Machine } from './declare';
+import { anything, name, quantity, reference } from './readers';
+
+type Example = Command['example'];
+
+const names = (value: Value): string[] => (value.kind === 'list' ? value.items.map(name) : [name(value)]);
+
+function storeResult(variable: NameExpr, operator: string, operands: readonly Value[], machine: Machine): Value {
+  const result = finish(machine.apply(operator, operands));
+  machine.store(variable, result);
+  return result;
+}
+
+const withOperand = (operator: string, example: Example): Command =>
+  defineCommand({
+    name: `STO${operator}`,
+    takes: [anything, anything],
+    example,
+    run(left, right, machine) {
+      const variable = reference(isName(right) ? right : left);
+      const contents = contentsOf(variable, machine);
+      storeResult(variable, operator, isName(right) ? [left, contents] : [contents, right], machine);
+    },
+  });
+
+const byOne = (command: string, operator: string, example: Example): Command =>
+  defineCommand({
+    name: command,
+    takes: [reference],
+    example,
+    run: (variable, machine) =>
+      storeResult(variable, operator, [quantity(contentsOf(variable, machine)), realValue(ONE)], machine),
+  });
+
+const inPlace = (operator: string, example: Example): Command =>
+  defineCommand({
+    name: `S${operator}`,
+    takes: [reference],
+    example,
+    run: (variable, machine) => void storeResult(variable, operator, [contentsOf(variable, machine)], machine),
+  });
+
+export const STORE_COMMANDS: readonly Command[] = [
+  defineCommand({
+    name: 'STO',
+    takes: [anything, reference],
+    example: ["5 'A' STO A A *", ['25']],
+    run: (value, variable, machine) => machine.store(variable, value),
+  }),
+  defineCommand({
+    name: 'RCL',
+    takes: [reference],
+    example: ["« 2 * » 'TWICE' STO 'TWICE' RCL", ['« 2 * »']],
+    run: contentsOf,
+  }),
+  defineCommand({
+    name: 'PURGE',
+    takes: [names],
+    example: ["5 'A' STO 'A' PURGE A", ["'A'"]],
+    run: (unwanted, { globals }) => unwanted.forEach((variable) => globals.remove(variable)),
+  }),
+  withOperand('+', ["5 'A' STO 2 'A' STO+ A", ['7']]),
+  withOperand('-', ["5 'A' STO 'A' 2 STO- A", ['3']]),
+  withOperand('*', ["5 'A' STO 2 'A' STO* A", ['10']]),
+  withOperand('/', ["5 'A' STO 'A' 2 STO/ A", ['2.5']]),
+  byOne('INCR', '+', ["5 'A' STO 'A' INCR", ['6']]),
+  byOne('DECR', '-', ["5 'A' STO 'A' DECR", ['4']]),
+  inPlace('NEG', ["5 'A' STO 'A' SNEG A", ['-5']]),
+  inPlace('INV', ["5 'A' STO 'A' SINV A", ['0.2']]),
+  defineCommand({
+    name: 'VARS',
+    takes: [],
+    example: ["1 'A' STO 2 'B' STO VARS", ['{ B A }']],
+    run: ({ globals }) => listValue(globals.variables.map((variable) => nameValue(variable.name))),
+  }),
+];

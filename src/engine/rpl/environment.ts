@@ -1,0 +1,78 @@
+import type { NameExpr } from '../expr';
+import type { Settings } from '../settings';
+import type { Memory } from '../state';
+import type { Value } from '../value';
+import { Globals } from './globals';
+import { localOf, type Local, type Scope } from './locals';
+import type { Registers } from './machine';
+import { unlabelled } from './objects';
+
+/** The variables, locals and modes of a running line. */
+export class Environment {
+  readonly globals: Globals;
+  readonly messages: string[] = [];
+  registers: Registers;
+  settings: Settings;
+  opensPlot = false;
+  /** The locals that every program sees, by name, the innermost last. */
+  private readonly shared = new Map<string, Local[]>();
+
+  constructor({ variables, slots, flags, settings, plot, seed, lastError }: Memory) {
+    this.globals = new Globals(variables);
+    this.registers = { slots, flags, settings, plot, seed, lastError };
+    this.settings = settings;
+  }
+
+  change(registers: Partial<Registers>): void {
+    this.registers = { ...this.registers, ...registers };
+    this.settings = this.registers.settings;
+  }
+
+  recall(name: string | NameExpr): Value | undefined {
+    return this.localNamed(name)?.value ?? this.globals.get(typeof name === 'string' ? name : name.name);
+  }
+
+  store(name: string | NameExpr, value: Value): void {
+    const local = this.localNamed(name);
+    if (local) local.value = unlabelled(value);
+    else this.globals.set(typeof name === 'string' ? name : name.name, unlabelled(value));
+  }
+
+  openLocal(name: string, value: Value, outer: Scope, isShared: boolean = name[0] === '←'): Local {
+    const local: Local = { name, value, outer };
+    if (isShared && !this.shared.get(name)?.push(local)) this.shared.set(name, [local]);
+    return local;
+  }
+
+  /** Ends the locals from `inner` out to `outer`, which stays, and gives that. */
+  closeLocals(inner: Scope, outer: Scope): Scope {
+    for (let local = inner; local && local !== outer; local = local.outer) {
+      local.value = undefined;
+      const namesakes = this.shared.get(local.name);
+      if (namesakes?.at(-1) === local) namesakes.pop();
+    }
+    return outer;
+  }
+
+  /** Gives a way to put back everything that text in this scope could change. */
+  protected checkpoint(scope: Scope): () => void {
+    const { registers, opensPlot } = this;
+    const { variables } = this.globals;
+    const messageCount = this.messages.length;
+    const locals = [...this.shared.values()].flatMap((namesakes) => namesakes.slice(-1));
+    for (let local = scope; local; local = local.outer) locals.push(local);
+    const values = locals.map((local) => local.value);
+    return () => {
+      this.change(registers);
+      this.opensPlot = opensPlot;
+      this.globals.restore(variables);
+      this.messages.length = messageCount;
+      locals.forEach((local, index) => (local.value = values[index]));
+    };
+  }
+
+  protected localNamed(name: string | NameExpr): Local | undefined {
+    if (typeof name === 'string') return this.shared.get(name)?.at(-1);
+    return localOf(name) ?? this.localNamed(name.name);
+  }
+}

@@ -1,0 +1,69 @@
+import type { Expr, NameExpr } from '../expr';
+import type { ListValue, Value } from '../value';
+import { mapNames } from './foldExpr';
+import { algebraicValue, listValue } from './objects';
+
+export interface Local {
+  readonly name: string;
+  /** Gone once its `→` or `FOR` has ended. */
+  value: Value | undefined;
+  readonly outer: Scope;
+}
+
+/** The innermost of the locals that a piece of text can see. */
+export type Scope = Local | undefined;
+
+/** A name that goes on meaning its local wherever it is passed. */
+interface LocalName extends NameExpr {
+  readonly local?: Local;
+}
+
+export function findLocal(scope: Scope, name: string): Local | undefined {
+  let local = scope;
+  while (local && (local.name !== name || !local.value)) local = local.outer;
+  return local;
+}
+
+export const localOf = ({ name, local }: LocalName): Local | undefined => findLocal(local, name);
+
+function tiedTo(expr: Expr, localFor: (name: string) => Local | undefined): Expr {
+  return mapNames(expr, (name): LocalName => {
+    const local = localFor(name.name);
+    return local ? { ...name, local } : name;
+  });
+}
+
+const listsOfData = new WeakSet<ListValue>();
+
+function isData(value: Value): boolean {
+  if (value.kind !== 'list') return value.kind !== 'program' && value.kind !== 'algebraic';
+  if (!listsOfData.has(value) && value.items.every(isData)) listsOfData.add(value);
+  return listsOfData.has(value);
+}
+
+/** Ties an object to the locals around the place where it is written. */
+export function enclosed(value: Value, scope: Scope): Value {
+  if (!scope || isData(value)) return value;
+  if (value.kind === 'program') return { kind: 'program', body: { ...value.body, scope } };
+  if (value.kind === 'list') return listValue(value.items.map((item) => enclosed(item, scope)));
+  return value.kind === 'algebraic' ? algebraicValue(tiedTo(value.expr, (name) => findLocal(scope, name))) : value;
+}
+
+/** Algebra writes its results afresh, so their names are tied again to the locals that its arguments meant. */
+export function withLocalsOf(result: Value, args: readonly Value[]): Value {
+  if (result.kind !== 'algebraic' && result.kind !== 'list') return result;
+  const locals = new Map<string, Local>();
+  for (const arg of args) {
+    if (arg.kind !== 'algebraic') continue;
+    mapNames(arg.expr, (name) => {
+      const local = localOf(name);
+      if (local) locals.set(name.name, local);
+      return name;
+    });
+  }
+  const tied = (value: Value): Value => {
+    if (value.kind === 'list') return listValue(value.items.map(tied));
+    return value.kind === 'algebraic' ? algebraicValue(tiedTo(value.expr, (name) => locals.get(name))) : value;
+  };
+  return locals.size === 0 ? result : tied(result);
+}

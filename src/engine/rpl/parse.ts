@@ -1,0 +1,168 @@
+import { findCommand } from '../commands/table';
+import { failPastLimit } from '../errors';
+import { LIMITS } from '../limits';
+import type { AlgebraicValue, ListValue, ProgramValue, Quantity, Value } from '../value';
+import { withinLimits } from './extent';
+import { NUMBER, quantityLiteral } from './literals';
+import { isLocalName, nameFault } from './names';
+import { algebraicValue, listValue, nameValue, stringValue } from './objects';
+import { isConstant } from './operators';
+import { parseExpr } from './parseAlgebraic';
+import { commandValue, type Binding, type Instruction, type ProgramBody, type Word } from './program';
+import { standardSpelling } from './spellings';
+import { unescaped } from './strings';
+import { isStructureWord, Structures } from './structures';
+import { deeper, failSyntax, tokensOf, type Token } from './tokens';
+
+const QUANTITY = new RegExp(`^([-+]?${NUMBER})(?:_(.+))?$`);
+
+function quantityIn(word: Token): Quantity | undefined {
+  const parts = QUANTITY.exec(word.text);
+  return parts ? quantityLiteral(parts[1], parts[2], word) : undefined;
+}
+
+function nameIn(token: Token): string {
+  const word = token.text;
+  if (isLocalName(word)) return word;
+  const fault = nameFault(word);
+  if (fault === 'reserved') failSyntax({ code: 'reservedName', name: word }, token);
+  if (fault === 'tooLong') failSyntax({ code: 'nameRule' }, token);
+  failSyntax(/\d,/.test(word) ? { code: 'commaInNumber' } : { code: 'notAWord', word }, token);
+}
+
+class Parser {
+  private readonly origin = Symbol();
+  private readonly tokens: readonly Token[];
+  private position = 0;
+  /** The names of each `→` and `FOR` that stands open. */
+  private readonly locals: (readonly string[])[] = [];
+
+  constructor(
+    text: string,
+    private readonly isStored: (name: string) => boolean,
+  ) {
+    if (text.length > LIMITS.textLength) failPastLimit('textLength');
+    this.tokens = tokensOf(text)
+      .filter((token) => token.type !== 'comment')
+      .map((token) => (token.type === 'word' ? { ...token, text: standardSpelling(token.text) } : token));
+  }
+
+  /** Reads up to the `»` that closes `opener`, or with none to the end. */
+  body(depth: number, opener?: Token): ProgramBody {
+    const code: Instruction[] = [];
+    const structures = new Structures(code);
+    for (let token = this.nextIn(opener); token; token = this.nextIn(opener)) {
+      const { type, text, start, end } = token;
+      if (type !== 'word') {
+        code.push({ op: 'push', start, end, value: withinLimits(this.object(token, depth)) });
+      } else if (text === '→') {
+        code.push(this.binding(token, depth));
+      } else if (isStructureWord(text)) {
+        structures.add(text, token, this.counter(token));
+      } else {
+        code.push(this.word(token));
+      }
+    }
+    structures.finish();
+    return { code, origin: this.origin };
+  }
+
+  /** The next token, or nothing once the bracket has closed. */
+  private nextIn(opener?: Token): Token | undefined {
+    const token = this.tokens.at(this.position++);
+    if (!opener) return token;
+    const closer = opener.type === '{' ? '}' : '»';
+    if (!token) failSyntax({ code: 'neverClosed', opener: opener.type, closer }, opener);
+    return token.type === closer ? undefined : token;
+  }
+
+  private isLocal(name: string): boolean {
+    return this.locals.some((names) => names.includes(name));
+  }
+
+  private word(token: Token): Instruction {
+    const { text, start, end } = token;
+    const value = quantityIn(token);
+    if (value) return { op: 'push', start, end, value };
+    const command = text === 'e' && this.isLocal(text) ? undefined : findCommand(text);
+    return command
+      ? { op: 'command', start, end, command }
+      : { op: 'name', start, end, word: nameIn(token), target: 0 };
+  }
+
+  /** Keeps track of loop counters, and reads the one that follows `FOR`. */
+  private counter(word: Token): Word | undefined {
+    if (word.text === 'NEXT' || word.text === 'STEP') this.locals.pop();
+    if (word.text === 'START') this.locals.push([]);
+    if (word.text !== 'FOR') return undefined;
+    const token = this.nextIn();
+    if (token?.type !== 'word' || QUANTITY.test(token.text)) failSyntax({ code: 'counterForm' }, word);
+    this.locals.push([nameIn(token)]);
+    return { op: 'counter', start: token.start, end: token.end, word: token.text, target: 0 };
+  }
+
+  private binding(arrow: Token, depth: number): Binding {
+    const words: Token[] = [];
+    let token = this.nextIn();
+    for (; token?.type === 'word'; token = this.nextIn()) words.push(token);
+    if (words.length === 0 || (token?.type !== '«' && token?.type !== 'algebraic')) {
+      failSyntax({ code: 'localsForm' }, arrow);
+    }
+    const names = words.map(nameIn);
+    this.locals.push(names);
+    const value = withinLimits(token.type === '«' ? this.program(token, depth) : this.algebraic(token, depth));
+    this.locals.pop();
+    return {
+      op: 'bind',
+      start: arrow.start,
+      end: token.type === '«' ? words[words.length - 1].end : token.end,
+      names,
+      value,
+    };
+  }
+
+  private object(token: Token, depth: number): Value {
+    if (token.type === 'string') return stringValue(unescaped(token.text));
+    if (token.type === 'algebraic') return this.algebraic(token, depth);
+    if (token.type === '«') return this.program(token, depth);
+    if (token.type === '{') return this.list(token, depth);
+    failSyntax({ code: 'outOfPlace', word: token.text }, token);
+  }
+
+  private program(opener: Token, depth: number): ProgramValue {
+    return { kind: 'program', body: this.body(deeper(depth, opener), opener) };
+  }
+
+  private algebraic({ text, start }: Token, depth: number): AlgebraicValue {
+    const isVariable = (name: string): boolean => this.isLocal(name) || this.isStored(name);
+    return algebraicValue(parseExpr(text, { offset: start + 1, depth, isVariable }));
+  }
+
+  private list(opener: Token, depth: number): ListValue {
+    const inner = deeper(depth, opener);
+    const items: Value[] = [];
+    for (let token = this.nextIn(opener); token; token = this.nextIn(opener)) {
+      items.push(token.type === 'word' ? (quantityIn(token) ?? this.wordInList(token)) : this.object(token, inner));
+    }
+    return listValue(items);
+  }
+
+  private wordInList(token: Token): Value {
+    const word = token.text;
+    if (word === '→' || isStructureWord(word)) failSyntax({ code: 'outOfPlace', word }, token);
+    if (isConstant(word)) return nameValue(word);
+    const command = findCommand(word);
+    return command ? commandValue(command) : nameValue(nameIn(token));
+  }
+}
+
+/** `isStored` tells which names are variables, for a unit inside an algebraic could run on into one. */
+export const parseLine = (text: string, isStored: (name: string) => boolean = () => false): ProgramBody =>
+  new Parser(text, isStored).body(0);
+
+/** Reads exactly one object, and runs nothing. */
+export function parseObject(text: string): Value {
+  const [first, second] = parseLine(text).code;
+  if (first?.op === 'push' && !second) return first.value;
+  failSyntax({ code: 'oneObject' }, (first?.op === 'push' ? second : first) ?? { start: 0, end: text.length });
+}

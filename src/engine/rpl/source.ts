@@ -1,0 +1,63 @@
+import type { Expr } from '../expr';
+import { formatReal, realSource } from '../numbers/format';
+import type { Real } from '../numbers/real';
+import type { NumberFormat } from '../settings';
+import { unitSource } from '../units/unit';
+import type { UnitValue, Value } from '../value';
+import { foldExpr } from './foldExpr';
+import { layOut } from './layout';
+import { isName } from './objects';
+import { partsOf } from './program';
+import { stringSource } from './strings';
+
+type NumberWriter = (magnitude: Real) => string;
+
+function quantityInAlgebraic({ magnitude, unit }: UnitValue): string {
+  const text = unitSource(unit);
+  return `${realSource(magnitude)}_${/[*/]/.test(text) ? `(${text})` : text}`;
+}
+
+/** With no quotes around it. */
+export const exprSource = (root: Expr): string =>
+  foldExpr(root, {
+    leaf(expr) {
+      if (expr.type === 'quantity') return quantityInAlgebraic(expr.quantity);
+      return expr.type === 'name' ? expr.name : expr.text;
+    },
+    call: layOut,
+  });
+
+/** The one word that a name or command is inside a list. */
+export function bareWordOf(item: Value): string | undefined {
+  if (isName(item)) return item.expr.name;
+  return item.kind === 'program' && item.body.bare ? partsOf(item.body).join('') : undefined;
+}
+
+export function sourceWith(value: Value, writeNumber: NumberWriter): string {
+  const write = (part: string | Value): string => (typeof part === 'string' ? part : sourceWith(part, writeNumber));
+  switch (value.kind) {
+    case 'real':
+      return writeNumber(value.magnitude);
+    case 'unit':
+      return `${writeNumber(value.magnitude)}_${unitSource(value.unit)}`;
+    case 'string':
+      return stringSource(value.text);
+    case 'algebraic':
+      return `'${exprSource(value.expr)}'`;
+    case 'list':
+      return ['{', ...value.items.map((item) => bareWordOf(item) ?? write(item)), '}'].join(' ');
+    case 'program':
+      return ['«', ...partsOf(value.body).map(write), '»'].join(' ');
+  }
+}
+
+/** Text that reads back as the same object, with all 32 digits. */
+export const sourceOf = (value: Value): string => sourceWith(value, realSource);
+
+/** What `→STR` gives. */
+export function textOf(value: Value, format: NumberFormat): string {
+  if (value.kind === 'string') return value.text;
+  // A program that went through `STR→` again must not have lost digits.
+  if (format.notation === 'std' || value.kind === 'program') return sourceOf(value);
+  return sourceWith(value, (magnitude) => formatReal(magnitude, format));
+}
