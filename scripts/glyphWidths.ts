@@ -1,6 +1,6 @@
 /** Writes the widths by which formulas are laid out. Run it after a change of typeface: `npx tsx scripts/glyphWidths.ts`. */
-import { openSync, type Font } from 'fontkit';
-import { writeFileSync } from 'node:fs';
+import { create, type Font } from 'fontkit';
+import { readFileSync, writeFileSync } from 'node:fs';
 import { format, resolveConfig } from 'prettier';
 
 const TARGET = 'src/components/typeset/glyphWidths.json';
@@ -12,7 +12,7 @@ const glyphs = `${span(0x20, 0x7e)}${span(0x391, 0x3a1)}${span(0x3a3, 0x3a9)}${s
 
 /** In thousandths of the font size. */
 function widthsIn(face: string): number[] {
-  const font = openSync(`node_modules/@expo-google-fonts/inter/${face}/Inter_${face}.ttf`) as Font;
+  const font = create(readFileSync(`node_modules/@expo-google-fonts/inter/${face}/Inter_${face}.ttf`)) as Font;
   return font.glyphsForString(glyphs).map((glyph) => Math.round((1000 * glyph.advanceWidth) / font.unitsPerEm));
 }
 

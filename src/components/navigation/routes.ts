@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { GraphSpec } from '../plot/request';
 
 export type Routes = {
   Home: undefined;
@@ -8,11 +9,14 @@ export type Routes = {
   Memory: undefined;
   History: undefined;
   Feed: undefined;
-  Plot: undefined;
+  Sessions: undefined;
+  Session: { id: string };
+  Plot: GraphSpec | undefined;
   Examples: undefined;
   Example: { id: string };
   Programs: undefined;
   ProgramEditor: { name?: string };
+  ModuleExport: { name?: string };
   Workspace: undefined;
   Manual: undefined;
   Chapter: { id: string };

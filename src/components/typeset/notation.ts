@@ -11,6 +11,8 @@ import * as write from './phrases';
 
 /** Past this many numbers, names and operators, the rest of an expression is left out. */
 const MOST_NODES = 400;
+/** So is whatever lies deeper than this. */
+const MOST_DEPTH = 40;
 /** A whole number up to this long is written in full. */
 const MOST_EXACT_DIGITS = 120;
 
@@ -58,6 +60,7 @@ function shortened(written: string, settings: Settings): string {
 /** How an expression is written on paper. */
 export function notationOf(whole: Expr, settings: Settings): Row {
   let nodesLeft = MOST_NODES;
+  let depth = 0;
 
   function elementary({ name, args: [arg] }: CallExpr, exponent?: Expr): Phrase {
     const plain = write.symbol(name.toLowerCase());
@@ -102,7 +105,7 @@ export function notationOf(whole: Expr, settings: Settings): Row {
 
   function phraseOf(expr: Expr): Phrase {
     // A term that has been begun is finished, unless it is itself huge.
-    if (nodesLeft-- < -MOST_NODES) return write.symbol(ELLIPSIS.name);
+    if (nodesLeft-- < -MOST_NODES || depth > MOST_DEPTH) return write.symbol(ELLIPSIS.name);
     switch (expr.type) {
       case 'number': {
         const isExact = isWholeNumber(expr) && expr.text.length <= MOST_EXACT_DIGITS;
@@ -112,8 +115,12 @@ export function notationOf(whole: Expr, settings: Settings): Row {
         return write.measure(formatQuantity(expr.quantity, settings));
       case 'name':
         return write.symbol(expr.name);
-      case 'call':
-        return callPhrase(expr);
+      case 'call': {
+        depth++;
+        const phrase = callPhrase(expr);
+        depth--;
+        return phrase;
+      }
     }
   }
 

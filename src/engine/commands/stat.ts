@@ -16,8 +16,10 @@ const atLeast =
     return items.length < least ? fail('invalidDimension', { code: 'needsMoreValues', least }) : items;
   };
 
+const anyValues = listOf(quantity);
 const population = atLeast(1, quantity);
 const sample = atLeast(2, quantity);
+const populationColumn = atLeast(1, real);
 const column = atLeast(2, real);
 
 const inFirstUnit = (values: readonly Quantity[]): Real[] =>
@@ -61,7 +63,7 @@ const defineStatistic: typeof defineTask = (row) => defineTask({ ...row, inAlgeb
 export const STAT_COMMANDS: readonly Command[] = [
   defineStatistic({
     name: 'TOT',
-    takes: [listOf(quantity)],
+    takes: [anyValues],
     example: ['{ 8_ft 10_ft 6_in } TOT', ['18.5_ft']],
     run: (values) => folded(values.length > 0 ? values : [valueOf(0)], add),
   }),
@@ -117,7 +119,7 @@ export const STAT_COMMANDS: readonly Command[] = [
   }),
   defineStatistic({
     name: 'PCOV',
-    takes: [atLeast(1, real), atLeast(1, real)],
+    takes: [populationColumn, populationColumn],
     example: ['{ 1 2 3 } { 5 8 11 } PCOV', ['2']],
     run: (xs, ys) => covarianceOf(xs, ys, 'population'),
   }),

@@ -1,0 +1,35 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { HomeScreen } from '../calculator/HomeScreen';
+import { ConverterScreen } from '../converter/ConverterScreen';
+import { PlotScreen } from '../plot/PlotScreen';
+import { SettingsScreen } from '../settings/SettingsScreen';
+import { PrimeKeysScreen } from '../settings/PrimeKeysScreen';
+import { ToolsScreen } from '../tools/ToolsScreen';
+import { ValueScreen } from '../value/ValueScreen';
+import { WorkspaceScreen } from '../workspace/WorkspaceScreen';
+import { useTheme } from '../ui';
+import type { Routes } from './routes';
+
+const Stack = createNativeStackNavigator<Routes>();
+
+export function Navigator(): ReactElement {
+  const { dark, colors } = useTheme();
+  const theme = { ...DefaultTheme, dark, colors: { ...DefaultTheme.colors, background: colors.background } };
+  return (
+    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+      {/* From iOS 26 a swipe back could start anywhere, and would fight every sideways drag. */}
+      <Stack.Navigator screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}>
+        <Stack.Screen name="Home" component={HomeScreen} />
+        <Stack.Screen name="Tools" component={ToolsScreen} />
+        <Stack.Screen name="Converter" component={ConverterScreen} />
+        <Stack.Screen name="Plot" component={PlotScreen} options={{ gestureEnabled: false }} />
+        <Stack.Screen name="Value" component={ValueScreen} />
+        <Stack.Screen name="Workspace" component={WorkspaceScreen} />
+        <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="PrimeKeys" component={PrimeKeysScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

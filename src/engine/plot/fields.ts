@@ -1,0 +1,32 @@
+import { fail } from '../errors';
+import { realOf, type Real } from '../numbers/real';
+import { algebraicValue } from '../rpl/objects';
+import { parseObject } from '../rpl/parse';
+import { parseExpr } from '../rpl/parseAlgebraic';
+import { exprSource, sourceOf } from '../rpl/source';
+import type { AngleMode } from '../settings';
+import type { Range } from '../state';
+import type { Value } from '../value';
+import { compile } from './compile';
+import { plottable } from './equation';
+import { rangeOf } from './range';
+
+/** What the Plot screen's fields hold. There an algebraic needs no quotes. */
+
+export const equationText = (equation: Value): string =>
+  equation.kind === 'algebraic' ? exprSource(equation.expr) : sourceOf(equation);
+
+export const readEquation = (text: string): Value =>
+  plottable(/^\s*(['‘’{«]|<<)/.test(text) ? parseObject(text) : algebraicValue(parseExpr(text)));
+
+/** Each end is a number, or a sum such as `-2*π`. */
+export function readRange(from: string, to: string, angle: AngleMode): Range {
+  function readEnd(text: string): Real {
+    if (text.trim() === '') fail('badArgumentValue', { code: 'rangeIncomplete' });
+    // A comma before exactly three digits could be either mark, and is left for the parser to refuse.
+    const expr = parseExpr(text.trim().replace(/^(\W?\d+),(\d{1,2}|\d{4,})$/, '$1.$2'));
+    const end = compile(expr, { angle, recall: () => undefined })?.(0) ?? NaN;
+    return Number.isFinite(end) ? realOf(end) : fail('badArgumentValue', { code: 'rangeNeedsNumbers' });
+  }
+  return rangeOf(readEnd(from), readEnd(to));
+}
