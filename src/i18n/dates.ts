@@ -1,13 +1,13 @@
 import type { Locale } from '../engine/settings';
 
-export const formatDay = (time: number, locale: Locale): string =>
-  new Date(time).toLocaleDateString(locale, { year: 'numeric', month: 'long', day: 'numeric' });
-
-export const formatTime = (time: number, locale: Locale): string =>
-  new Date(time).toLocaleTimeString(locale, { hour: 'numeric', minute: '2-digit' });
-
 export const formatMoment = (time: number, locale: Locale): string =>
-  `${formatDay(time, locale)}, ${formatTime(time, locale)}`;
+  new Date(time).toLocaleString(locale, {
+    year: 'numeric',
+    month: 'short',
+    day: 'numeric',
+    hour: 'numeric',
+    minute: '2-digit',
+  });
 
 /** Local time for a file's name: `2027-01-09-1430`. */
 export function fileStamp(time: number): string {

@@ -3,9 +3,11 @@ export { clearHistory, deleteHistoryEntry, restoreHistoryEntry } from './slices/
 export { reorderUnits, resetPrimeKeys, setPrimeKey } from './slices/preferences';
 export { dismissMessages, plotOpened } from './slices/status';
 export { dismissDamage } from './slices/storage';
+export { deleteProgram, receivePrograms, saveProgram } from './thunks/programs';
 export { cancelRun } from './thunks/queue';
 export { changePlot, changeSettings } from './thunks/settings';
 export { setSlot } from './thunks/slots';
+export { submitSpoken } from './thunks/speech';
 export { retrySave } from './thunks/storage';
 export { submit } from './thunks/submit';
 export { redo, undo } from './thunks/undo';

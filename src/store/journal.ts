@@ -1,9 +1,12 @@
 import uuid from 'react-native-uuid';
 import { STACK_COMMANDS } from '../engine/commands/stack';
+import { findCommand } from '../engine/commands/table';
 import { displayOf } from '../engine/display';
 import type { Hint, Problem } from '../engine/errors';
 import type { Step } from '../engine/outcome';
 import type { Settings } from '../engine/settings';
+import type { CalcState } from '../engine/state';
+import { topLevels } from '../engine/turn';
 import type { Value } from '../engine/value';
 import { mentionOf, payloadOf, summaryOf } from './payloads';
 import type { HelpLine } from './slices/feed';
@@ -77,13 +80,21 @@ function briefProblem({ kind, hint, command }: Problem): Problem {
   return { kind, command, hint: hint && (Object.fromEntries(fields) as Hint) };
 }
 
-export function helpLineOf({ action, took, gave, messages, problem }: Step, sessionId: string, now: number): HelpLine {
+/** A command that failed has left its arguments on the stack, unless they came from a form. */
+function argumentsOf({ action, took, problem }: Step, { stack, form }: CalcState): readonly Value[] {
+  if (!problem || action.type !== 'command' || form) return took;
+  return topLevels(stack, findCommand(action.name)?.takes.length ?? 0);
+}
+
+export function helpLineOf(step: Step, after: CalcState, sessionId: string, now: number): HelpLine {
+  const { action, gave, messages, problem } = step;
   return {
     id: uuid.v4(),
     sessionId,
     at: now,
+    angle: after.settings.angle,
     action: 'text' in action ? { ...action, text: shortened(action.text) } : action,
-    took: took.map(mentionOf),
+    took: argumentsOf(step, after).map(mentionOf),
     gave: gave.map(mentionOf),
     messages: messages.slice(-MOST_MESSAGES).map(shortened),
     problem: problem && briefProblem(problem),

@@ -6,6 +6,7 @@ import type { Value } from '../engine/value';
 import { noticeStrings } from '../i18n/notices';
 import { describeProblem } from '../i18n/problems';
 import type { RootState } from './reducer';
+import type { HistoryEntry } from './slices/history';
 import type { Preferences } from './slices/preferences';
 
 export const selectCalculator = (state: RootState): CalcState => state.calculator;
@@ -16,6 +17,7 @@ export const selectStack = (state: RootState): Paged<Value> => state.calculator.
 export const selectTopValue = (state: RootState): Value | undefined => fromEnd(state.calculator.stack, 1);
 export const selectEntry = (state: RootState): Entry => state.calculator.entry;
 export const selectVariables = (state: RootState): readonly Variable[] => state.calculator.variables;
+export const selectHistory = (state: RootState): Paged<HistoryEntry> => state.history;
 
 export const selectPrimeKeys = (state: RootState): Preferences['primeKeys'] => state.preferences.primeKeys;
 export const selectUnitOrders = (state: RootState): Preferences['unitOrders'] => state.preferences.unitOrders;

@@ -1,7 +1,8 @@
 import { createSelector } from '@reduxjs/toolkit';
 import type { Paged } from '../engine/paged';
 import type { Settings } from '../engine/settings';
-import { narrate, type Narration } from '../i18n/narration';
+import { narrate } from '../i18n/narration';
+import type { Narration } from '../i18n/narration/told';
 import { readMention } from './payloads';
 import type { RootState } from './reducer';
 import type { HelpLine } from './slices/feed';
@@ -12,14 +13,13 @@ export interface Session {
   readonly lines: Paged<HelpLine>;
 }
 
-/** Newest first. */
+/** Oldest first. */
 export const selectSessions = createSelector([(state: RootState) => state.feed.lines], (pages): Session[] => {
   const starts = pages.flatMap(([first], place) => (first.sessionId === pages[place - 1]?.[0].sessionId ? [] : place));
-  const sessions = starts.map((start, place) => {
+  return starts.map((start, place) => {
     const [{ sessionId, at }] = pages[start];
     return { id: sessionId, startedAt: at, lines: pages.slice(start, starts[place + 1]) };
   });
-  return sessions.reverse();
 });
 
 export const narrateLine = (line: HelpLine, settings: Settings): Narration =>

@@ -3,6 +3,14 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { HomeScreen } from '../calculator/HomeScreen';
 import { ConverterScreen } from '../converter/ConverterScreen';
+import { FeedScreen } from '../feed/FeedScreen';
+import { SessionScreen } from '../feed/SessionScreen';
+import { SessionsScreen } from '../feed/SessionsScreen';
+import { HistoryScreen } from '../history/HistoryScreen';
+import { MemoryScreen } from '../memory/MemoryScreen';
+import { ModuleExportScreen } from '../programs/ModuleExportScreen';
+import { ProgramEditorScreen } from '../programs/ProgramEditorScreen';
+import { ProgramsScreen } from '../programs/ProgramsScreen';
 import { PlotScreen } from '../plot/PlotScreen';
 import { SettingsScreen } from '../settings/SettingsScreen';
 import { PrimeKeysScreen } from '../settings/PrimeKeysScreen';
@@ -24,6 +32,14 @@ export function Navigator(): ReactElement {
         <Stack.Screen name="Home" component={HomeScreen} />
         <Stack.Screen name="Tools" component={ToolsScreen} />
         <Stack.Screen name="Converter" component={ConverterScreen} />
+        <Stack.Screen name="Memory" component={MemoryScreen} />
+        <Stack.Screen name="History" component={HistoryScreen} />
+        <Stack.Screen name="Feed" component={FeedScreen} />
+        <Stack.Screen name="Sessions" component={SessionsScreen} />
+        <Stack.Screen name="Session" component={SessionScreen} />
+        <Stack.Screen name="Programs" component={ProgramsScreen} />
+        <Stack.Screen name="ProgramEditor" component={ProgramEditorScreen} />
+        <Stack.Screen name="ModuleExport" component={ModuleExportScreen} />
         <Stack.Screen name="Plot" component={PlotScreen} options={{ gestureEnabled: false }} />
         <Stack.Screen name="Value" component={ValueScreen} />
         <Stack.Screen name="Workspace" component={WorkspaceScreen} />

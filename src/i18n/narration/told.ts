@@ -1,4 +1,5 @@
 import type { Step } from '../../engine/outcome';
+import type { AngleMode } from '../../engine/settings';
 import type { Value } from '../../engine/value';
 
 /** Stands for a value that is too long to spell out. */
@@ -10,10 +11,13 @@ export interface Summary {
   readonly label?: string;
 }
 
+export type Mentioned = Value | Summary;
+
 /** A step whose values may be kept in another form. */
-export interface Told<Item = Value | Summary> extends Omit<Step, 'took' | 'gave'> {
+export interface Told<Item = Mentioned> extends Omit<Step, 'took' | 'gave'> {
   readonly took: readonly Item[];
   readonly gave: readonly Item[];
+  readonly angle: AngleMode;
 }
 
 export interface Narration {

@@ -120,6 +120,7 @@ const helpLineSchema = v.object({
   id: v.string(),
   sessionId: v.string(),
   at: time,
+  angle: v.picklist(ANGLE_MODES),
   action: v.variant('type', [
     v.object({ type: v.picklist(['entered', 'workedOut']), text: v.string() }),
     v.object({ type: v.picklist(['command', 'program', 'constant']), name: v.string() }),

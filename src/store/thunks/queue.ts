@@ -6,12 +6,10 @@ import type { CalcState } from '../../engine/state';
 import { changesMemory, replay, type Change } from '../changes';
 import { evaluated } from '../events';
 import { helpLineOf, historyEntriesOf } from '../journal';
+import { runSlice } from '../runSlice';
 import { openSessionId } from '../slices/feed';
 import { inputsDropped, runningChanged } from '../slices/status';
 import { commitOf, type AppThunk } from './thunk';
-
-/** How long a job may hold the screen before it lets a tap through. */
-const SLICE_MS = 12;
 
 const CANCELLED: Problem = { kind: 'cancelled' };
 
@@ -51,7 +49,7 @@ const conclude =
         ...commitOf(state, calculator),
         changes: changesOf(before, outcome),
         historyEntries: steps.flatMap((step) => historyEntriesOf(step, calculator.settings, now)),
-        helpLines: steps.map((step) => helpLineOf(step, sessionId, now)),
+        helpLines: steps.map((step) => helpLineOf(step, calculator, sessionId, now)),
         error,
         opensPlot,
       }),
@@ -64,15 +62,6 @@ const conclude =
       for (const dropped of queue.splice(0)) dropped.settle(CANCELLED);
     }
   };
-
-function runSlice(job: Job<Outcome>): Outcome | undefined {
-  const deadline = performance.now() + SLICE_MS;
-  do {
-    const turn = job.next();
-    if (turn.done) return turn.value;
-  } while (performance.now() < deadline);
-  return undefined;
-}
 
 interface Run {
   readonly before: CalcState;

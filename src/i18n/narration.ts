@@ -1,0 +1,138 @@
+import { helpFor } from '../content/help';
+import type { Problem } from '../engine/errors';
+import { inputsOf } from '../engine/keys/formInputs';
+import type { Locale, Settings } from '../engine/settings';
+import { findConstant } from '../engine/units/constants';
+import type { Unit } from '../engine/units/unit';
+import { buildNotes } from './build';
+import { lessonOf, lessons } from './narration/lessons';
+import { commandSentences, stepSentences } from './narration/sentences';
+import type { Narration, Told } from './narration/told';
+import { labelText, valueText } from './narration/values';
+import { describeProblem } from './problems';
+import { buildLabel } from './values';
+
+/** Their sentences say where the values went, so no result follows. */
+const SELF_EXPLAINING: ReadonlySet<string> = new Set(['DUP', 'SWAP']);
+
+/** A step with its values put into words. */
+interface Telling {
+  readonly step: Told;
+  readonly took: readonly string[];
+  readonly gave: readonly string[];
+  readonly locale: Locale;
+}
+
+const closed = (sentence: string): string => (/[.?!]$/.test(sentence) ? sentence : `${sentence}.`);
+
+const withResult = (sentence: string, { gave, locale }: Telling): string =>
+  gave.length === 0 ? sentence : `${sentence}: ${stepSentences[locale].list(gave)}`;
+
+const pluralOf = ({ factors: [first, ...others] }: Unit, locale: Locale): string | undefined =>
+  others.length === 0 && first.power === 1 ? first.named.words[locale][1] : undefined;
+
+/** Says why a sum of mixed units came out in the one that it did. */
+function unitReason({ step, locale }: Telling): string {
+  const [first, second, result] = [...step.took, ...step.gave].map((value) => value.kind === 'unit' && value.unit);
+  if (!first || !second || first === second || result !== first) return '';
+  const plural = pluralOf(first, locale);
+  return `, ${stepSentences[locale].firstUnit(plural ?? first.label, plural !== undefined)}`;
+}
+
+const isEveryday = (name: string): name is keyof typeof commandSentences.en => Object.hasOwn(commandSentences.en, name);
+
+function commandSentence(name: string, telling: Telling): string {
+  const { step, took, locale } = telling;
+  const { ran, list } = stepSentences[locale];
+  if (name === 'CONVERT') return conversionSentence(telling);
+  if (!isEveryday(name)) return withResult(ran(name, list(took)), telling);
+  const sentence = commandSentences[locale][name](took, step.angle);
+  if (SELF_EXPLAINING.has(name)) return sentence;
+  return withResult(sentence, telling) + (name === '+' || name === '-' ? unitReason(telling) : '');
+}
+
+function conversionSentence(telling: Telling): string {
+  const { step, took, locale } = telling;
+  const { converted, ran, list } = stepSentences[locale];
+  const [result] = step.gave;
+  if (result.kind !== 'unit') return withResult(ran('CONVERT', list(took)), telling);
+  return withResult(converted(took[0], pluralOf(result.unit, locale) ?? result.unit.label), telling);
+}
+
+function sentenceOf(telling: Telling): string {
+  const { step, took, gave, locale } = telling;
+  const { action } = step;
+  const say = stepSentences[locale];
+  const onlyGave = took.length === 0 && gave.length === 1;
+  switch (action.type) {
+    case 'entered':
+    case 'workedOut': {
+      const text = action.text.trim();
+      if (!onlyGave) return withResult(say.ran(say.quoted(text), say.list(took)), telling);
+      if (action.type === 'workedOut') return withResult(say.workedOut(say.quoted(text)), telling);
+      const wasInterpreted = step.gave[0].kind === 'unit' && !text.includes('_') && text !== gave[0];
+      return wasInterpreted ? say.read(text, gave[0]) : say.put(gave[0]);
+    }
+    case 'command':
+      return commandSentence(action.name, telling);
+    case 'program':
+      return onlyGave ? say.gave(action.name, gave[0]) : withResult(say.ran(action.name, say.list(took)), telling);
+    case 'constant':
+      return withResult(say.constant(findConstant(action.name)?.title[locale] ?? action.name), telling);
+    case 'converted':
+      return conversionSentence(telling);
+    case 'recalled':
+      return say.recalled(gave[0]);
+    case 'edited':
+      return say.edited(action.level, took[0], gave[0]);
+  }
+}
+
+function failureSentence(problem: Problem, { step: { action }, took, locale }: Telling): string {
+  const { tried, quoted, list } = stepSentences[locale];
+  if ('text' in action) return `${tried(quoted(action.text.trim()), '')}. ${describeProblem(problem, locale)}`;
+  if (!('name' in action)) return describeProblem(problem, locale);
+  const command = problem.command === action.name ? undefined : problem.command;
+  return `${tried(action.name, list(took))}. ${describeProblem({ ...problem, command }, locale)}`;
+}
+
+/** A BUILD command names each input and each result, and says what its figures leave out. */
+function buildNarration(name: string, telling: Telling): Narration | undefined {
+  const { step, took, gave, locale } = telling;
+  const inputs = inputsOf(name, []).map(
+    (input, place) => `${buildLabel(input.name, locale).toLowerCase()} ${took[place]}`,
+  );
+  if (inputs.length === 0) return undefined;
+  const { laidOut, list } = stepSentences[locale];
+  const results = step.gave.flatMap((value, place) => {
+    const label = labelText(value, locale);
+    return label === undefined ? [] : { label, text: gave[place] };
+  });
+  const opening = laidOut(name, list(inputs));
+  const sentence = results.length > 0 ? `${opening}:` : closed(withResult(opening, telling));
+  const note = buildNotes[locale][name];
+  return { sentence, results, notes: note ? [note] : notesOf(step, locale), failed: false };
+}
+
+function notesOf(step: Told, locale: Locale): string[] {
+  const { action, messages, problem } = step;
+  const { message, nothingChanged } = stepSentences[locale];
+  const lesson = lessonOf(step);
+  const needsHelp = action.type === 'command' && !isEveryday(action.name);
+  const explanation = lesson ? lessons[locale][lesson] : needsHelp && helpFor(action.name)?.[locale];
+  const remark = [problem && nothingChanged, explanation].filter(Boolean).join(' ');
+  return messages.map(message).concat(remark || []);
+}
+
+/** Tells a step in plain words, and why it came out as it did. */
+export function narrate(step: Told, settings: Settings): Narration {
+  const { locale } = settings;
+  const { action, problem } = step;
+  const notes = notesOf(step, locale);
+  const [took, gave] = [step.took, step.gave].map((values) => values.map((value) => valueText(value, settings)));
+  const telling: Telling = { step, took, gave, locale };
+  if (problem) return { sentence: closed(failureSentence(problem, telling)), results: [], notes, failed: true };
+
+  const built = action.type === 'command' ? buildNarration(action.name, telling) : undefined;
+  return built ?? { sentence: closed(sentenceOf(telling)), results: [], notes, failed: false };
+}

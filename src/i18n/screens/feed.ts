@@ -1,0 +1,43 @@
+import { defineStrings } from '../strings';
+
+export const feedStrings = defineStrings(
+  {
+    title: 'Help feed',
+    emptyTitle: 'No steps in this session yet',
+    emptyMessage:
+      'Work something out on the calculator. Each step is explained here, and you can export them as a PDF.',
+    steps: (count: number): string => (count === 1 ? '1 step' : `${count} steps`),
+    newSession: 'New session',
+    sessionKept: 'Kept under Earlier sessions',
+    exportPdf: 'Export PDF',
+    exportFailed: 'The PDF could not be made or shared. Check that the device has free space, and try again.',
+    pdfTitle: 'Tapestack session',
+    earlier: 'Earlier sessions',
+    earlierSession: 'Earlier session',
+    noEarlierTitle: 'No earlier sessions',
+    noEarlierMessage: 'A session ends when you start a new one, or after four hours without a step.',
+    delete: 'Delete',
+    deleteSession: (start: string): string => `Delete the session of ${start}`,
+    deleteTitle: 'Delete this session?',
+    deleteMessage: (start: string): string => `The steps of ${start} will be deleted for good. The history stays.`,
+  },
+  {
+    title: 'Guía de pasos',
+    emptyTitle: 'Esta sesión aún no tiene pasos',
+    emptyMessage: 'Haz un cálculo en la calculadora. Aquí se explica cada paso, y puedes exportarlos en un PDF.',
+    steps: (count) => (count === 1 ? '1 paso' : `${count} pasos`),
+    newSession: 'Nueva sesión',
+    sessionKept: 'Guardada en Sesiones anteriores',
+    exportPdf: 'Exportar PDF',
+    exportFailed: 'No se pudo crear o compartir el PDF. Revisa que el dispositivo tenga espacio e inténtalo de nuevo.',
+    pdfTitle: 'Sesión de Tapestack',
+    earlier: 'Sesiones anteriores',
+    earlierSession: 'Sesión anterior',
+    noEarlierTitle: 'No hay sesiones anteriores',
+    noEarlierMessage: 'Una sesión termina cuando empiezas otra, o después de cuatro horas sin ningún paso.',
+    delete: 'Borrar',
+    deleteSession: (start) => `Borrar la sesión del ${start}`,
+    deleteTitle: '¿Borrar esta sesión?',
+    deleteMessage: (start) => `Los pasos del ${start} se borrarán para siempre. El historial se conserva.`,
+  },
+);
