@@ -1,7 +1,7 @@
 import { fail } from '../errors';
 import { minus, plus, type Real } from '../numbers/real';
 import { namedUnit } from './catalog';
-import { ACCELERATION, sameDims, type Dims } from './dims';
+import { ACCELERATION, NO_DIMS, sameDims, type Dims } from './dims';
 import { opened, totalPower } from './factors';
 import { rescaleBy, scaledBy, UNSCALED, type Rescale, type Scale } from './scale';
 import { forEachPair, NO_UNIT, type Unit } from './unit';
@@ -13,8 +13,12 @@ export const isDifference = ({ factors }: Unit): boolean =>
 const isWeightOf = (force: Dims, mass: Dims): boolean =>
   mass[1] !== 0 && force.every((exponent, place) => exponent === mass[place] + ACCELERATION[place]);
 
+/** A pitch of 7 in/ft is not an angle of 7/12 rad, though neither has a dimension. */
+const areAngleAndRatio = (first: Unit, second: Unit): boolean =>
+  first.angle !== second.angle && sameDims(first.dims, NO_DIMS) && first !== NO_UNIT && second !== NO_UNIT;
+
 export function requireSameDims(first: Unit, second: Unit): void {
-  if (sameDims(first.dims, second.dims)) return;
+  if (sameDims(first.dims, second.dims) && !areAngleAndRatio(first, second)) return;
   if (isWeightOf(first.dims, second.dims) || isWeightOf(second.dims, first.dims)) {
     fail('incompatibleUnits', { code: 'massAndForce' });
   }
@@ -26,14 +30,16 @@ const hertzIn = ({ factors }: Unit): number => totalPower(factors, ({ symbol }) 
 const turnsIn = ({ factors }: Unit): number => totalPower(opened(factors), ({ symbol }) => Number(symbol === 'rev'));
 
 /**
- * By dimensions alone 60 rpm would be 6.28 Hz, since a turn is 2π. So beside turns a hertz is a turn a second. Beside
- * radians it may or may not have been multiplied by 2π already, and nobody can tell which.
+ * By dimensions alone 60 rpm would be 6.28 Hz, since a turn is 2π. So beside turns, a hertz is a turn a second.
+ * Between Hz and rad/s, or rpm and s⁻¹, nobody can tell whether the 2π is in already.
  */
 function cycleScale(from: Unit, to: Unit): Scale {
-  const cycles = hertzIn(from) - hertzIn(to);
-  if (cycles === 0 || cycles !== to.angle - from.angle) return UNSCALED;
-  if (cycles !== turnsIn(to) - turnsIn(from)) fail('incompatibleUnits', { code: 'cyclesAndRadians' });
-  return scaledBy(UNSCALED, namedUnit('rev').scale, cycles);
+  const angles = to.angle - from.angle;
+  if (angles === 0 || sameDims(from.dims, NO_DIMS)) return UNSCALED;
+  const areCycles = angles === hertzIn(from) - hertzIn(to);
+  const areTurns = angles === turnsIn(to) - turnsIn(from);
+  if (areCycles !== areTurns) fail('incompatibleUnits', { code: 'turnsOrRadians' });
+  return areTurns ? scaledBy(UNSCALED, namedUnit('rev').scale, angles) : UNSCALED;
 }
 
 /** Looks at sizes and zero points only. */

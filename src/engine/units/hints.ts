@@ -11,7 +11,7 @@ export type UnitHint =
         | 'unitSyntax'
         | 'massAndForce'
         | 'angleAndPlainNumber'
-        | 'cyclesAndRadians'
+        | 'turnsOrRadians'
         | 'readingAndDifference'
         | 'belowAbsoluteZero'
         | 'needsTemperature'

@@ -1,8 +1,8 @@
 import { ONE } from '../numbers/real';
 import { isCustomary, ownBaseFactors } from './baseUnits';
-import { namedUnit } from './catalog';
+import { findNamedUnit, namedUnit } from './catalog';
 import { ACCELERATION, FORCE, LENGTH, MASS, sameDims, TIME } from './dims';
-import { dimsOfFactors, measures, type Factor } from './factors';
+import { angleOfFactors, dimsOfFactors, measures, opened, type Factor, type NamedUnit } from './factors';
 import { sizeOf } from './scale';
 import { parseUnit, type Unit } from './unit';
 
@@ -26,10 +26,22 @@ const CUSTOMARY_RESULTS = unitsIn('ft ft^2 ft^3 lb ft/s ft/s^2 ft^3/s lb/s lb/ft
 const includes = (factors: readonly Factor[], { named, power }: Factor): boolean =>
   factors.some((factor) => factor.named === named && factor.power === power);
 
+const isLongTime = (factor: Factor): boolean => measures(TIME)(factor) && sizeOf(factor.named.scale).greaterThan(ONE);
+
+const isLongDuration = (factor: Factor): boolean => factor.power === 1 && isLongTime(factor);
+
+/** Kilowatts for minutes or days are kWh, and milliamperes mAh. */
+function byTheHour(factors: readonly Factor[]): NamedUnit | undefined {
+  const rates = factors.filter((factor) => !isLongDuration(factor));
+  if (factors.length !== 2 || rates.length !== 1) return undefined;
+  const named = findNamedUnit(`${rates[0].named.symbol}h`);
+  return named?.parts && includes(named.parts, rates[0]) ? named : undefined;
+}
+
 export function shorthandFor(factors: readonly Factor[]): Factor[] | undefined {
-  const named = SHORTHANDS.find(
-    ({ parts = [] }) => parts.length === factors.length && parts.every((part) => includes(factors, part)),
-  );
+  const isMadeOfThese = ({ parts = [] }: NamedUnit): boolean =>
+    parts.length === factors.length && parts.every((part) => includes(factors, part));
+  const named = SHORTHANDS.find(isMadeOfThese) ?? byTheHour(factors);
   return named && [{ named, power: 1 }];
 }
 
@@ -43,11 +55,14 @@ function isOwnPhrase(factors: readonly Factor[]): boolean {
   const [head, ...moreHeads] = factors.filter((factor) => !isSimple(factor));
   if (!head || moreHeads.length > 0 || head.power !== 1 || factors.every(isSi)) return false;
   const rest = factors.filter(isSimple);
-  if (measures(FORCE)(head)) return !rest.some(measures(MASS)) && !sameDims(dimsOfFactors(factors), MASS);
+  if (measures(FORCE)(head)) {
+    return !rest.some(measures(MASS)) && !rest.some(isLongTime) && !sameDims(dimsOfFactors(factors), MASS);
+  }
   return rest.length === 1 && (!isSi(head) || measures(LENGTH)(rest[0]));
 }
 
 function readsAsItIs(factors: readonly Factor[]): boolean {
+  if (angleOfFactors(factors) !== 0) return true;
   if (factors.length === 1) return factors[0].power === 1 || isSimple(factors[0]);
   if (!factors.every(isSimple)) return isOwnPhrase(factors);
   const dims = dimsOfFactors(factors);
@@ -56,11 +71,8 @@ function readsAsItIs(factors: readonly Factor[]): boolean {
   return !SI_NAMES.some((unit) => sameDims(unit.dims, dims));
 }
 
-const isLongTime = (factor: Factor): boolean =>
-  factor.power === 1 && measures(TIME)(factor) && sizeOf(factor.named.scale).greaterThan(ONE);
-
 /** The name for what is left of a product once its like units are merged. */
-export function named(factors: readonly Factor[]): Naming {
+export function nameFor(factors: readonly Factor[]): Naming {
   if (readsAsItIs(factors)) return { factors };
   const dims = dimsOfFactors(factors);
   const among = (units: readonly Unit[]): readonly Factor[] | undefined =>
@@ -69,7 +81,7 @@ export function named(factors: readonly Factor[]): Naming {
 
   const usual = among(isCustomary(factors) ? CUSTOMARY_RESULTS : METRIC_RESULTS);
   if (usual) return { factors: usual };
-  const siName = (factors.some(isLongTime) && among(BY_THE_HOUR)) || among(SI_NAMES);
+  const siName = (opened(factors).some(isLongDuration) && among(BY_THE_HOUR)) || among(SI_NAMES);
   if (siName) return { factors: siName, takesPrefix: true };
   const base = ownBaseFactors(dims, factors);
   const isElectrical = dims[3] !== 0;

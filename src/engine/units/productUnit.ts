@@ -1,9 +1,9 @@
 import { ONE } from '../numbers/real';
-import { isCustomary } from './baseUnits';
+import { isCustomary, ownBaseFactors } from './baseUnits';
 import { ENERGY, FORCE, isGeometric, LENGTH, NO_DIMS, sameDims, TIME } from './dims';
 import { dimsOfFactors, gathered, isAngleFactor, measures, opened, raisedFactors, type Factor } from './factors';
-import { merged } from './merge';
-import { named, shorthandFor, type Naming } from './naming';
+import { isRoadDistance, merged } from './merge';
+import { nameFor, shorthandFor, type Naming } from './naming';
 import { sizeOf } from './scale';
 import { NO_UNIT, parseUnit, type Unit } from './unit';
 
@@ -13,6 +13,15 @@ export type Direction = 1 | -1;
 /** Fewer units first, then lower powers. */
 const clutter = (factors: readonly Factor[]): number =>
   (shorthandFor(factors) ?? factors).reduce((total, { power }) => total + 100 + Math.min(Math.abs(power), 9), 0);
+
+/** Opens units such as psf and kWh into their parts, if that lets more of them cancel. */
+function simplified(written: readonly Factor[]): Factor[] {
+  const whole = merged(written);
+  if (whole.length === 1) return whole;
+  const inParts = merged(opened(gathered(written)));
+  const hidesAngle = inParts.some(isAngleFactor) && !whole.some(isAngleFactor);
+  return hidesAngle || clutter(inParts) <= clutter(whole) ? inParts : whole;
+}
 
 /** An angle stays in °/s and N·m/rad. In rad/s × m it has done its work, and goes as a number of radians. */
 function keepsAngle(factors: readonly Factor[], first: Unit, second: Unit): boolean {
@@ -28,6 +37,20 @@ function inLengthOfDivisor(factors: readonly Factor[], divisor: Unit): readonly 
   const isSize = factors.length === 1 && measures(LENGTH)(factors[0]);
   if (!isSize || !length || isGeometric(divisor.dims) || isCustomary([length]) !== isCustomary(factors)) return factors;
   return [{ named: length.named, power: factors[0].power }];
+}
+
+/** A road speed gives miles in hours, but feet in seconds: 60 mph × 2 s is 176 ft, and 100 m ÷ 36 km/h is 10 s. */
+function isShortTrip(factors: readonly Factor[], written: readonly Factor[]): boolean {
+  const parts = opened(written);
+  const isHour = ({ named }: Factor): boolean => named.symbol === 'h';
+  const isOfRoadSpeed = (factor: Factor): boolean => isHour(factor) || isRoadDistance(factor);
+  const isShort = (factor: Factor): boolean =>
+    factor.named.symbol === 's' || (measures(LENGTH)(factor) && !isRoadDistance(factor));
+  return (
+    factors.length === 1 &&
+    isOfRoadSpeed(factors[0]) &&
+    [isHour, isRoadDistance, isShort].every((test) => parts.some(test))
+  );
 }
 
 /** Force × length may be a torque, so it is never J. Pressure × volume is work, unless the volume is a beam's section. */
@@ -53,13 +76,13 @@ export function productUnit(first: Unit, second: Unit, direction: Direction): Na
     return { factors: raisedFactors(first.factors, 2) };
   }
 
-  const whole = merged(written);
-  const inParts = merged(opened(gathered(written)));
-  const simplest = clutter(inParts) <= clutter(whole) && whole.length > 1 ? inParts : whole;
+  const simplest = simplified(written);
   const angleStays = keepsAngle(simplest, first, second);
   if (!angleStays && isTorque(simplest)) return parseUnit(isCustomary(simplest) ? 'lbf*ft' : 'N*m');
 
   const left = angleStays ? simplest : simplest.filter((factor) => !isAngleFactor(factor));
   const own = shorthandFor(left) ?? asMoment(left, written);
-  return own ? { factors: own } : named(direction === -1 ? inLengthOfDivisor(left, second) : left);
+  if (own) return { factors: own };
+  if (isShortTrip(left, written)) return { factors: ownBaseFactors(dimsOfFactors(left), left) };
+  return nameFor(direction === -1 ? inLengthOfDivisor(left, second) : left);
 }

@@ -2,7 +2,7 @@ import { fail } from '../errors';
 import { isCustomary, ownBaseFactors, radians } from './baseUnits';
 import { opened, type Factor } from './factors';
 import { merged } from './merge';
-import { named, shorthandFor } from './naming';
+import { nameFor, shorthandFor } from './naming';
 import { compoundUnit, type Unit } from './unit';
 
 /** What a unit's power becomes, or `undefined` where that is not whole. */
@@ -39,7 +39,7 @@ export function unitPower(unit: Unit, raisePower: RaisePower): UnitPower {
     const base = compoundUnit(rewrite(unit));
     const raised = raisedWhole(base.factors, raisePower);
     if (!raised) continue;
-    const shown = shorthandFor(raised) ?? (isCustomary(raised) ? raised : named(raised).factors);
+    const shown = shorthandFor(raised) ?? (isCustomary(raised) ? raised : nameFor(raised).factors);
     return { base, raised: compoundUnit(raised), shown: compoundUnit(shown) };
   }
   return fail('noWholeUnit', { code: 'unitHasNoRoot', unit: unit.label });

@@ -1,13 +1,13 @@
 import { fail } from '../errors';
-import { minus, plus, type Real } from '../numbers/real';
+import { minus, ONE, plus, type Real } from '../numbers/real';
+import { FOOT, INCH } from '../tape/marks';
 import type { Quantity } from '../value';
 import { converted, isDifference, requireSameDims } from './conversion';
-import { quantityOf, unitOfQuantity, withMagnitude } from './quantity';
+import { quantityOf, unitOfQuantity } from './quantity';
+import { sizeOf } from './scale';
 import { compoundUnit, NO_UNIT, parseUnit, type Unit } from './unit';
 
 type Operation = typeof plus | typeof minus;
-
-const RADIAN = parseUnit('rad');
 
 /** Δ°C for °C. Any other unit is its own difference. */
 export const differenceUnit = (unit: Unit): Unit => (unit.offset ? compoundUnit(unit.factors) : unit);
@@ -29,9 +29,16 @@ function sumWithReading(x: Real, first: Unit, y: Real, second: Unit, operation: 
 function sumWithPlainAngle(x: Quantity, y: Quantity, operation: Operation): Quantity {
   const [plain, angle] = x.kind === 'real' ? [x, unitOfQuantity(y)] : [y, x.unit];
   requireSameDims(angle, NO_UNIT);
-  if (angle !== RADIAN && !plain.magnitude.isZero()) fail('incompatibleUnits', { code: 'angleAndPlainNumber' });
-  return quantityOf(operation(x.magnitude, y.magnitude), angle);
+  const result = operation(x.magnitude, y.magnitude);
+  if (plain.magnitude.isZero()) return quantityOf(result, angle);
+  if (!sizeOf(angle.scale).equals(ONE)) fail('incompatibleUnits', { code: 'angleAndPlainNumber' });
+  // ωt + 0.5 is an angle, but 1 + (ωRC)² is a plain number.
+  return quantityOf(result, angle.angle === 1 ? angle : NO_UNIT);
 }
+
+/** 8 ft less 3 1/2″ is 7′ 8 1/2″: whoever gave one length as on a tape wants the answer so. */
+const showsAsTape = (x: Quantity, y: Quantity): boolean | undefined =>
+  x.kind === 'unit' && y.kind === 'unit' && (x.tape || (y.tape && (x.unit === FOOT || x.unit === INCH)));
 
 /** A sum or difference, in the unit of `x`. */
 export function sum(x: Quantity, y: Quantity, operation: Operation): Quantity {
@@ -39,5 +46,5 @@ export function sum(x: Quantity, y: Quantity, operation: Operation): Quantity {
   const second = unitOfQuantity(y);
   if (first.offset || second.offset) return sumWithReading(x.magnitude, first, y.magnitude, second, operation);
   if (x.kind !== y.kind && first.angle !== second.angle) return sumWithPlainAngle(x, y, operation);
-  return withMagnitude(x, operation(x.magnitude, converted(y.magnitude, second, first)));
+  return quantityOf(operation(x.magnitude, converted(y.magnitude, second, first)), first, showsAsTape(x, y));
 }

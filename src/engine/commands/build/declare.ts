@@ -3,7 +3,7 @@ import { listValue } from '../../rpl/objects';
 import type { Real } from '../../numbers/real';
 import { DEFAULT_SETTINGS, type Settings } from '../../settings';
 import type { Quantity, Value } from '../../value';
-import { valueOf, type PlainCommand, type Reader } from '../declare';
+import { defineCommand, valueOf, type Machine, type PlainCommand, type Reader } from '../declare';
 import type { BuildLabel } from './labels';
 
 export interface Input<Argument> {
@@ -26,7 +26,7 @@ type Results = Partial<Record<BuildLabel, Quantity | Real | Quantity[]>>;
 
 interface BuildRow<Arguments extends readonly unknown[]> extends Pick<PlainCommand, 'name' | 'example'> {
   readonly inputs: { readonly [Place in keyof Arguments]: Input<Arguments[Place]> };
-  readonly run: NoInfer<(...args: [...Arguments, Settings]) => Results>;
+  readonly run: NoInfer<(...args: [...Arguments, Machine]) => Results>;
 }
 
 function labelled(results: Results): Value[] {
@@ -39,15 +39,9 @@ function labelled(results: Results): Value[] {
 
 export function defineBuild<const Arguments extends readonly unknown[]>(row: BuildRow<Arguments>): BuildCommand {
   const inputs: readonly Input<unknown>[] = row.inputs;
-  const takes = inputs.map(({ read }) => read);
   const run = row.run as (...args: unknown[]) => Results;
   return {
-    shape: 'plain',
-    name: row.name,
-    example: row.example,
-    takes,
-    apply: (values, { settings }) =>
-      labelled(run(...takes.map((read, place) => read(values[place], settings)), settings)),
+    ...defineCommand({ ...row, takes: inputs.map(({ read }) => read), run: (...args) => labelled(run(...args)) }),
     inputs: inputs.map(({ name, read }) => ({
       name,
       fits: (value, settings = DEFAULT_SETTINGS) => !attempt(() => read(value, settings)).problem,

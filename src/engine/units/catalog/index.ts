@@ -1,4 +1,4 @@
-import { ONE, PI, Real } from '../../numbers/real';
+import { PI, Real } from '../../numbers/real';
 import type { Locale, Translated } from '../../settings';
 import { BASE_SYMBOLS } from '../dims';
 import {
@@ -9,7 +9,7 @@ import {
   type NamedUnit,
   type UnitSystem,
 } from '../factors';
-import { scaledBy, type Scale } from '../scale';
+import { Scale, scaledBy, sizeOf } from '../scale';
 import { readFactors } from '../syntax';
 import { CUSTOMARY_UNITS } from './customary';
 import { METRIC_UNITS } from './metric';
@@ -62,8 +62,8 @@ const readWords = (text: string): string[] =>
     .flatMap((word) => (word.includes('(') ? [word.replace(/\(.*?\)/g, ''), word.replace(/[()]/g, '')] : word));
 
 function readScale(text: string): Scale {
-  const [numerator, denominator = ONE] = text.split('/').map((part) => (part === 'π' ? PI : new Real(part)));
-  return { numerator, denominator };
+  const [numerator, denominator = 1] = text.split('/').map((part) => (part === 'π' ? PI : part));
+  return new Scale(numerator).dividedBy(denominator);
 }
 
 type Definition = Omit<NamedUnit, 'symbol' | 'spellings'>;
@@ -84,10 +84,12 @@ function define({ row, system, symbols }: Entry): Definition {
   };
 }
 
-/** The first part takes the prefix too, where it can: kWh opens into kW and h. */
-function prefixedParts([first, ...rest]: readonly Factor[], prefix: string): Factor[] {
-  const prefixed = first.power === 1 ? findNamedUnit(prefix + first.named.symbol) : undefined;
-  return [prefixed?.prefix === prefix ? { named: prefixed, power: 1 } : first, ...rest];
+/** kWh opens into kW and h. But hPa does not open into hN, nor mbar into mN. */
+function prefixedParts({ parts, scale }: NamedUnit, { symbols, exponent }: Prefix): readonly Factor[] | undefined {
+  if (!parts || exponent % 3 !== 0 || parts[0].power !== 1) return parts;
+  const named = findNamedUnit(symbols[0] + parts[0].named.symbol);
+  const areExact = sizeOf(scaleOfFactors(parts)).equals(sizeOf(scale));
+  return named && areExact ? [{ named, power: 1 }, ...parts.slice(1)] : parts;
 }
 
 function definePrefixed(row: UnitRow, prefix: Prefix): Definition {
@@ -96,8 +98,8 @@ function definePrefixed(row: UnitRow, prefix: Prefix): Definition {
     ...plain,
     prefix: prefix.symbols[0],
     words: inBothLanguages((locale) => plain.words[locale].map((word) => prefixedWord(prefix, word, locale))),
-    scale: { ...plain.scale, numerator: plain.scale.numerator.times(`1E${prefix.exponent}`) },
-    parts: plain.parts && prefixedParts(plain.parts, prefix.symbols[0]),
+    scale: plain.scale.times(`1E${prefix.exponent}`),
+    parts: prefixedParts(plain, prefix),
   };
 }
 
