@@ -1,7 +1,8 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ReactElement } from 'react';
+import { lazy, type ReactElement } from 'react';
 import { HomeScreen } from '../calculator/HomeScreen';
+import { ConstructionKeyboardScreen } from '../constructionKeyboard/ConstructionKeyboardScreen';
 import { ConverterScreen } from '../converter/ConverterScreen';
 import { FeedScreen } from '../feed/FeedScreen';
 import { SessionScreen } from '../feed/SessionScreen';
@@ -19,6 +20,11 @@ import { ValueScreen } from '../value/ValueScreen';
 import { WorkspaceScreen } from '../workspace/WorkspaceScreen';
 import { useTheme } from '../ui';
 import type { Routes } from './routes';
+import { WhenLoaded } from './WhenLoaded';
+
+// These bring their content with them, which start-up does without.
+const ExamplesScreen = lazy(() => import('../examples/ExamplesScreen'));
+const ExampleScreen = lazy(() => import('../examples/ExampleScreen'));
 
 const Stack = createNativeStackNavigator<Routes>();
 
@@ -41,10 +47,19 @@ export function Navigator(): ReactElement {
         <Stack.Screen name="ProgramEditor" component={ProgramEditorScreen} />
         <Stack.Screen name="ModuleExport" component={ModuleExportScreen} />
         <Stack.Screen name="Plot" component={PlotScreen} options={{ gestureEnabled: false }} />
+        <Stack.Screen
+          name="ConstructionKeyboard"
+          component={ConstructionKeyboardScreen}
+          options={{ presentation: 'transparentModal', animation: 'fade' }}
+        />
         <Stack.Screen name="Value" component={ValueScreen} />
         <Stack.Screen name="Workspace" component={WorkspaceScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="PrimeKeys" component={PrimeKeysScreen} />
+        <Stack.Group screenLayout={WhenLoaded}>
+          <Stack.Screen name="Examples" component={ExamplesScreen} />
+          <Stack.Screen name="Example" component={ExampleScreen} />
+        </Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>
   );

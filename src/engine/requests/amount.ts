@@ -17,7 +17,7 @@ import {
   type Fraction,
 } from './fractions';
 import type { Token } from './tokens';
-import { isLengthWord } from './unitPhrase';
+import { isLengthWord, takesArticle } from './unitPhrase';
 
 /** A number as it was given, in digits or in words. */
 export interface Amount {
@@ -128,5 +128,6 @@ export function readAmount(cursor: Cursor): Amount | null {
   if (decimals !== null) return withScale(cursor, `0.${decimals}`);
   const spoken = cursor.tryTo(readSpokenFraction);
   if (spoken) return amountOf(spoken);
-  return cursor.peek(1).meaning.unit && cursor.skip('article') ? { value: ONE } : null;
+  const namesUnit = takesArticle(cursor.peek(1)) || (cursor.at === 0 && cursor.peek(1).meaning.unit);
+  return namesUnit && cursor.skip('article') ? { value: ONE, whole: '1' } : null;
 }

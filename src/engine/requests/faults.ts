@@ -30,6 +30,9 @@ function suggestibleWords(locale: Locale): string[] {
   ].flatMap((spellings) => spellings.split('|'));
 }
 
+/** Kept, because the preview meets a half-typed word at every key. */
+const suggestible: Partial<Record<Locale, [folded: string, word: string][]>> = {};
+
 const sortedLetters = (word: string): string => [...word].sort().join('');
 
 /** Two letters that changed places count as one slip. */
@@ -42,8 +45,8 @@ function nearestWord(written: string, preferred: Locale): string | undefined {
   let nearest: string | undefined;
   let fewest = written.length > 5 ? 3 : Math.min(written.length, 2);
   for (const locale of new Set([preferred, ...LOCALES])) {
-    for (const word of suggestibleWords(locale)) {
-      const slips = slipsBetween(written, fold(word));
+    for (const [folded, word] of (suggestible[locale] ??= suggestibleWords(locale).map((each) => [fold(each), each]))) {
+      const slips = slipsBetween(written, folded);
       if (slips < fewest) [nearest, fewest] = [word, slips];
     }
   }
@@ -88,5 +91,5 @@ export function refuseHere(cursor: Cursor): never {
   if (startsNumber(token) && startsNumber(before)) refuseSecondNumber(cursor, before, token);
   if (token.meaning.unit && !before.meaning.unit && !startsNumber(before))
     cursor.refuse({ code: 'numberMissing' }, token);
-  return cursor.refuse({ code: 'outOfPlace', word: shortened(cursor.quote(token)) }, token);
+  return cursor.refuse({ code: 'strayWord', word: shortened(cursor.quote(token)) }, token);
 }

@@ -1,5 +1,5 @@
 export type RequestHint =
-  | { code: 'unknownWord' | 'misspeltWord' | 'outOfPlace'; word: string }
+  | { code: 'unknownWord' | 'misspeltWord' | 'strayWord'; word: string }
   | {
       code:
         | 'numberMissing'

@@ -7,9 +7,9 @@ import { quantityOf } from '../units/quantity';
 import { forEachPair, parseUnit, type Unit } from '../units/unit';
 import { realValue, type Quantity } from '../value';
 import type { Cursor } from './cursor';
-import { fractionText, isProper, type Fraction } from './fractions';
+import { fractionText, isProper } from './fractions';
 import type { RequestHint } from './hints';
-import { METRE, readPart, readUnsaidOne, type Part } from './part';
+import { loneFraction, METRE, readPart, readUnsaidOne, type Part } from './part';
 import { ROLE_WORDS } from './words/roles';
 
 /** A number, or a quantity in one part or several: `5 ft 3 1/4 in`. */
@@ -25,9 +25,6 @@ const CENTIMETRE = parseUnit('cm');
 const INCHES_IN_A_FOOT = 12;
 
 const hasUnit = (part: Part): part is UnitPart => part.unit !== null;
-
-const loneFraction = ({ amount }: Part): Fraction | undefined =>
-  amount.whole === undefined ? amount.fraction : undefined;
 
 /** Why the second unit cannot follow the first in one measure, or `null` if it can. */
 const misfit = forEachPair((first, second): RequestHint | null => {
@@ -82,21 +79,30 @@ function askAfterMetres(cursor: Cursor, last: UnitPart, part: Part, digits: stri
   return cursor.ask({ code: 'unitMissing' }, across(last, part), choices);
 }
 
+/** Dictation can turn "three sixteenths" into `316`, so more than a foot's worth must name its unit. */
+function asInches(cursor: Cursor, part: Part): UnitPart {
+  if (cursor.options.typed && part.amount.value.greaterThan(INCHES_IN_A_FOOT)) {
+    cursor.refuse({ code: 'unitMissing' }, part, [cursor.reading(part, `${cursor.quote(part)}″`)]);
+  }
+  return { ...part, unit: INCH };
+}
+
 /** A bare number after feet is inches, two digits after metres are centimetres, and "and a half" keeps the unit. */
 function withImpliedUnit(cursor: Cursor, last: UnitPart, part: Part, afterAnd: boolean): UnitPart {
   const fraction = loneFraction(part);
   const { whole } = part.amount;
-  if (last.amount.whole === undefined || last.amount.fraction) cursor.refuse({ code: 'unitMissing' }, part);
+
   if (fraction && !isProper(fraction)) cursor.refuse({ code: 'improperPart' }, part);
 
   if (last.unit === FOOT) {
-    if (!fraction || !afterAnd) return { ...part, unit: INCH };
+    if (!fraction || !afterAnd) return asInches(cursor, part);
     // Feet come in halves and quarters, but eighths and finer are nearly always of an inch.
-    if (Number(fraction.denominator) % 8 === 0) {
+    if (last.amount.whole && !last.amount.fraction && Number(fraction.denominator) % 8 === 0) {
       const [feet, rest] = [last.amount.whole, fractionText(fraction)];
       cursor.ask({ code: 'twoUnits' }, across(last, part), [`${feet}′ 0 ${rest}″`, `${feet} ${rest} ft`]);
     }
   }
+  if (last.amount.whole === undefined || last.amount.fraction) cursor.refuse({ code: 'unitMissing' }, part);
   if (fraction) return { ...part, unit: last.unit };
   if (last.unit !== METRE || whole === undefined || whole.length > 3) cursor.refuse({ code: 'unitMissing' }, part);
   if (whole.length === 2) return { ...part, unit: CENTIMETRE };

@@ -3,7 +3,7 @@ import { LIMITS } from '../limits';
 import { PI, realOf } from '../numbers/real';
 import { isLength } from '../tape/readout';
 import { divide, multiply, negate, power, root, squareRoot } from '../units/arithmetic';
-import { quantityOf } from '../units/quantity';
+import { quantityOf, unitOfQuantity } from '../units/quantity';
 import { realValue, type Quantity } from '../value';
 import { readAmount } from './amount';
 import type { Cursor } from './cursor';
@@ -105,14 +105,16 @@ function askWhatIsRaised(cursor: Cursor, base: Operand, exponent: Quantity): voi
   }
 }
 
-function readPower(cursor: Cursor, nesting: Nesting): Quantity | null {
+function readPower(cursor: Cursor, base: Operand, nesting: Nesting): Quantity | null {
   if (cursor.peek().type === 'superscript') return plain(cursor.take().text);
   if (cursor.skip('power')) return readExponent(cursor, nesting);
+  // "Ten feet square" is a power, but a roofer's "thirty square" is not.
+  if (isLength(base.value) && cursor.skip('squareBefore')) return plain(2);
   return cursor.skip('squared') ? plain(2) : cursor.skip('cubed') ? plain(3) : null;
 }
 
 function withPower(cursor: Cursor, base: Operand, nesting: Nesting): Operand {
-  const exponent = readPower(cursor, nesting);
+  const exponent = readPower(cursor, base, nesting);
   if (!exponent) return base;
   askWhatIsRaised(cursor, base, exponent);
   return worked(cursor.spanFrom(base), () => power(base.value, exponent));
@@ -138,7 +140,8 @@ export function readOperand(cursor: Cursor, nesting: Nesting): Operand {
   let operand = withPower(cursor, readPrimary(cursor, nesting), nesting);
   if (operand.value.kind === 'real') operand = afterNumber(cursor, operand, nesting);
   const { value } = operand;
-  if (cursor.skip('belowZero')) return worked(cursor.spanFrom(operand), () => negate(value));
+  if (unitOfQuantity(value).offset && cursor.skip('belowZero'))
+    return worked(cursor.spanFrom(operand), () => negate(value));
   while (cursor.has('remark')) cursor.take();
   return operand;
 }

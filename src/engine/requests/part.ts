@@ -2,10 +2,10 @@ import type { Span } from '../errors';
 import { ONE } from '../numbers/real';
 import { FOOT, INCH } from '../tape/marks';
 import { parseUnit, type Unit } from '../units/unit';
-import { readAmount, type Amount } from './amount';
+import { readAmount, startsNumber, type Amount } from './amount';
 import type { Cursor } from './cursor';
-import { fractionOf, fractionText, isTapeFraction } from './fractions';
-import { isMark, readUnit } from './unitPhrase';
+import { fractionOf, fractionText, isTapeFraction, type Fraction } from './fractions';
+import { isMark, readUnit, takesArticle } from './unitPhrase';
 
 /** One number of a measure, with its unit if it was given one. */
 export interface Part extends Span {
@@ -14,6 +14,9 @@ export interface Part extends Span {
   /** Its unit is `'` or `"`. */
   readonly marked: boolean;
 }
+
+export const loneFraction = ({ amount }: Part): Fraction | undefined =>
+  amount.whole === undefined ? amount.fraction : undefined;
 
 export const METRE = parseUnit('m');
 
@@ -28,10 +31,12 @@ const IN_AN_ANGLE = new Map([
 /** "Of an inch", "de pulgada", or RPL's `_in`. */
 function readLinkedUnit(cursor: Cursor): Unit | null {
   if (cursor.peek().text === '_') cursor.take();
-  else cursor.skip('of');
-  const beforeUnit = cursor.peek(1).meaning.unit || cursor.has('squareBefore', 1) || cursor.has('cubicBefore', 1);
-  if (beforeUnit) cursor.skip('article');
-  return readUnit(cursor);
+  const isShare = cursor.skip('of');
+  const hasArticle =
+    (takesArticle(cursor.peek(1)) || (isShare && cursor.peek(1).meaning.unit)) && cursor.skip('article');
+  const unit = readUnit(cursor);
+  // "Half of a foot and a half" halves all that follows.
+  return isShare && hasArticle && (cursor.has('and') || startsNumber(cursor.peek())) ? null : unit;
 }
 
 /** A stacked fraction that is copied from a drawing loses its space: 3 1/2″ comes as `31/2"`. */

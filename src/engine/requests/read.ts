@@ -20,6 +20,7 @@ export type Request =
 /** A command by its name, in any case where that is not a unit, or by an operator's word. */
 function commandIn(cursor: Cursor): string | undefined {
   const { tokens, text } = cursor;
+  if (tokens[0]?.meaning.constant && tokens.length === 1) return undefined;
   const exact = findCommand(text.trim());
   if (exact || tokens.length === 0 || tokens[0].type === 'digits') return exact?.name;
 

@@ -18,9 +18,9 @@ const FULL_WIDTH = /[！-～]/;
 const plainForm = (character: string): string =>
   PLAIN_FORMS.get(character) ?? (FULL_WIDTH.test(character) ? character.normalize('NFKC') : character);
 
-/** Space, then digits, a word (less an abbreviation's point), a fraction glyph, a superscript or a sign. */
+/** Space, then digits or a word (less any closing point), a fraction glyph, a superscript or a sign. */
 const PIECE =
-  /([\s\p{Cf}]*)(?:((?:\d+|\.\d+)(?:[.,]\d+)*(?:\.?[eE][+-]?\d+)?)|([\p{L}°][\p{L}\p{M}°∞]*(?:'\p{L}+)?)(?:\.(?!\d))?|([¼-¾⅐-⅞]|[⁰¹²³⁴-⁹]+(?:[/⁄][₀-₉]+|⁄\d+))|(⁻?[⁰¹²³⁴-⁹]+)|(''|->|\*\*|[^\s\p{Cf}]))/uy;
+  /([\s\p{Cf}]*)(?:((?:\d+|\.\d+)(?:[.,]\d+)*(?:\.?[eE][+-]?\d+)?)(?:\.(?!\d))?|([\p{L}°][\p{L}\p{M}°∞]*(?:'\p{L}+)?)(?:\.(?!\d))?|([¼-¾⅐-⅞]|[⁰¹²³⁴-⁹]+(?:[/⁄][₀-₉]+|⁄\d+))|(⁻?[⁰¹²³⁴-⁹]+)|(''|->|\*\*|[^\s\p{Cf}]))/uy;
 
 const withoutGlyphs = (text: string): string => text.normalize('NFKC').replace('⁄', '/').replace('−', '-');
 

@@ -1,10 +1,11 @@
 import { FOOT, INCH } from '../tape/marks';
 import { sameDims, TIME } from '../units/dims';
 import type { Unit } from '../units/unit';
+import { startsNumber } from './amount';
 import type { Cursor } from './cursor';
 import { refuseHere } from './faults';
 import { tokenize, type Token } from './tokens';
-import { readUnit } from './unitPhrase';
+import { isLengthWord, readUnit, takesArticle } from './unitPhrase';
 import type { Role } from './words/roles';
 
 /** The unit that an answer is wanted in. */
@@ -23,22 +24,7 @@ export interface Sentence {
 const plays = (token: Token | undefined, role: Role): boolean => token?.meaning.roles.has(role) ?? false;
 
 const SIGNS: readonly Role[] = ['plus', 'minus', 'times', 'cross', 'by', 'divide'];
-const BEFORE_AN_OPERAND: readonly Role[] = [
-  ...SIGNS,
-  'and',
-  'of',
-  'to',
-  'from',
-  'about',
-  'twice',
-  'addVerb',
-  'subtractVerb',
-];
 const AFTER_A_PAUSE: readonly Role[] = ['plus', 'minus', 'convert', 'howMany'];
-
-/** After these, `a` is an article: "plus a foot". */
-const awaitsOperand = (token: Token): boolean =>
-  !token.meaning.unit && BEFORE_AN_OPERAND.some((role) => plays(token, role));
 
 /** Dictation puts a comma where the speaker draws breath. Before "times" it may stand for a bracket, so there it stays. */
 const isPause = (token: Token, at: number, tokens: readonly Token[]): boolean =>
@@ -70,13 +56,8 @@ function readTarget(cursor: Cursor): Target | null {
 /** "How many inches are in 3 yards", or "3 yardas cuántas pulgadas son". */
 function splitQuestion(cursor: Cursor, howMany: number): Sentence {
   const { tokens } = cursor;
-  const link = tokens.findIndex(
-    (token, at) =>
-      at > howMany + 1 &&
-      plays(token, 'areIn') &&
-      !plays(tokens[at - 1], 'squareBefore') &&
-      !plays(tokens[at - 1], 'cubicBefore'),
-  );
+  const endsUnit = (token: Token): boolean => !plays(token, 'squareBefore') && !plays(token, 'cubicBefore');
+  const link = tokens.findIndex((token, at) => at > howMany + 1 && plays(token, 'areIn') && endsUnit(tokens[at - 1]));
   const asked = cursor.over(tokens.slice(howMany + 1, link < 0 ? undefined : link));
   const target = readTarget(asked);
   if (!target || !asked.done) return refuseHere(asked);
@@ -85,24 +66,27 @@ function splitQuestion(cursor: Cursor, howMany: number): Sentence {
   return { sum: howMany > 0 ? tokens.slice(0, howMany) : after, target };
 }
 
-/** The `a` of "5 gallons a minute" makes a rate, and the `in` of `20 in-lb` a torque. */
-function isInsideUnit(cursor: Cursor): boolean {
-  const [before, word, after] = [cursor.peek(-2), cursor.peek(-1), cursor.peek()];
-  const isTime = ({ meaning }: Token): boolean =>
-    meaning.unit !== undefined && sameDims(meaning.unit[0].named.dims, TIME);
-  if (plays(word, 'each') && isTime(after) && after.meaning.singular && !isTime(before)) return true;
-  return (
-    word.meaning.unit !== undefined && (!word.spaced || !after.spaced || (cursor.at <= 2 && !before.meaning.constant))
-  );
+const isTime = ({ meaning: { unit } }: Token): boolean => unit !== undefined && sameDims(unit[0].named.dims, TIME);
+
+const isArticle = (tokens: readonly Token[], at: number): boolean =>
+  plays(tokens[at], 'article') && at + 1 < tokens.length && takesArticle(tokens[at + 1]);
+
+/** Not so the `a` of "half a foot" or "gallons a minute", nor the `in` of `20 in-lb`. */
+function converts(tokens: readonly Token[], at: number): boolean {
+  if (at === 0 || at + 1 === tokens.length || !plays(tokens[at], 'convert')) return false;
+  const [before, word, after] = tokens.slice(at - 1, at + 2);
+  if (plays(before, 'of')) return false;
+  if (isArticle(tokens, at)) return before.meaning.unit !== undefined && isTime(before) === isTime(after);
+  return !isLengthWord(word) || (word.spaced && after.spaced && (at > 1 || !startsNumber(before)));
 }
 
 function splitConversion(cursor: Cursor): Sentence {
   const { tokens } = cursor;
   for (let at = 0; at < tokens.length; at++) {
     if (plays(tokens[at], 'howMany')) return splitQuestion(cursor, at);
-    if (at === 0 || !plays(tokens[at], 'convert') || awaitsOperand(tokens[at - 1])) continue;
+    if (!converts(tokens, at)) continue;
     cursor.at = at + 1;
-    const target = isInsideUnit(cursor) ? null : readTarget(cursor);
+    const target = readTarget(cursor);
     if (target && cursor.done) return { sum: tokens.slice(0, at), target };
   }
   return { sum: tokens };
@@ -121,7 +105,7 @@ function withoutVerb(tokens: readonly Token[]): readonly Token[] {
   if (!form) return tokens;
   const rest = tokens.slice(1);
   const links = form.links
-    .map((role) => rest.filter((token) => plays(token, role)))
+    .map((role) => rest.filter((token, at) => plays(token, role) && !isArticle(rest, at)))
     .findLast((found) => found.length === 1);
   if (!links)
     return rest.some((token) => token.type === 'word' && SIGNS.some((role) => plays(token, role))) ? rest : tokens;

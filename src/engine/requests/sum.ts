@@ -8,6 +8,7 @@ import type { Quantity } from '../value';
 import type { Cursor } from './cursor';
 import { refuseHere } from './faults';
 import { readOperand, worked, type Operand } from './operand';
+import { loneFraction } from './part';
 import type { Token } from './tokens';
 
 /** A bare number beside a length. In `4 x 8 ft` it may count four boards, or be the short side of a sheet. */
@@ -28,12 +29,10 @@ const sideUnit = ({ parts, value }: Operand): Unit | undefined => (parts && isLe
 
 const isBare = ({ value, percent }: Operand): boolean => value.kind === 'real' && !percent;
 
-/** `13 x 7 1/4"` and `3 x 5' 6"` are how a cut list counts its pieces, and nobody gives a side as `π` or `1/2`. */
-function isPlainlyCount(number: Operand, length: Operand): boolean {
-  const amount = number.parts?.[0].amount;
-  if (!amount) return true;
-  if (amount.fraction) return amount.whole === undefined && !length.parts?.[0].marked;
-  return amount.whole !== undefined && length.value.kind === 'unit' && length.value.tape === true;
+/** A unit at the end can cover two sides only if both are written alike. So `3 x 5' 6"` and `π x 12"` are no sizes. */
+function couldBeSides(number: Operand, { parts }: Operand): boolean {
+  if (!number.parts || parts?.length !== 1) return false;
+  return !loneFraction(parts[0]) || number.parts[0].amount.fraction !== undefined;
 }
 
 /** Gives the bare sides of a size their unit: "10 by 12 feet" is an area. Operator `n` stands after operand `n`. */
@@ -48,7 +47,8 @@ function withSides(pass: Pass, operands: readonly Operand[], operators: readonly
   for (let at = operators.length - 1; at >= 0; at--) {
     const { roles } = operators[at].meaning;
     if (roles.has('by')) lend(at + 1, at, true);
-    else if (roles.has('cross') && !isPlainlyCount(operands[at], operands[at + 1])) lend(at + 1, at, false);
+    else if (roles.has('cross') && pass.cursor.options.typed && couldBeSides(operands[at], operands[at + 1]))
+      lend(at + 1, at, false);
   }
   operators.forEach(({ meaning }, at) => meaning.roles.has('by') && lend(at, at + 1, false));
   return operands.map(({ value }, at) =>

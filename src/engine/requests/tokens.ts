@@ -1,8 +1,9 @@
 import { findNamedUnit, namedUnit } from '../units/catalog';
 import { findConstant } from '../units/constants';
+import { sameDims, TEMPERATURE } from '../units/dims';
 import { parseUnit } from '../units/unit';
 import { scan, type Piece } from './scan';
-import { isEveryday, NO_MEANING, phraseAt, type Meaning } from './vocabulary';
+import { isEveryday, NO_MEANING, phraseAt, type Meaning, type Phrase } from './vocabulary';
 import { DOUBTFUL_SYMBOLS, TYPED_SYMBOLS } from './words/units';
 
 /** A number, a sign, or a word or phrase with all that it can mean. */
@@ -27,16 +28,16 @@ function withExactCase(word: string, meaning: Meaning, typed: boolean): Meaning 
   const meant = typed && TYPED_SYMBOLS.get(word);
   if (meant) return { ...meaning, unit: parseUnit(meant).factors, doubts: undefined };
   const named = findNamedUnit(word);
-  if (!named) return meaning === NO_MEANING ? constantNamed(word) : meaning;
+  if (!named) return withConstantNamed(word, meaning);
   if (typed && meaning.unit && !isEveryday(named) && /^[A-Z]/.test(word)) return meaning;
   const doubts = typed ? DOUBTFUL_SYMBOLS.get(word)?.map(namedUnit) : undefined;
   const unchanged = meaning.unit?.length === 1 && meaning.unit[0].named === named && doubts === meaning.doubts;
   return unchanged ? meaning : { ...meaning, unit: [{ named, power: 1 }], doubts };
 }
 
-function constantNamed(name: string): Meaning {
-  const constant = findConstant(name)?.quantity;
-  return constant ? { ...NO_MEANING, constant } : NO_MEANING;
+function withConstantNamed(name: string, meaning: Meaning): Meaning {
+  const constant = meaning.locale ? undefined : findConstant(name)?.quantity;
+  return constant ? { ...meaning, constant } : meaning;
 }
 
 /** `10ftx12ft` */
@@ -49,24 +50,32 @@ function splitAtCross(piece: Piece, typed: boolean): Token[] | null {
   return meaning.unit ? [tokenOf(unit, meaning), tokenOf(cross, phraseAt([cross], 0).meaning)] : null;
 }
 
+function phraseInPlace(pieces: readonly Piece[], at: number): Phrase {
+  const phrase = phraseAt(pieces, at);
+  const after = pieces[phrase.last + 1];
+  if (pieces[at].type !== 'word' || !after) return phrase;
+  // "Por ciento veinte" is times 120.
+  if (phrase.meaning.roles.has('percent') && phraseAt([after], 0).meaning.cardinal) {
+    return { meaning: phraseAt([pieces[at]], 0).meaning, last: at };
+  }
+  if (after.type !== 'digits' || after.spaced) return phrase;
+  const numbered = withConstantNamed(pieces[at].text + after.text, NO_MEANING);
+  return numbered.constant ? { meaning: numbered, last: at + 1 } : phrase;
+}
+
 function lookUp(text: string, typed: boolean): Token[] {
   const pieces = scan(text);
   const tokens: Token[] = [];
   for (let at = 0; at < pieces.length; at++) {
     const piece = pieces[at];
-    let { meaning, last } = phraseAt(pieces, at);
-    const after = pieces[at + 1];
-    if (piece.type === 'word' && last === at && after?.type === 'digits' && !after.spaced) {
-      const numbered = constantNamed(piece.text + after.text);
-      if (numbered.constant) [meaning, last] = [numbered, at + 1];
-    }
+    const { meaning, last } = phraseInPlace(pieces, at);
 
     if (last > at) {
       const { end } = pieces[(at = last)];
       tokens.push(tokenOf({ ...piece, type: 'word', text: text.slice(piece.start, end), end }, meaning));
     } else if (piece.type === 'word') {
-      meaning = withExactCase(piece.text, meaning, typed);
-      tokens.push(...((meaning === NO_MEANING && splitAtCross(piece, typed)) || [tokenOf(piece, meaning)]));
+      const word = tokenOf(piece, withExactCase(piece.text, meaning, typed));
+      tokens.push(...((word.meaning === NO_MEANING && splitAtCross(piece, typed)) || [word]));
     } else {
       tokens.push(tokenOf(piece, meaning));
     }
@@ -99,7 +108,24 @@ function settleMil(token: Token, at: number, tokens: readonly Token[]): Token {
   return tokenOf(token, leads || follows ? { ...meaning, unit: undefined } : { ...meaning, scale: undefined });
 }
 
+const isTemperature = ({ meaning: { unit } }: Token): boolean =>
+  unit !== undefined && sameDims(unit[0].named.dims, TEMPERATURE);
+
+/** `C` and `F` are the coulomb and the farad, except in `72 F to C`, which has no other sense. */
+function withDegreeSigns(tokens: Token[]): Token[] {
+  const letters = tokens.filter(({ text }) => text.length === 1 && 'CcFf'.includes(text));
+  if (letters.length === 0 || tokens.some(({ meaning }) => meaning.roles.has('per') || meaning.roles.has('times')))
+    return tokens;
+  const scales = new Set(letters.map(({ text }) => text.toUpperCase())).size + tokens.filter(isTemperature).length;
+  if (scales < 2 || !tokens.some(({ meaning }) => meaning.roles.has('convert'))) return tokens;
+  return tokens.map((token) =>
+    letters.includes(token)
+      ? tokenOf(token, { ...NO_MEANING, unit: parseUnit(`°${token.text.toUpperCase()}`).factors })
+      : token,
+  );
+}
+
 export const tokenize = (text: string, typed: boolean): Token[] =>
-  lookUp(text, typed)
+  withDegreeSigns(lookUp(text, typed))
     .filter((token, at, tokens) => !isSpellingHyphen(token, at, tokens))
     .map(settleMil);

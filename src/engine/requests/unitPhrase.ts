@@ -1,7 +1,7 @@
 import { FOOT, INCH } from '../tape/marks';
 import { namedUnit } from '../units/catalog';
 import { FORCE, LENGTH, sameDims, TIME, type Dims } from '../units/dims';
-import type { Factor } from '../units/factors';
+import { raisedFactors, type Factor } from '../units/factors';
 import { unitOf, type Unit } from '../units/unit';
 import type { Cursor } from './cursor';
 import { isWholeDigits } from './digits';
@@ -19,8 +19,12 @@ export const isLengthWord = ({ meaning }: Token): boolean => measures(meaning.un
 
 export const isMark = ({ type, meaning }: Token): boolean => type === 'symbol' && measures(meaning.unit, LENGTH);
 
+/** The `a` of "a foot" is an article, and that of "a pies" is Spanish for "to". */
+export const takesArticle = ({ meaning: { singular, locale, roles } }: Token): boolean =>
+  (singular === true && locale === 'en') || roles.has('squareBefore') || roles.has('cubicBefore');
+
 const raised = (factors: Factors, exponent: number): Factors =>
-  exponent === 1 ? factors : factors.map(({ named, power }) => ({ named, power: power * exponent }));
+  exponent === 1 ? factors : raisedFactors(factors, exponent);
 
 /** The 2 of `ft2` is a power, but the 2 of `6ft2in` is inches, and that of `6ft2` could be either. */
 function readDigitPower(cursor: Cursor, word: Token): number {

@@ -77,10 +77,19 @@ function teachWords(root: Branch): void {
     for (const [cardinal, spellings] of CARDINALS[locale]) teach(root, spellings, { cardinal, locale });
     for (const [scale, spellings] of SCALES[locale]) teach(root, spellings, { scale, locale });
     for (const [denominator, singular, plural] of DENOMINATOR_WORDS[locale]) {
-      teach(root, singular, { denominator, singular: true });
+      teach(root, singular, { denominator, locale, singular: true });
       teach(root, plural, { denominator });
     }
   }
+}
+
+function teachUnitWords(root: Branch, named: NamedUnit, locale: Locale): void {
+  const unit = [{ named, power: 1 }];
+  named.words[locale].forEach((word, at, words) => {
+    // "Times the speed of light" would swallow an operator.
+    if (root.next?.get(word.split(' ')[0])?.meaning.roles.has('times')) return;
+    teach(root, word, { unit, locale, singular: at === 0 || words[at + 1] === `${word}s` });
+  });
 }
 
 function teachUnits(root: Branch): void {
@@ -89,12 +98,7 @@ function teachUnits(root: Branch): void {
   }
   const byLetters = new Map<string, Set<NamedUnit>>();
   for (const named of NAMED_UNITS) {
-    const unit = [{ named, power: 1 }];
-    for (const words of Object.values(named.words)) {
-      // "Times the speed of light" would swallow an operator.
-      const names = words.filter((word) => !root.next?.get(word.split(' ')[0])?.meaning.roles.has('times'));
-      for (const name of names) teach(root, name, { unit, singular: name === words[0] });
-    }
+    for (const locale of LOCALES) teachUnitWords(root, named, locale);
     for (const symbol of isEveryday(named) ? [named.symbol, ...named.spellings] : []) {
       if (symbol.length > 1)
         byLetters.set(fold(symbol), (byLetters.get(fold(symbol)) ?? new Set<NamedUnit>()).add(named));
@@ -126,8 +130,14 @@ function vocabulary(): Branch {
   return built;
 }
 
-/** The longest phrase that starts at a piece, and the last piece in it. */
-export function phraseAt(pieces: readonly Piece[], first: number): { meaning: Meaning; last: number } {
+export interface Phrase {
+  readonly meaning: Meaning;
+  /** The place of its last piece. */
+  readonly last: number;
+}
+
+/** The longest phrase that starts at a piece. */
+export function phraseAt(pieces: readonly Piece[], first: number): Phrase {
   const found = { meaning: NO_MEANING, last: first };
   let branch: Branch | undefined = vocabulary();
   for (let at = first; branch?.next && at < pieces.length; at++) {

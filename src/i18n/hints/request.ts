@@ -5,7 +5,7 @@ export const requestHints = defineStrings<HintWording<RequestHint>>(
   {
     unknownWord: ({ word }) => `“${word}” is not a number or a unit.`,
     misspeltWord: ({ word }) => `Did you mean “${word}”?`,
-    outOfPlace: ({ word }) => `“${word}” doesn’t fit there.`,
+    strayWord: ({ word }) => `“${word}” doesn’t fit there.`,
     numberMissing: 'A number is missing.',
     unitMissing: 'That number needs its unit.',
     malformedNumber: 'Check the number’s points and commas.',
@@ -26,7 +26,7 @@ export const requestHints = defineStrings<HintWording<RequestHint>>(
   {
     unknownWord: ({ word }) => `«${word}» no es un número ni una unidad.`,
     misspeltWord: ({ word }) => `¿Quisiste decir «${word}»?`,
-    outOfPlace: ({ word }) => `«${word}» no encaja ahí.`,
+    strayWord: ({ word }) => `«${word}» no encaja ahí.`,
     numberMissing: 'Falta un número.',
     unitMissing: 'A ese número le falta la unidad.',
     malformedNumber: 'Revisa los puntos y las comas del número.',

@@ -19,7 +19,7 @@ export const ROLE_WORDS = {
     es: 'entre|dividido|dividido entre|dividido por|dividido en|divididos entre|divididos por|dividida entre|divididas entre|partido por|sobre',
   },
   power: { signs: '^|**', en: 'to the power of|to the power|raised to', es: 'elevado a|elevado a la' },
-  squared: { en: 'squared|square|sq', es: 'al cuadrado|elevado al cuadrado' },
+  squared: { en: 'squared', es: 'al cuadrado|elevado al cuadrado' },
   cubed: { en: 'cubed', es: 'al cubo|elevado al cubo' },
   squareRoot: {
     signs: '√|sqrt',
@@ -85,8 +85,8 @@ export const ROLE_WORDS = {
 
   opener: {
     signs: '¿|¡|=',
-    en: "what's|whats|what is|what are|how much is|how long is|how far is|convert|calculate|work out|give me|tell me|can you|please|ok|okay|hey|so|um|uh",
-    es: 'cuánto es|cuánto son|cuántos son|cuánto da|cuánto mide|cuál es|qué es|a cuánto equivale|a cuánto equivalen|convierte|conviérteme|convertir|pasa|pasar|calcula|calcular|dime|dame|por favor|oye|a ver',
+    en: "what's|whats|what is|what are|how much is|how long is|how far is|convert|calculate|work out|tell me|can you|please|ok|okay|hey|so|um|uh",
+    es: 'cuánto es|cuánto son|cuántos son|cuánto da|cuánto mide|cuál es|qué es|a cuánto equivale|a cuánto equivalen|convierte|conviérteme|convertir|pasa|pasar|calcula|calcular|dime|por favor|oye|a ver',
   },
   closer: {
     signs: '.|…|?|!|,|;|=',

@@ -29,6 +29,8 @@ export const UNIT_SHORTHAND: Readonly<Record<string, string>> = {
   MPa: 'mpa',
   MHz: 'mhz',
   'Btu/h': 'btuh',
+  'W/(m*K)': 'W/mK',
+  'W/(m^2*K)': 'W/m²K|W/m2K',
   'kN*m': 'knm',
   'lbf*ft': 'ftlb|ftlbs|lbft',
 };
