@@ -18,7 +18,7 @@ interface SegmentedProps<Value> {
   label: string;
   options: readonly Option<Value>[];
   value: Value;
-  onChange: (value: Value) => void;
+  onChange?: (value: Value) => void;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -36,7 +36,7 @@ export function Segmented<Value extends string | number>(props: SegmentedProps<V
             role="radio"
             aria-checked={chosen}
             aria-label={option.name ?? option.label}
-            onPress={() => onChange(option.value)}
+            onPress={onChange && (() => onChange(option.value))}
             style={styles.target}
           >
             <View style={[styles.segment, chosen && { backgroundColor: colors.operatorKey }]}>

@@ -1,0 +1,59 @@
+import { useFonts } from 'expo-font';
+import { getLocales } from 'expo-localization';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState, type ReactElement } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { AppState } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider } from 'react-redux';
+import { PersistGate } from 'redux-persist/integration/react';
+import { CrashScreen } from './components/navigation/CrashScreen';
+import { Navigator } from './components/navigation/Navigator';
+import { LocaleContext, ServicesContext, ToastProvider, useTheme } from './components/ui';
+import { fontFiles } from './components/ui/fontFiles';
+import { LOCALES, type Locale } from './engine/settings';
+import type { Services } from './services/services';
+import { retrySave } from './store/actions';
+import { useAppSelector } from './store/hooks';
+import { selectLocale } from './store/selectors';
+import { createAppStore } from './store/store';
+
+const deviceLocale = (): Locale =>
+  getLocales().flatMap(({ languageCode }) => LOCALES.filter((locale) => locale === languageCode))[0] ?? 'en';
+
+function Screens(): ReactElement {
+  return (
+    <LocaleContext value={useAppSelector(selectLocale)}>
+      <ToastProvider>
+        <ErrorBoundary FallbackComponent={CrashScreen}>
+          <Navigator />
+        </ErrorBoundary>
+      </ToastProvider>
+    </LocaleContext>
+  );
+}
+
+export function App({ services }: { services: Services }): ReactElement {
+  const { colors } = useTheme();
+  const [fontsLoaded, fontError] = useFonts(fontFiles);
+  const [{ store, persistor }] = useState(() => createAppStore({ storage: services.storage, locale: deviceLocale() }));
+
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', () => store.dispatch(retrySave()));
+    return () => subscription.remove();
+  }, [store]);
+
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider style={{ backgroundColor: colors.background }}>
+        <StatusBar />
+        <ServicesContext value={services}>
+          <Provider store={store}>
+            <PersistGate persistor={persistor}>{(fontsLoaded || fontError) && <Screens />}</PersistGate>
+          </Provider>
+        </ServicesContext>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

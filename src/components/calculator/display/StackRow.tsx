@@ -1,0 +1,74 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { memo, useMemo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Settings } from '../../../engine/settings';
+import { isQuantity, type Value } from '../../../engine/value';
+import { buildLabel, spokenValue } from '../../../i18n/values';
+import { calculatorStrings } from '../../../i18n/screens/calculator';
+import { FittedText, Icon, KeySurface, size, space, typography, useStrings, widthInEms } from '../../ui';
+import { useControls } from '../controls';
+import { ValueText } from './ValueText';
+
+const ROW_HEIGHT = 30;
+const TOP_ROW_HEIGHT = 42;
+
+interface StackRowProps {
+  level: number;
+  value: Value | undefined;
+  settings: Settings;
+  width: number;
+  scale: number;
+}
+
+export const StackRow = memo(function StackRow({ level, value, settings, width, scale }: StackRowProps): ReactElement {
+  const controls = useControls();
+  const strings = useStrings(calculatorStrings);
+  const gestures = useMemo(
+    () => controls && { onPress: () => controls.openLevel(level), onHold: () => controls.editLevel(level) },
+    [controls, level],
+  );
+
+  const isTop = level === 1;
+  const label = value?.label ? buildLabel(value.label, settings.locale) : '';
+  const isMarks = label !== '' && value?.kind === 'list';
+  const smallWidth = (text: string): number => Math.ceil(widthInEms(text) * typography.caption.fontSize * scale);
+  const levelWidth = smallWidth(String(level));
+  const labelWidth = Math.min(smallWidth(label), width * 0.34);
+  const taken = levelWidth + (label ? labelWidth + space.sm : 0) + (isMarks ? size.smallIcon : 0);
+  const small = { color: 'dim', scale, maxFontSizeMultiplier: 1, minimumFontScale: 0.85 } as const;
+
+  return (
+    <KeySurface
+      {...(value && gestures)}
+      aria-label={value && controls && `${strings.level(level)}: ${spokenValue(value, settings)}`}
+      holdName={value && isQuantity(value) ? strings.edit : strings.open}
+      style={[styles.row, { minHeight: (isTop ? TOP_ROW_HEIGHT : ROW_HEIGHT) * scale }]}
+    >
+      <FittedText {...small} text={String(level)} variant={isTop ? 'tag' : 'caption'} width={levelWidth} />
+      {label !== '' && <FittedText {...small} text={label} variant="caption" width={labelWidth} />}
+      <View testID={controls && `stack-${level}`} style={styles.value}>
+        {value && (
+          <ValueText
+            value={value}
+            settings={settings}
+            strong={isTop}
+            width={width - 2 * space.md - space.sm - taken}
+            scale={scale}
+          />
+        )}
+        {isMarks && <Icon icon={ChevronRight} color="dim" size={size.smallIcon} />}
+      </View>
+    </KeySurface>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    paddingVertical: space.xxs,
+  },
+  value: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end' },
+});

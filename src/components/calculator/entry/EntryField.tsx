@@ -1,0 +1,80 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, TextInput, type TextStyle } from 'react-native';
+import type { Mode } from '../../../engine/settings';
+import type { Entry } from '../../../engine/state';
+import { calculatorStrings } from '../../../i18n/screens/calculator';
+import { figures, LITERAL_INPUT, useStrings, useTheme } from '../../ui';
+import type { Controls } from '../controls';
+import { editTo, hardwareInput, returnInputs } from './typing';
+
+interface EntryFieldProps {
+  controls: Controls;
+  entry: Entry;
+  mode: Mode;
+  running: boolean;
+  /** The person asked for the system keyboard. Otherwise the field only listens for a hardware one. */
+  typing: boolean;
+  visible: boolean;
+  font: TextStyle;
+  onBlur: () => void;
+}
+
+export function EntryField({
+  controls,
+  entry,
+  mode,
+  running,
+  typing,
+  visible,
+  font,
+  onBlur,
+}: EntryFieldProps): ReactElement {
+  const { send, attachField } = controls;
+  const { colors } = useTheme();
+  const strings = useStrings(calculatorStrings);
+  // While the text is the field's own, so is the caret: setting it then would fight the person's typing.
+  const [ownText, setOwnText] = useState<string>();
+
+  function change(text: string): void {
+    if (running) return;
+    setOwnText(text);
+    send(typing ? editTo(text, entry) : hardwareInput(text, entry, mode));
+  }
+
+  function moveCursor(start: number, end: number): void {
+    const isPersonsMove = visible || (entry.typed && entry.text === ownText);
+    if (running || !isPersonsMove || end > entry.text.length || (start === end && end === entry.cursor)) return;
+    setOwnText(entry.text);
+    send({ edit: entry.text, cursor: end });
+  }
+
+  return (
+    <TextInput
+      {...LITERAL_INPUT}
+      ref={attachField}
+      aria-label={strings.entryLine[mode]}
+      value={entry.text}
+      selection={entry.text === ownText ? undefined : { start: entry.cursor, end: entry.cursor }}
+      autoFocus={typing}
+      inputMode={typing ? undefined : 'none'}
+      keyboardType={mode === 'rpl' ? 'ascii-capable' : 'default'}
+      enterKeyHint="go"
+      submitBehavior="submit"
+      blurOnSubmit={false}
+      disableFullscreenUI
+      cursorColor={colors.mark}
+      maxFontSizeMultiplier={1.3}
+      onChangeText={change}
+      onSelectionChange={({ nativeEvent: { selection } }) => moveCursor(selection.start, selection.end)}
+      onSubmitEditing={() => returnInputs(entry, mode).forEach((input) => send(input))}
+      onKeyPress={({ nativeEvent }) => nativeEvent.key === 'Escape' && send({ key: 'cancel' })}
+      onBlur={typing ? onBlur : undefined}
+      style={[styles.field, figures, font, { color: colors.ink }, !visible && styles.unseen]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { flex: 1, minWidth: 0, padding: 0, textAlign: 'right', outlineWidth: 0, outlineStyle: 'solid' },
+  unseen: { position: 'absolute', width: 1, height: 1, opacity: 0 },
+});

@@ -1,0 +1,110 @@
+import X from 'lucide-react-native/icons/x';
+import { useContext, useEffect, useRef, useState, type ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { findCommand } from '../../../engine/commands/table';
+import { inputsOf, type FormInput } from '../../../engine/keys/formInputs';
+import type { Settings } from '../../../engine/settings';
+import type { InputForm, Variable } from '../../../engine/state';
+import { buildLabel } from '../../../i18n/values';
+import { calculatorStrings } from '../../../i18n/screens/calculator';
+import { FittedText, IconButton, size, space, useAnnouncement, useStrings, useTheme } from '../../ui';
+import { useKeyPress } from '../controls';
+import { KeyRing, RingedKeyContext } from '../Ring';
+import { FieldRow } from './FieldRow';
+import { Sketch } from './Sketch';
+import { SKETCHES } from './sketches';
+
+const TITLE_HEIGHT = 34;
+
+interface InputFormViewProps {
+  form: InputForm;
+  variables: readonly Variable[];
+  draft: string;
+  settings: Settings;
+  width: number;
+  scale: number;
+}
+
+export function InputFormView({ form, variables, draft, settings, width, scale }: InputFormViewProps): ReactElement {
+  const { colors } = useTheme();
+  const strings = useStrings(calculatorStrings);
+  const ringedKey = useContext(RingedKeyContext);
+  const scroller = useRef<ScrollView>(null);
+  const [fieldsHeight, setFieldsHeight] = useState(0);
+  const sketch = SKETCHES.get(form.name);
+  const sketchWidth = sketch ? Math.round(width * 0.34) : 0;
+  const fieldsWidth = width - sketchWidth;
+
+  function nameOf({ name, meaning }: FormInput): string {
+    if (findCommand(form.name)) return buildLabel(name, settings.locale);
+    return meaning ? `${name}: ${meaning[settings.locale]}` : name;
+  }
+  const names = inputsOf(form.name, variables).map(nameOf);
+  useAnnouncement(names[form.focus]);
+
+  const ringedField = form.fields.findIndex((_, index) => `field:${index}` === ringedKey);
+  const fieldsAbove = Math.max(0, (ringedField < 0 ? form.focus : ringedField) - 1);
+  const offset = (fieldsHeight * fieldsAbove) / form.fields.length;
+  useEffect(() => scroller.current?.scrollTo({ y: offset, animated: false }), [offset]);
+
+  return (
+    <View style={styles.form}>
+      <View style={{ width: fieldsWidth }}>
+        <View style={[styles.title, { height: TITLE_HEIGHT * scale }]}>
+          <FittedText
+            role="heading"
+            text={form.name}
+            variant="heading"
+            width={fieldsWidth - size.touch}
+            scale={scale}
+            maxFontSizeMultiplier={1.3}
+          />
+        </View>
+        <ScrollView
+          ref={scroller}
+          role="radiogroup"
+          aria-label={form.name}
+          keyboardShouldPersistTaps="handled"
+          onContentSizeChange={(_, height) => setFieldsHeight(height)}
+        >
+          {form.fields.map((field, index) => (
+            <FieldRow
+              key={index}
+              index={index}
+              name={names[index] ?? ''}
+              field={field}
+              focused={index === form.focus}
+              draft={index === form.focus ? draft : ''}
+              settings={settings}
+              width={fieldsWidth}
+              scale={scale * (form.fields.length < 4 ? 1.15 : 1)}
+            />
+          ))}
+        </ScrollView>
+      </View>
+      {sketch && (
+        <View aria-hidden style={[styles.sketch, { borderColor: colors.line }]}>
+          <Sketch paths={sketch} focus={form.focus} width={sketchWidth - space.md} />
+        </View>
+      )}
+      <View style={styles.close}>
+        <IconButton
+          icon={X}
+          color="dim"
+          label={strings.closeForm}
+          onPress={useKeyPress('cancel')}
+          hitSlop={space.xs}
+          style={{ height: TITLE_HEIGHT * scale }}
+        />
+        <KeyRing id="cancel" inside />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  form: { flex: 1, flexDirection: 'row', overflow: 'hidden' },
+  title: { justifyContent: 'center', paddingLeft: space.md },
+  sketch: { flex: 1, alignItems: 'center', justifyContent: 'center', paddingTop: space.lg, borderLeftWidth: 1 },
+  close: { position: 'absolute', top: 0, right: space.xs },
+});

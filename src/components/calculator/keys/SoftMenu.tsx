@@ -1,0 +1,148 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import { memo, type ComponentProps, type ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { keyFor } from '../../../engine/keys/keys';
+import { menuPage, menuPages, type MenuPage } from '../../../engine/keys/menus';
+import type { MenuPlace, Variable } from '../../../engine/state';
+import { keyName, menuName } from '../../../i18n/keys';
+import { calculatorStrings } from '../../../i18n/screens/calculator';
+import { FittedText, Icon, KeySurface, size, space, useLocale, useStrings, useTheme, widthInEms } from '../../ui';
+import { useControls, useKeyPress } from '../controls';
+import type { KeyGrid } from '../layout';
+import { KeyRing } from '../Ring';
+import { CalculatorKey } from './CalculatorKey';
+
+const PICKER_WIDTH = 80;
+const NEXT_WIDTH = 34;
+const WHOLE_MENU_COLUMNS = 5;
+const CHEVRON = 14;
+
+function SoftKey(props: ComponentProps<typeof CalculatorKey>): ReactElement {
+  const controls = useControls();
+  const strings = useStrings(calculatorStrings);
+  return <CalculatorKey {...props} onHold={() => controls?.explain(props.id)} holdName={strings.explain} />;
+}
+
+interface Bar {
+  width: number;
+  height: number;
+}
+
+function Page({ page, width, height, scale }: Bar & { page: MenuPage; scale: number }): ReactElement {
+  const locale = useLocale();
+  const turnPage = useKeyPress('next');
+  const hasMore = page.pageCount > 1;
+  const room = width - (hasMore ? NEXT_WIDTH * scale : 0);
+  const shares = page.keys.map((id) => Math.max(2.8, widthInEms(keyFor(id).label)) + 1);
+  const whole = shares.reduce((sum, share) => sum + share, 0);
+  const place = `${page.page + 1}/${page.pageCount}`;
+  return (
+    <>
+      {page.keys.map((id, index) => (
+        <SoftKey
+          key={id}
+          id={id}
+          tone="bare"
+          flush
+          width={(room * shares[index]) / whole}
+          height={height}
+          scale={scale}
+        />
+      ))}
+      {hasMore && (
+        <KeySurface testID="next" aria-label={keyName('next', locale)} onPress={turnPage} style={styles.next}>
+          <Icon icon={ChevronRight} size={size.smallIcon * scale} />
+          <FittedText
+            text={place}
+            variant="caption"
+            color="dim"
+            width={NEXT_WIDTH}
+            scale={0.75}
+            maxFontSizeMultiplier={1}
+          />
+          <KeyRing id="next" inside />
+        </KeySurface>
+      )}
+    </>
+  );
+}
+
+interface SoftMenuProps extends Bar {
+  place: MenuPlace;
+  variables: readonly Variable[];
+  choosing: boolean;
+  /** Shows every key at once, in place of a page. */
+  whole: boolean;
+  grid: KeyGrid;
+}
+
+export const SoftMenu = memo(function SoftMenu(props: SoftMenuProps): ReactElement {
+  const { place, variables, choosing, whole, width, height, grid } = props;
+  const { gap, margin, scale } = grid;
+  const { colors } = useTheme();
+  const locale = useLocale();
+  const strings = useStrings(calculatorStrings);
+  const page = menuPage(place, variables);
+  const name = menuName(page.id, locale);
+  const pickerWidth = PICKER_WIDTH * scale * (whole ? 2 : 1);
+  const keyWidth = Math.floor((width - 2 * margin + gap) / WHOLE_MENU_COLUMNS - gap);
+
+  return (
+    <View style={whole && styles.whole}>
+      <View style={[styles.row, { height: whole ? size.touch : height, borderColor: colors.line }]}>
+        <KeySurface
+          testID="menus"
+          aria-label={`${keyName('menus', locale)}: ${name}`}
+          aria-expanded={choosing}
+          onPress={useKeyPress('menus')}
+          style={[styles.picker, { width: pickerWidth }, choosing && { backgroundColor: colors.highlight }]}
+        >
+          <FittedText
+            text={page.id === page.id.toUpperCase() ? page.id : name}
+            variant="tag"
+            color={choosing ? 'ink' : 'dim'}
+            width={pickerWidth - CHEVRON - space.md}
+            scale={scale}
+            minimumFontScale={0.66}
+            maxFontSizeMultiplier={1.2}
+          />
+          <Icon icon={choosing ? ChevronUp : ChevronDown} color="dim" size={CHEVRON} />
+          <KeyRing id="menus" inside />
+        </KeySurface>
+        {!whole && <View style={[styles.divider, { backgroundColor: colors.line }]} />}
+        {page.keys.length === 0 && (
+          <FittedText
+            text={strings.emptyMenu}
+            variant="caption"
+            color="dim"
+            align="center"
+            width={width - pickerWidth - 1}
+            style={styles.empty}
+          />
+        )}
+        {!whole && <Page page={page} width={width - pickerWidth - 1} height={height - 1} scale={scale} />}
+      </View>
+      {whole && (
+        <ScrollView keyboardShouldPersistTaps="always" contentContainerStyle={[styles.keys, { gap, padding: margin }]}>
+          {menuPages(page.id, variables)
+            .flat()
+            .map((id) => (
+              <SoftKey key={id} id={id} tone="word" width={keyWidth} height={size.touch * scale} scale={scale} />
+            ))}
+        </ScrollView>
+      )}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  whole: { flex: 1 },
+  row: { flexDirection: 'row', borderBottomWidth: 1 },
+  picker: { flexDirection: 'row', alignItems: 'center', gap: space.xxs, paddingLeft: space.sm },
+  divider: { width: 1, marginVertical: space.sm },
+  next: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  empty: { flex: 1, alignSelf: 'center' },
+  keys: { flexDirection: 'row', flexWrap: 'wrap' },
+});

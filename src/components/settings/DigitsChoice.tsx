@@ -1,0 +1,62 @@
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { formatReal } from '../../engine/numbers/format';
+import { DIGITS, PI } from '../../engine/numbers/real';
+import { settingsStrings } from '../../i18n/screens/settings';
+import { changeSettings } from '../../store/actions';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectSettings } from '../../store/selectors';
+import { FittedText, IconButton, Segmented, space, Text, useStrings } from '../ui';
+
+const FEWEST = 2;
+const USUAL = [4, 6, 8, 12, 20, DIGITS].map((value) => ({ value, label: String(value) }));
+
+export function DigitsChoice(): ReactElement {
+  const dispatch = useAppDispatch();
+  const settings = useAppSelector(selectSettings);
+  const strings = useStrings(settingsStrings);
+  const { digits, notation, places } = settings;
+  const isStandard = notation === 'std';
+  // Digits count only in the standard notation, so choosing them leaves FIX, SCI or ENG.
+  const choose = (count: number): void => dispatch(changeSettings({ digits: count, notation: 'std' }));
+  return (
+    <>
+      <Segmented label={strings.digits} options={USUAL} value={isStandard ? digits : 0} onChange={choose} />
+      <View style={styles.stepper}>
+        <IconButton
+          icon={Minus}
+          fill="track"
+          label={strings.fewerDigits}
+          disabled={digits <= FEWEST}
+          onPress={() => choose(digits - 1)}
+        />
+        <View accessible aria-live="polite" style={styles.sample}>
+          <Text variant="heading" align="center">
+            {isStandard ? strings.digitCount(digits) : `${notation.toUpperCase()} ${places}`}
+          </Text>
+          <FittedText
+            text={`π = ${formatReal(PI, settings)}`}
+            variant="caption"
+            color="dim"
+            align="center"
+            minimumFontScale={0.9}
+          />
+        </View>
+        <IconButton
+          icon={Plus}
+          fill="track"
+          label={strings.moreDigits}
+          disabled={digits >= DIGITS}
+          onPress={() => choose(digits + 1)}
+        />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  stepper: { flexDirection: 'row', gap: space.sm },
+  sample: { flex: 1, justifyContent: 'center' },
+});

@@ -1,0 +1,145 @@
+import Check from 'lucide-react-native/icons/check';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useMemo, useState, type ReactElement } from 'react';
+import { SectionList, StyleSheet, View } from 'react-native';
+import { keyFor } from '../../engine/keys/keys';
+import { MODES } from '../../engine/settings';
+import { keyName } from '../../i18n/keys';
+import { primeKeysStrings } from '../../i18n/screens/primeKeys';
+import { settingsStrings } from '../../i18n/screens/settings';
+import { resetPrimeKeys, setPrimeKey } from '../../store/actions';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectMode, selectPrimeKeys, selectVariables } from '../../store/selectors';
+import { Ring } from '../calculator/Ring';
+import type { ScreenProps } from '../navigation/routes';
+import {
+  Button,
+  Divider,
+  EmptyState,
+  Icon,
+  KeyCap,
+  ListRow,
+  Screen,
+  Segmented,
+  size,
+  space,
+  Text,
+  TextField,
+  Touchable,
+  useLocale,
+  useStrings,
+  useTheme,
+  useToast,
+} from '../ui';
+import { matchingChoices, primeKeyChoices } from './primeKeyChoices';
+
+const MODE_OPTIONS = MODES.map((value) => ({ value, label: value.toUpperCase() }));
+
+export function PrimeKeysScreen({ route, navigation }: ScreenProps<'PrimeKeys'>): ReactElement {
+  const { colors } = useTheme();
+  const dispatch = useAppDispatch();
+  const locale = useLocale();
+  const strings = useStrings(primeKeysStrings);
+  const toast = useToast();
+  const [mode, setMode] = useState(useAppSelector(selectMode));
+  const [slot, setSlot] = useState(route.params?.slot ?? 1);
+  const [query, setQuery] = useState('');
+  const keys = useAppSelector(selectPrimeKeys)[mode];
+  const variables = useAppSelector(selectVariables);
+  const groups = useMemo(() => primeKeyChoices(mode, variables, locale), [mode, variables, locale]);
+  const sections = query.trim()
+    ? [{ key: 'found', title: strings.matches, data: matchingChoices(groups, query) }]
+    : groups;
+
+  function choose(command: string): void {
+    dispatch(setPrimeKey({ mode, slot, command }));
+    // Someone who held a key came to change that one alone.
+    if (route.params?.slot === slot) navigation.goBack();
+  }
+
+  function reset(): void {
+    dispatch(resetPrimeKeys(mode));
+    const restore = (): void =>
+      keys.forEach((command, index) => dispatch(setPrimeKey({ mode, slot: index + 1, command })));
+    toast(strings.wereReset, { label: strings.undo, onPress: restore });
+  }
+
+  return (
+    <Screen
+      title={useStrings(settingsStrings).primeKeys}
+      scroll={false}
+      actions={<Button label={strings.reset} onPress={reset} />}
+    >
+      <View style={styles.top}>
+        <View role="radiogroup" aria-label={strings.keyToChange} style={styles.row}>
+          {keys.map((id, index) => (
+            <Touchable
+              key={index}
+              role="radio"
+              aria-checked={slot === index + 1}
+              aria-label={strings.key(index + 1, keyName(id, locale))}
+              onPress={() => setSlot(index + 1)}
+              style={styles.fill}
+            >
+              <KeyCap label={keyFor(id).label} tone={slot === index + 1 ? 'unit' : 'outline'} style={styles.key} />
+              {slot === index + 1 && <Ring />}
+            </Touchable>
+          ))}
+        </View>
+        <View style={styles.row}>
+          <Segmented
+            label={strings.keypad}
+            options={MODE_OPTIONS}
+            value={mode}
+            onChange={setMode}
+            style={styles.fill}
+          />
+          <TextField
+            hideLabel
+            label={strings.search}
+            placeholder={strings.search}
+            value={query}
+            onChangeText={setQuery}
+            enterKeyHint="search"
+            containerStyle={styles.search}
+          />
+        </View>
+      </View>
+      <SectionList
+        sections={sections.filter(({ data }) => data.length > 0)}
+        keyboardShouldPersistTaps="handled"
+        stickySectionHeadersEnabled
+        windowSize={5}
+        ItemSeparatorComponent={Divider}
+        ListEmptyComponent={<EmptyState icon={SearchX} title={strings.noMatch} message={strings.noMatchHelp} />}
+        renderSectionHeader={({ section }) => (
+          <Text
+            role="heading"
+            variant="label"
+            color="dim"
+            style={[styles.heading, { backgroundColor: colors.background }]}
+          >
+            {section.title}
+          </Text>
+        )}
+        renderItem={({ item: { id, label, description } }) => (
+          <ListRow
+            title={label}
+            subtitle={description}
+            trailing={id === keys[slot - 1] && <Icon icon={Check} />}
+            onPress={() => choose(id)}
+          />
+        )}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  top: { gap: space.md, paddingHorizontal: space.md, paddingVertical: space.xs },
+  row: { flexDirection: 'row', gap: space.sm },
+  key: { height: size.touch + space.xs },
+  search: { flex: 2 },
+  heading: { paddingHorizontal: space.lg, paddingTop: space.md, paddingBottom: space.sm },
+});
