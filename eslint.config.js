@@ -47,4 +47,5 @@ module.exports = defineConfig([
   },
   { files: ['src/{store,services,content,i18n}/**/*.{ts,tsx}'], rules: forbid(layers('components')) },
   { files: ['src/components/**/*.{ts,tsx}'], rules: forbid(arithmetic) },
+  { files: ['src/components/navigation/Navigator.tsx'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
 ]);

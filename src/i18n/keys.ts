@@ -124,6 +124,9 @@ const lookUp = (names: Readonly<Record<string, string>>, id: string): string | u
 export const menuName = (id: string, locale: Locale): string =>
   lookUp(menuNames[locale], id) ?? lookUp(dimensionNames[locale], id) ?? id;
 
+/** A menu of commands goes by its code, and a menu of units by its dimension. */
+export const menuLabel = (id: string, locale: Locale): string => lookUp(dimensionNames[locale], id) ?? id;
+
 /** A key as a screen reader says it. */
 export function keyName(id: string, locale: Locale): string {
   const { action, label } = keyFor(id);

@@ -1,6 +1,6 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { lazy, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { HomeScreen } from '../calculator/HomeScreen';
 import { ConstructionKeyboardScreen } from '../constructionKeyboard/ConstructionKeyboardScreen';
 import { ConverterScreen } from '../converter/ConverterScreen';
@@ -20,11 +20,6 @@ import { ValueScreen } from '../value/ValueScreen';
 import { WorkspaceScreen } from '../workspace/WorkspaceScreen';
 import { useTheme } from '../ui';
 import type { Routes } from './routes';
-import { WhenLoaded } from './WhenLoaded';
-
-// These bring their content with them, which start-up does without.
-const ExamplesScreen = lazy(() => import('../examples/ExamplesScreen'));
-const ExampleScreen = lazy(() => import('../examples/ExampleScreen'));
 
 const Stack = createNativeStackNavigator<Routes>();
 
@@ -56,10 +51,9 @@ export function Navigator(): ReactElement {
         <Stack.Screen name="Workspace" component={WorkspaceScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="PrimeKeys" component={PrimeKeysScreen} />
-        <Stack.Group screenLayout={WhenLoaded}>
-          <Stack.Screen name="Examples" component={ExamplesScreen} />
-          <Stack.Screen name="Example" component={ExampleScreen} />
-        </Stack.Group>
+        {/* Loaded when first opened, so that start-up does without their content. */}
+        <Stack.Screen name="Examples" getComponent={() => require('../examples/ExamplesScreen').ExamplesScreen} />
+        <Stack.Screen name="Example" getComponent={() => require('../examples/ExampleScreen').ExampleScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

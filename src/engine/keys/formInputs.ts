@@ -1,6 +1,7 @@
 import { BUILD_COMMANDS } from '../commands/build';
 import { parseObject } from '../rpl/parse';
 import { namedInputs } from '../rpl/program';
+import { findVariable } from '../rpl/variables';
 import type { Translated } from '../settings';
 import type { InputNote, Variable } from '../state';
 import { isAngle } from '../units/angle';
@@ -31,7 +32,7 @@ function programInput(name: string, note: InputNote | undefined): FormInput {
 export function inputsOf(name: string, variables: readonly Variable[]): readonly FormInput[] {
   const command = BUILD_COMMANDS.find((each) => each.name === name);
   if (command) return command.inputs;
-  const { value, notes } = variables.find((each) => each.name === name) ?? {};
+  const { value, notes } = findVariable(variables, name) ?? {};
   if (value?.kind !== 'program') return [];
   return namedInputs(value).map((input) =>
     programInput(

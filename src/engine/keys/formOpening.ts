@@ -4,7 +4,7 @@ import type { Value } from '../value';
 import type { FormInput } from './formInputs';
 
 /** Results that are another command's input under another name. */
-const SERVES_AS: Readonly<Record<string, string>> = { risePer12: 'slope' };
+const SERVES_AS: Readonly<Record<string, string>> = { risePerFoot: 'slope' };
 
 /** Gives each value, in order, the first field left that it fits. */
 function placed(values: readonly Value[], inputs: readonly FormInput[]): (Value | undefined)[] | null {

@@ -2,6 +2,7 @@ import { attempt, fail } from '../errors';
 import type { Job } from '../job';
 import { fromEnd } from '../paged';
 import { readRequest } from '../requests/read';
+import { findVariable } from '../rpl/variables';
 import type { Mode } from '../settings';
 import { EMPTY_ENTRY, type CalcState, type Entry } from '../state';
 import type { Turn } from '../turn';
@@ -77,7 +78,7 @@ function* actOnForm(action: KeyAction, turn: Turn): Job<void> {
     const { variables } = turn.state;
     const inputs = inputsOf(action.name, variables);
     if (inputs.length > 0) return turn.update({ form: openForm(action.name, inputs, turn.state) });
-    const variable = variables.find(({ name }) => name === action.name);
+    const variable = findVariable(variables, action.name);
     if (variable) return fillField(turn, variable.value);
   }
   fail('raised', { code: 'formIsOpen' });

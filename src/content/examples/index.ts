@@ -1,0 +1,60 @@
+import concrete from './construction/concrete.json';
+import earthwork from './construction/earthwork.json';
+import estimating from './construction/estimating.json';
+import finishes from './construction/finishes.json';
+import framing from './construction/framing.json';
+import layout from './construction/layout.json';
+import pipes from './construction/pipes.json';
+import roofs from './construction/roofs.json';
+import stairs from './construction/stairs.json';
+import trim from './construction/trim.json';
+import course from './course.json';
+import engineering from './engineering.json';
+import electricity from './library/electricity.json';
+import fluids from './library/fluids.json';
+import gases from './library/gases.json';
+import geometry from './library/geometry.json';
+import heat from './library/heat.json';
+import magnetism from './library/magnetism.json';
+import mechanics from './library/mechanics.json';
+import optics from './library/optics.json';
+import structures from './library/structures.json';
+import waves from './library/waves.json';
+import physics from './physics.json';
+import plotting from './plotting.json';
+import type { Example } from './example';
+
+const topics: readonly (readonly unknown[])[] = [
+  layout,
+  framing,
+  roofs,
+  stairs,
+  trim,
+  concrete,
+  finishes,
+  pipes,
+  earthwork,
+  estimating,
+  engineering,
+  physics,
+  course,
+  plotting,
+  mechanics,
+  structures,
+  fluids,
+  heat,
+  gases,
+  electricity,
+  magnetism,
+  waves,
+  optics,
+  geometry,
+];
+
+export const EXAMPLES = topics.flat() as readonly Example[];
+
+export function exampleById(id: string): Example {
+  const example = EXAMPLES.find((each) => each.id === id);
+  if (!example) throw new Error(`There is no example "${id}"`);
+  return example;
+}
