@@ -11,6 +11,7 @@ import { changeParts } from './form/replace';
 import type { Sum } from './form/sum';
 import { termsExpr, toExpr } from './form/toExpr';
 import * as Q from './rational';
+import { withEachTermCancelled } from './simplify/cancel';
 import { combine } from './simplify/combine';
 import { expandFully } from './simplify/expandFully';
 import { factorBrackets } from './simplify/factor';
@@ -42,8 +43,8 @@ function* withSimpleArguments(sum: Sum, angle: AngleMode): Job<Sum> {
 export function* simplified(expr: Expr, angle: AngleMode): Job<Expr> {
   const written = fromExprAsWritten(expr, angle);
   const forms: Sum[] = [];
-  for (const start of distinct([written, inLikeUnits(written), fromExpr(expr, angle)])) {
-    forms.push(yield* shortest(yield* withSimpleArguments(start, angle), angle));
+  for (const start of distinct([inLikeUnits(written), written, fromExpr(expr, angle)])) {
+    forms.push(yield* shortest(yield* withEachTermCancelled(yield* withSimpleArguments(start, angle)), angle));
   }
   return toExpr(smallest(forms), styleOf(expr));
 }

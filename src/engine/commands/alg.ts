@@ -17,6 +17,7 @@ import {
 } from './algebraValues';
 import { defineCommand, defineTask, type Command } from './declare';
 import { anything, expression, list, name, wholeBetween } from './readers';
+import { INTEGRAL_COMMAND, ROOT_COMMAND, SOLVE_COMMAND } from './solvers';
 
 const index = wholeBetween(-Number.MAX_SAFE_INTEGER, Number.MAX_SAFE_INTEGER);
 
@@ -33,10 +34,11 @@ export const ALG_COMMANDS: readonly Command[] = [
     example: ["'x^3' 'x' DERIV", ["'3*x^2'"]],
     run: (f, x, { settings }) => eachExpression(f, (expr) => differentiated(expr, x, settings.angle)),
   }),
+  SOLVE_COMMAND,
   defineTask({
     name: 'FACTOR',
     takes: [anything],
-    example: ["'x^2-x-6' FACTOR", ["'(x-3)*(x+2)'"]],
+    example: ["'x^2-x-6' FACTOR", ["'(x+2)*(x-3)'"]],
     run: (f, { settings }) => eachExpression(f, (expr) => factored(expr, settings.angle)),
   }),
   defineTask({
@@ -81,12 +83,14 @@ export const ALG_COMMANDS: readonly Command[] = [
     example: ['135 D→R →Qπ', ["'3*π/4'"]],
     run: (x, { settings }) => withFractions(x, settings, true),
   }),
+  ROOT_COMMAND,
   defineTask({
     name: 'TAYLR',
     takes: [anything, name, wholeBetween(0)],
     example: ["'EXP(x)' 'x' 3 TAYLR", ["'1+x+x^2/2+x^3/6'"]],
     run: (f, x, degree, { settings }) => eachExpression(f, (expr) => taylorPolynomial(expr, x, degree, settings.angle)),
   }),
+  INTEGRAL_COMMAND,
   defineTask({
     name: 'Σ',
     takes: [name, index, index, anything],

@@ -5,7 +5,7 @@ import { nearestFraction } from '../cas/nearestFraction';
 import { fail } from '../errors';
 import { callExpr, isCall, numberExpr, type Expr } from '../expr';
 import type { Job } from '../job';
-import { parseReal } from '../numbers/real';
+import { isWhole, parseReal } from '../numbers/real';
 import { ListBuilder } from '../rpl/extent';
 import { foldExpr } from '../rpl/foldExpr';
 import { algebraicValue, exprOf, listValue } from '../rpl/objects';
@@ -51,7 +51,7 @@ export function* eachExpression(value: Value, change: (expr: Expr) => Job<Expr>)
   if (isCall(expr, '='))
     return algebraicValue(callExpr('=', [yield* change(expr.args[0]), yield* change(expr.args[1])]));
   const result = yield* change(expr);
-  return isQuantity(value) ? plainestValue(result) : algebraicValue(result);
+  return isQuantity(value) ? (quantityIn(result) ?? value) : algebraicValue(result);
 }
 
 function quantityIn(expr: Expr): Quantity | undefined {
@@ -74,6 +74,7 @@ export function withFractions(value: Value, format: NumberFormat, withPi: boolea
         : expr;
     return algebraicValue(foldExpr<Expr>(value.expr, { leaf, call: (call, args) => callExpr(call.name, args) }));
   }
+  if (isWhole(real(value))) return value;
   return plainestValue(toExpr(nearestFraction(real(value), format, withPi)));
 }
 

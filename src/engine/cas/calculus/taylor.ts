@@ -140,7 +140,10 @@ class Development {
 
   private *exponential(atom: CallAtom, exponent: Sum): Job<Series> {
     const inner = yield* this.finite(exponent);
-    const series: Series = byChainRule(yield* this.valueAtZero(atom), inner, () => series);
+    // (1+x)^(1/x) has a value at 0 although its exponent has none.
+    const isLimit = atom.name === '^' && (yield* (yield* this.ofSum(atom.args[1])).hasPole());
+    const value = isLimit ? this.call('EXP', yield* inner.at(0)) : yield* this.valueAtZero(atom);
+    const series: Series = byChainRule(value, inner, () => series);
     return series;
   }
 

@@ -22,8 +22,8 @@ import { multiplyTerms, normalTerm, termPower } from './term';
 
 const PRODUCTS_PER_PAUSE = 500;
 const FORECAST_ERROR = 1.2;
-/** A square has about twice the terms, each with twice the digits. */
-const LEAST_GROWTH = 3;
+/** From this power on, each squaring lengthens a sum at least as many times as the last one did. */
+const STEADY_GROWTH_FROM = 100;
 const TOO_FEW_TO_FORECAST = 200;
 
 /** The whole powers of a sum that a factor holds, and the factor without them: (x+1)^(5/2) is (x+1)²·√(x+1). */
@@ -85,8 +85,10 @@ class Expansion {
   private *times(a: Sum, b: Sum): Job<Sum> {
     if (a.length === 1 && a[0].key === '' && Q.isOne(a[0].coefficient)) return b;
     const total = new Total();
-    for (const left of a) {
-      for (const right of b) if (this.addProduct(total, left, right)) yield;
+    for (let i = 0; i < a.length; i++) {
+      // A square has each mixed product twice.
+      const left = a === b ? withCoefficient(a[i], Q.multiply(a[i].coefficient, Q.TWO)) : a[i];
+      for (let j = a === b ? i : 0; j < b.length; j++) if (this.addProduct(total, i === j ? a[i] : left, b[j])) yield;
     }
     return this.checked(yield* this.ofSum(total.toSum()));
   }
@@ -97,10 +99,18 @@ class Expansion {
     const choices = combinations(count + sum.length - 1, sum.length - 1);
     const terms = choices < TOO_FEW_TO_FORECAST ? choices : this.foreseeTerms([{ sum, count }]);
     // Where most of the multinomial's terms would be alike, squaring makes fewer products.
-    if (count > 2 && choices <= terms * Math.max(1, terms / 8)) return yield* this.multinomial(sum, count);
-    const half = yield* this.power(sum, Math.floor(count / 2));
-    if (leastLength(half) * Math.min(half.length, LEAST_GROWTH) > this.room) failPastLimit('textLength');
+    const bySquaring = choices > terms * Math.max(1, terms / 8);
+    return yield* bySquaring || count === 2 ? this.bySquaring(sum, count) : this.multinomial(sum, count);
+  }
+
+  private *bySquaring(sum: Sum, count: number, squaringsLeft: number = 0): Job<Sum> {
+    if (count === 1) return sum;
+    const half = yield* this.bySquaring(sum, Math.floor(count / 2), squaringsLeft + 1);
     const square = yield* this.times(half, half);
+    if (count >= STEADY_GROWTH_FROM) {
+      const length = leastLength(square);
+      if (length * (length / leastLength(half)) ** squaringsLeft > this.room) failPastLimit('textLength');
+    }
     return count % 2 === 0 ? square : yield* this.times(square, sum);
   }
 

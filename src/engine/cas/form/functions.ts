@@ -23,7 +23,7 @@ import {
   ZERO,
   type Sum,
 } from './sum';
-import { arctangent, evenCall, inverseSinusoid, oddCall, sinusoid, tangent } from './trigonometry';
+import { arctangent, direction, evenCall, inverseSinusoid, oddCall, sinusoid, tangent } from './trigonometry';
 
 type Builder = (args: readonly Sum[], angle: AngleMode) => Sum;
 
@@ -77,6 +77,7 @@ const BUILDERS = new Map<string, Builder>([
   ['ASIN', ([x], angle) => inverseSinusoid('ASIN', x, angle)],
   ['ACOS', ([x], angle) => inverseSinusoid('ACOS', x, angle)],
   ['ATAN', ([x], angle) => arctangent(x, angle)],
+  ['ATAN2', ([y, x], angle) => direction(y, x, angle)],
   ['SINH', ([x]) => oddThroughOrigin('SINH', x)],
   ['COSH', ([x]) => (isZero(x) ? ONE : evenCall('COSH', x))],
   ['TANH', ([x]) => oddThroughOrigin('TANH', x)],

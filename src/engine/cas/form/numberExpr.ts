@@ -10,13 +10,13 @@ const MOST_ZEROS_AFTER = 11;
 const MOST_ZEROS_BEFORE = 5;
 const MOST_PLACES = 4000;
 
-/** A person who writes decimals gets decimals back. */
+/** A person who writes decimals, or units, gets decimals back. */
 export function styleOf(expr: Expr): NumberStyle {
-  const hasPoint = (part: Expr): boolean => {
-    if (part.type === 'quantity') return !part.quantity.magnitude.isInteger();
-    return part.type === 'call' ? part.args.some(hasPoint) : part.type === 'number' && part.text.includes('.');
+  const isMeasured = (part: Expr): boolean => {
+    if (part.type === 'quantity') return true;
+    return part.type === 'call' ? part.args.some(isMeasured) : part.type === 'number' && part.text.includes('.');
   };
-  return hasPoint(expr) ? 'decimals' : 'fractions';
+  return isMeasured(expr) ? 'decimals' : 'fractions';
 }
 
 /** The text of `whole / 10^places`. */

@@ -1,4 +1,5 @@
 import { fail } from '../../errors';
+import { gcd, lcm } from '../../numbers/integers';
 import * as Q from '../rational';
 import type { Rational } from '../rational';
 import { asRational, constant, type Sum } from './sum';
@@ -34,6 +35,8 @@ const FUNCTIONS = new Map<string, (x: Rational, y: Rational) => Rational | undef
   ['MOD', (x, y) => Q.subtract(x, Q.multiply(y, Q.of(Q.floor(Q.divide(x, y)))))],
   ['MIN', (x, y) => (Q.compare(x, y) <= 0 ? x : y)],
   ['MAX', (x, y) => (Q.compare(x, y) >= 0 ? x : y)],
+  ['GCD', (m, n) => (Q.isWhole(m) && Q.isWhole(n) ? Q.of(gcd(m.numerator, n.numerator)) : undefined)],
+  ['LCM', (m, n) => (Q.isWhole(m) && Q.isWhole(n) ? Q.of(lcm(m.numerator, n.numerator)) : undefined)],
   ['!', factorial],
   ['GAMMA', (x) => factorial(Q.subtract(x, Q.ONE))],
   ['PERM', (n, k) => (isCount(n) && isCount(k) ? permutations(n.numerator, k.numerator) : undefined)],

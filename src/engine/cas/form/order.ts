@@ -10,7 +10,6 @@ export const varies = (atom: Atom): boolean =>
   isVariable(atom) || partsOf(atom).some((part) => containsAtom(part, isVariable));
 
 interface Power {
-  /** The unknowns come first, then other names, then functions and brackets. */
   readonly tier: number;
   readonly key: string;
   readonly degree: number;
@@ -23,15 +22,22 @@ interface Ranked {
   readonly powers: readonly Power[];
 }
 
+const TIERS = { unknown: 0, name: 1, compound: 2, constant: 3 };
+
+function tierOf(atom: Atom): number {
+  if (atom.type === 'name' && atom.name !== 'π') return UNKNOWNS.has(atom.name) ? TIERS.unknown : TIERS.name;
+  return varies(atom) ? TIERS.compound : TIERS.constant;
+}
+
 function ranked(term: Term): Ranked {
-  const degrees = [0, 0, 0];
+  const degrees = [0, 0, 0, 0];
   const powers: Power[] = [];
   let inOrder = true;
   for (let i = 0; i < term.factors.length; i++) {
     const { atom, exponent } = term.factors[i];
-    if (!varies(atom)) continue;
-    const tier = atom.type !== 'name' ? 2 : UNKNOWNS.has(atom.name) ? 0 : 1;
-    const degree = Q.toNumber(exponent);
+    const tier = tierOf(atom);
+    if (atom.type === 'unit' || (tier === TIERS.constant && !Q.isWhole(exponent))) continue;
+    const degree = Q.toNumber(isCallTo(atom, '^') ? Q.multiply(exponent, atom.args[1][0].coefficient) : exponent);
     degrees[tier] += degree;
     inOrder &&= powers.length === 0 || powers[powers.length - 1].tier <= tier;
     powers.push({ tier, key: atom.key, degree });
@@ -39,16 +45,20 @@ function ranked(term: Term): Ranked {
   return { term, degrees, powers: inOrder ? powers : powers.sort((a, b) => a.tier - b.tier) };
 }
 
+function precedes(a: Power, b: Power): boolean {
+  if (a.tier !== b.tier) return a.tier < b.tier;
+  return a.tier === TIERS.compound && a.key.length !== b.key.length ? a.key.length < b.key.length : a.key < b.key;
+}
+
 function byFallingPowers(a: Ranked, b: Ranked): number {
-  const byDegree = b.degrees[0] - a.degrees[0] || b.degrees[1] - a.degrees[1] || b.degrees[2] - a.degrees[2];
-  if (byDegree) return byDegree;
+  for (let tier = 0; tier < a.degrees.length; tier++) {
+    if (a.degrees[tier] !== b.degrees[tier]) return b.degrees[tier] - a.degrees[tier];
+  }
   for (let i = 0; i < a.powers.length || i < b.powers.length; i++) {
     const left = a.powers[i];
     const right = b.powers[i];
     if (!left || !right) return left ? -left.degree : right.degree;
-    if (left.key !== right.key) {
-      return (left.tier === right.tier ? left.key < right.key : left.tier < right.tier) ? -left.degree : right.degree;
-    }
+    if (left.key !== right.key) return precedes(left, right) ? -left.degree : right.degree;
     if (left.degree !== right.degree) return right.degree - left.degree;
   }
   return a.term.factors.length - b.term.factors.length || (a.term.key < b.term.key ? -1 : 1);
@@ -71,25 +81,34 @@ export const showsMinus = (sum: Sum): boolean => sum.length > 0 && sum.every(has
 /** True of exactly one of a sum and its negative, unless the sum is 0. */
 export const leadsWithMinus = (sum: Sum): boolean => sum.some(hasMinus) && hasMinus(inWrittenOrder(sum)[0]);
 
+const endsAProduct = ({ key }: Atom): boolean => UNKNOWNS.has(key) || key === 't';
+
 /** Where a factor stands in a product, as in `2*√(3)*π*a*x*(x+1)*√(x-1)*EXP(x)*SIN(x)*LN(2)`. */
 function placeInProduct({ atom, exponent }: Factor): number {
   if (atom.type === 'unit' || (atom.type === 'bracket' && !varies(atom))) return 0;
   if (atom.key === 'π') return 1;
-  if (isCallTo(atom, 'EXP')) return varies(atom) ? 7 : 1;
-  if (!Q.isWhole(exponent) || isCallTo(atom, 'XROOT')) return 6;
-  if (atom.type === 'name') return UNKNOWNS.has(atom.name) || atom.name === 't' ? 3 : 2;
-  if (isCallTo(atom, '^')) return 4;
-  if (atom.type === 'bracket') return 5;
-  return isCallTo(atom, 'SIN') || isCallTo(atom, 'SINH') ? 8 : 9;
+  if (isCallTo(atom, 'EXP')) return varies(atom) ? 8 : 1;
+  if (!Q.isWhole(exponent) || isCallTo(atom, 'XROOT')) return 7;
+  if (atom.type === 'name') return endsAProduct(atom) ? 4 : 2;
+  if (isCallTo(atom, '^')) return 5;
+  if (atom.type === 'bracket') return containsAtom(atom.sum, endsAProduct) ? 6 : 3;
+  return isCallTo(atom, 'SIN') || isCallTo(atom, 'SINH') ? 9 : 10;
 }
 
 /** Of two brackets or functions in the same place, the simpler comes first. */
 export const byPlaceInProduct = (a: Factor, b: Factor): number =>
-  placeInProduct(a) - placeInProduct(b) || (a.atom.type === 'name' ? 0 : bulkOf(a.atom) - bulkOf(b.atom));
+  placeInProduct(a) - placeInProduct(b) ||
+  (a.atom.type === 'name' ? 0 : bulkOf(a.atom) - bulkOf(b.atom) || heightOf(a.atom) - heightOf(b.atom));
+
+const heightOf = (atom: Atom): number =>
+  partsOf(atom)
+    .flat()
+    .reduce((height, { coefficient }) => height + Math.abs(Q.toNumber(coefficient)), 0);
 
 function bulkOf(atom: Atom): number {
   let bulk = 1;
   for (const part of partsOf(atom)) {
+    bulk += part.length;
     for (const { factors } of part) {
       for (const factor of factors) bulk += Math.abs(Q.toNumber(factor.exponent)) * bulkOf(factor.atom);
     }

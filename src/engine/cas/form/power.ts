@@ -2,15 +2,17 @@ import { fail } from '../../errors';
 import * as Q from '../rational';
 import type { Rational } from '../rational';
 import { leadsWithMinus, showsMinus } from './order';
-import { invert, product, wholePower } from './product';
+import { invert, product, square, wholePower } from './product';
 import { isNegative, isNeverNegative, isNeverNegativeFactor, isPositive, isPositiveFactor } from './sign';
 import {
+  add,
   asFactor,
   asRational,
   atomOf,
   bracketAtom,
   callAtom,
   constant,
+  containsAtom,
   contentOf,
   factorOf,
   fromAtom,
@@ -19,6 +21,7 @@ import {
   negate,
   ONE,
   scale,
+  subtract,
   termOf,
   withCoefficient,
   ZERO,
@@ -71,11 +74,24 @@ function termRoot({ coefficient, factors }: Term, fraction: Rational): Sum {
   return product([[normalTerm(Q.ONE, surdFactors(Q.abs(coefficient), fraction))], ...roots]);
 }
 
+/** √(a+s) for a number a and a surd s has no root inside a root where a² − s² is a square: √(3+2√2) is 1+√2. */
+function unnestedRoot(radicand: Sum): Sum | undefined {
+  if (radicand.length !== 2 || containsAtom(radicand, ({ type }) => type !== 'surd')) return undefined;
+  const [number, surd] = radicand[0].key === '' ? radicand : radicand.toReversed();
+  const norm = asRational(subtract(square([number]), square([surd])));
+  const gap = number.key === '' && norm && !Q.isNegative(norm) && squareRoot(constant(norm));
+  if (!gap || !asRational(gap)) return undefined;
+  const [larger, smaller] = [add, subtract].map((join) => squareRoot(scale(join([number], gap), Q.HALF)));
+  return add(larger, scale(smaller, Q.signOf(surd.coefficient)));
+}
+
 /** A power that is not whole needs a base of 0 or more. */
 export function power(base: Sum, exponent: Rational): Sum {
   if (Q.isWhole(exponent) || isZero(base)) return wholePower(base, exponent.numerator);
   if (isNegative(base)) fail('notReal');
   if (base.length === 1) return termRoot(base[0], exponent);
+  const unnested = exponent.denominator === 2n && unnestedRoot(base);
+  if (unnested) return wholePower(unnested, exponent.numerator);
   const content = contentOf(base);
   const outside = Q.isWhole(content) ? wholeRootPart(content, exponent.denominator) : Q.ONE;
   const inside = scale(base, Q.power(outside, -exponent.denominator));

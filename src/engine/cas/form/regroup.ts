@@ -10,6 +10,7 @@ import {
   bracketAtom,
   callAtom,
   constant,
+  E_KEY,
   factorOf,
   isCallTo,
   partsOf,
@@ -23,7 +24,8 @@ import { asTerm, multiplyTerms, termPower, type Product } from './term';
 
 function joinExponentials({ coefficient, factors }: Product): Product {
   const powersOfE = factors.filter(({ atom }) => isCallTo(atom, 'EXP'));
-  if (powersOfE.length < 2 && powersOfE.every(({ exponent }) => Q.isOne(exponent))) return { coefficient, factors };
+  const isPlain = ({ atom, exponent }: Factor): boolean => (atom.key === E_KEY ? Q.isWhole : Q.isOne)(exponent);
+  if (powersOfE.length < 2 && powersOfE.every(isPlain)) return { coefficient, factors };
   const total = addAll(powersOfE.map(({ atom, exponent }) => scale(partsOf(atom)[0], exponent)));
   const others = factors.filter((factor) => !powersOfE.includes(factor));
   return { coefficient, factors: [...others, factorOf(callAtom('EXP', [total]))] };

@@ -75,6 +75,7 @@ export const ZERO: Sum = [];
 export const ONE = whole(1);
 export const PI = symbol('π');
 export const E = fromAtom(callAtom('EXP', [ONE]));
+export const E_KEY = E[0].factors[0].atom.key;
 
 export const isZero = (sum: Sum): boolean => sum.length === 0;
 

@@ -1,3 +1,4 @@
+import { log10 } from '../integers';
 import * as Q from '../rational';
 import type { Rational } from '../rational';
 import {
@@ -39,6 +40,15 @@ function raised({ coefficient, factors }: Product, count: bigint): Product {
 /** A sum other than 0 as one term, in brackets if need be. */
 export const asTerm = (sum: Sum): Term => (sum.length === 1 ? sum[0] : termOf(Q.ONE, [factorOf(atomOf(sum))]));
 
+const MOST_DIGITS_SPLIT_OFF = 6;
+
+/** 2ⁿ⁺¹ is as well written 2·2ⁿ, but 1.05ⁿ⁻¹ and (2x)ⁿ⁻¹ could not be put together again. */
+function splitsOff(base: Sum, count: Rational): boolean {
+  const number = asRational(base);
+  if (!Q.isWhole(count) || !number) return Q.isWhole(count) && (base.length > 1 || atomOf(base).type !== 'bracket');
+  return Q.isWhole(number) && Math.abs(Q.toNumber(count) * log10(number.numerator)) <= MOST_DIGITS_SPLIT_OFF;
+}
+
 /** xᵃ·xᵇ is xᵃ⁺ᵇ. The whole part of the exponent is a factor of its own, so that xⁿ⁺¹ and x·xⁿ are alike. */
 function joinPowers({ args: [base] }: CallAtom, factors: readonly Factor[]): Rewrite | undefined {
   const atom = atomOf(base);
@@ -47,38 +57,51 @@ function joinPowers({ args: [base] }: CallAtom, factors: readonly Factor[]): Rew
   const total = addAll(from.map((like) => scale((like.atom as CallAtom).args[1], Q.multiply(like.exponent, side))));
   const number = asRational(total);
   if (number) return { from, to: [only(factorOf(atom, Q.multiply(number, side)))] };
-  const staysWhole = atom.type === 'bracket' && base.length < 2;
-  const wholePart = staysWhole ? undefined : total.find((term) => term.key === '' && Q.isWhole(term.coefficient));
+  const wholePart = total.find((term) => term.key === '' && splitsOff(base, term.coefficient));
   if (!wholePart && from.length === 1 && Q.equals(from[0].exponent, side)) return undefined;
   const power = factorOf(callAtom('^', [base, total.filter((term) => term !== wholePart)]), side);
   return { from, to: [only(power), only(factorOf(atom, Q.multiply(wholePart?.coefficient ?? Q.ZERO, side)))] };
 }
 
-/** SIGN(u)·|u| is u, and SIGN(u)·u is |u|. */
-function absorbSign(sign: Factor, argument: Sum, factors: readonly Factor[]): Rewrite | undefined {
+/** SIGN(u)·|u| is u, SIGN(u)·u is |u|, and any odd power of a sign is that sign. */
+function rewriteSign(sign: Factor, argument: Sum, factors: readonly Factor[]): Rewrite | undefined {
+  if (Q.isEven(sign.exponent)) return undefined;
+  if (!Q.isOne(sign.exponent)) return { from: [sign], to: [only(factorOf(sign.atom))] };
   const plain = atomOf(argument);
   const size = callAtom('ABS', [argument]);
   const partner = factors.find(({ atom, exponent }) => Q.isWhole(exponent) && [plain.key, size.key].includes(atom.key));
-  if (!partner || !Q.isOdd(sign.exponent)) return undefined;
+  if (!partner) return undefined;
   const one = Q.signOf(partner.exponent);
   const turned = factorOf(partner.atom.key === size.key ? plain : size, one);
   return { from: [sign, partner], to: [only(turned), only(factorOf(partner.atom, Q.subtract(partner.exponent, one)))] };
 }
 
+/** |u|² is u², and |u|/u is SIGN(u). */
+function rewriteSize(size: Factor, argument: Sum, factors: readonly Factor[]): Rewrite | undefined {
+  const count = size.exponent.numerator;
+  const odd = count % 2n;
+  const base = asTerm(argument);
+  if (odd !== count) return { from: [size], to: [raised(base, count - odd), only(factorOf(size.atom, Q.of(odd)))] };
+  const { key } = atomOf(argument);
+  const isOpposed = factors.some(
+    ({ atom, exponent }) => atom.key === key && Q.isWhole(exponent) && exponent.numerator * odd < 0n,
+  );
+  return isOpposed
+    ? { from: [size], to: [raised(base, odd), only(factorOf(callAtom('SIGN', [argument])))] }
+    : undefined;
+}
+
 function rewriteCall(factor: Factor, atom: CallAtom, factors: readonly Factor[]): Rewrite | undefined {
   if (!Q.isWhole(factor.exponent)) return undefined;
-  const count = factor.exponent.numerator;
   switch (atom.name) {
     case '^':
       return joinPowers(atom, factors);
     case 'SIGN':
-      return absorbSign(factor, atom.args[0], factors);
-    case 'ABS': {
-      const odd = count % 2n;
-      if (odd === count) return undefined;
-      return { from: [factor], to: [raised(asTerm(atom.args[0]), count - odd), only(factorOf(atom, Q.of(odd)))] };
-    }
+      return rewriteSign(factor, atom.args[0], factors);
+    case 'ABS':
+      return rewriteSize(factor, atom.args[0], factors);
     case 'XROOT': {
+      const count = factor.exponent.numerator;
       const index = asRational(atom.args[0])?.numerator;
       if (!index || count % index !== 0n) return undefined;
       return { from: [factor], to: [raised(asTerm(atom.args[1]), count / index)] };
@@ -152,7 +175,8 @@ export function termPower(term: Term, count: bigint): Term {
   return rewritten(coefficient, count === 0n ? [] : factors);
 }
 
-export const divideTerms = (a: Term, b: Term): Term => multiplyTerms(a, termPower(b, -1n));
+export const divideTerms = (a: Term, b: Term): Term =>
+  rewritten(Q.divide(a.coefficient, b.coefficient), merged(a.factors, raised(b, -1n).factors));
 
 /** A term as a sum. A number times one bracket is multiplied out. */
 export function fromTerm(term: Term): Sum {

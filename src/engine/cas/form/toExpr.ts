@@ -4,10 +4,8 @@ import type { Rational } from '../rational';
 import { fractionTexts, rationalExpr, type NumberStyle } from './numberExpr';
 import { byPlaceInProduct, hasMinus, inWrittenOrder, varies } from './order';
 import { regrouped } from './regroup';
-import { atomOf, E, factorOf, type Atom, type Factor, type Sum, type Term } from './sum';
+import { E_KEY, factorOf, type Atom, type Factor, type Sum, type Term } from './sum';
 import { isWholeUnit, measureExprs } from './units';
-
-const E_KEY = atomOf(E).key;
 
 const negated = (expr: Expr): Expr => callExpr('NEG', [expr]);
 
@@ -47,7 +45,7 @@ function powerExpr(atom: Atom, exponent: Rational, style: NumberStyle): Expr {
 
 /** A term's number with its unit, as what stands above and below the line. */
 function coefficientExprs(size: Rational, units: readonly Factor[], style: NumberStyle): [Expr[], Expr[]] {
-  if (units.length > 0 && units.every(({ exponent }) => Q.isNegative(exponent))) {
+  if (units.length > 0 && size.numerator === 1n && units.every(({ exponent }) => Q.isNegative(exponent))) {
     const inverse = units.map(({ atom, exponent }) => factorOf(atom, Q.negate(exponent)));
     const [below, above] = coefficientExprs(Q.invert(size), inverse, style);
     return [above, below];

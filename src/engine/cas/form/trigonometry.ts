@@ -3,12 +3,14 @@ import type { AngleMode } from '../../settings';
 import * as Q from '../rational';
 import { showsMinus } from './order';
 import { squareRoot } from './power';
-import { isNegative } from './sign';
+import { divide } from './product';
+import { isNegative, isNeverNegative, isPositive } from './sign';
 import {
   add,
   callAtom,
   constant,
   fromAtom,
+  isZero,
   keyOf,
   negate,
   ONE,
@@ -119,4 +121,14 @@ export function inverseSinusoid(name: 'ASIN' | 'ACOS', value: Sum, mode: AngleMo
 export function arctangent(value: Sum, mode: AngleMode): Sum {
   const degrees = ARCTANGENTS.get(keyOf(value));
   return degrees === undefined ? oddCall('ATAN', value) : angleOf(degrees, mode);
+}
+
+/** `ATAN2`, which is an arctangent once it is known which half of the plane the point is in. */
+export function direction(y: Sum, x: Sum, mode: AngleMode): Sum {
+  if (isZero(x) && isZero(y)) fail('undefinedResult');
+  if (isPositive(x)) return arctangent(divide(y, x), mode);
+  const side = isNeverNegative(y) ? 1 : isNegative(y) ? -1 : 0;
+  if (side && isZero(x)) return angleOf(90 * side, mode);
+  if (side && isNegative(x)) return add(arctangent(divide(y, x), mode), angleOf(180 * side, mode));
+  return fromAtom(callAtom('ATAN2', [y, x]));
 }

@@ -1,6 +1,7 @@
 import type { Job } from '../../job';
 import { leadsWithMinus } from '../form/order';
 import {
+  addAll,
   atomsOf,
   bracketAtom,
   contentOf,
@@ -12,7 +13,7 @@ import {
   type Sum,
   type Term,
 } from '../form/sum';
-import { asTerm, multiplyTerms, termPower } from '../form/term';
+import { asTerm, fromTerm, multiplyTerms, termPower } from '../form/term';
 import * as Q from '../rational';
 import { commonDivisor } from './commonDivisor';
 import { quotientOf, type Nested } from './nested';
@@ -117,4 +118,18 @@ export function* cancel(term: Term): Job<Term> {
 export function joinBases(term: Term): Term {
   const next = joinBaseOnce(term);
   return next ? joinBases(next) : term;
+}
+
+/** Leaves a term that has nothing to cancel just as it is. */
+export function* withEachTermCancelled(sum: Sum): Job<Sum> {
+  const terms: Sum[] = [];
+  for (const term of sum) {
+    const standard = rewriteBrackets(
+      term,
+      wholeBrackets(term).map((bracket) => [bracket, inStandardBracket(bracket.sum)]),
+    );
+    const cancelled = yield* cancelOnce(standard);
+    terms.push(cancelled ? fromTerm(yield* cancel(cancelled)) : [term]);
+  }
+  return addAll(terms);
 }

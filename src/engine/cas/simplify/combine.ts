@@ -9,6 +9,9 @@ import * as Q from '../rational';
 import { cancel, inStandardBracket, rewriteBrackets, wholeBrackets, type Bracket } from './cancel';
 import { byPythagoras } from './identities';
 
+/** Terms with keys this long take long enough to be worth a pause. */
+const BULKY_KEY = 100;
+
 function* combineBrackets(term: Term, room: number): Job<Sum> {
   const brackets = wholeBrackets(term);
   if (brackets.length === 0) return [term];
@@ -30,6 +33,7 @@ export function* combine(sum: Sum, room: number = LIMITS.textLength): Job<Sum> {
   for (const term of sum) products.push(yield* combineBrackets(term, room));
   const terms = addAll(products);
   if (terms.length < 2) return terms;
+  if (terms.some((term) => term.key.length > BULKY_KEY)) yield;
   const common = normalTerm(Q.ONE, commonFactors(terms));
   const rest = dividedBy(terms, common);
   const opened = yield* byPythagoras(yield* expand(rest, room), room);

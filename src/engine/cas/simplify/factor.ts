@@ -1,7 +1,6 @@
 import type { Job } from '../../job';
 import { LIMITS } from '../../limits';
-import { addAll, withCoefficient, type Factor, type Sum, type Term } from '../form/sum';
-import { normalTerm } from '../form/term';
+import { withCoefficient, type Sum, type Term } from '../form/sum';
 import { factorPolynomial } from '../polynomial/factor';
 import { product, type Polynomial } from '../polynomial/polynomial';
 import * as Q from '../rational';
@@ -14,27 +13,10 @@ import {
   wholeBrackets,
   type Bracket,
 } from './cancel';
-import { degreeIn, ringOf, variablePower, type Ring } from './ring';
+import { packing } from './packing';
+import { degreeIn, ringOf, type Ring } from './ring';
 
 const MOST_SUBSETS = 2000;
-
-/** Kronecker's stand-in in one variable t: the ring's variables become t, t^m, t^(m·n) and so on. */
-function packing(sum: Sum, ring: Ring): { degree: number; pack(): Polynomial; unpack(packed: Polynomial): Sum } {
-  const sizes = ring.map((variable) => 1 + sum.reduce((most, term) => Math.max(most, degreeIn(term, variable)), 0));
-  const weights = sizes.map((_, place) => sizes.slice(0, place).reduce((weight, size) => weight * size, 1));
-  const powers = sum.map((term) =>
-    ring.reduce((power, variable, i) => power + degreeIn(term, variable) * weights[i], 0),
-  );
-  const degree = powers.reduce((most, power) => Math.max(most, power));
-  const factorsAt = (power: number): Factor[] =>
-    ring.map((variable, i) => variablePower(variable, Math.floor(power / weights[i]) % sizes[i]));
-  return {
-    degree,
-    pack: () =>
-      Array.from({ length: degree + 1 }, (_, power) => sum[powers.indexOf(power)]?.coefficient.numerator ?? 0n),
-    unpack: (packed) => addAll(packed.map((n, power) => (n === 0n ? [] : [normalTerm(Q.of(n), factorsAt(power))]))),
-  };
-}
 
 /** A factor that lacks one of the variables, or that is repeated. */
 function* evidentDivisor(sum: Sum, ring: Ring): Job<Sum | undefined> {
@@ -74,7 +56,7 @@ function* factorsOf(sum: Sum, reach: number): Job<Sum[]> {
   const ring = ringOf([sum]);
   if (!ring || !sum.every(({ coefficient }) => Q.isWhole(coefficient))) return [sum];
   const { degree, pack, unpack } = packing(sum, ring);
-  if (degree < 2) return [sum];
+  if (degree < 2 || sum.some((term) => ring.some((variable) => degreeIn(term, variable) > LIMITS.degree))) return [sum];
   if (ring.length > 1 || degree > reach) {
     const divisor = (yield* evidentDivisor(sum, ring)) ?? (yield* packedDivisor(sum, ring, reach));
     if (!divisor) return [sum];

@@ -1,11 +1,15 @@
+import { DEFAULT_SETTINGS } from '../../settings';
 import { sameDims } from '../../units/dims';
 import type { NamedUnit } from '../../units/factors';
+import { scaledBy, sizeOf } from '../../units/scale';
+import { multiply } from '../form/product';
 import { replaceAtoms } from '../form/replace';
-import { atomsOf, fromAtom, scale, type Sum } from '../form/sum';
-import * as Q from '../rational';
+import { atomsOf, fromAtom, type Sum } from '../form/sum';
+import { nearestFraction } from '../nearestFraction';
 
-const sizeOf = ({ scale: { numerator, denominator } }: NamedUnit): Q.Rational =>
-  Q.divide(Q.parse(numerator.toString()), Q.parse(denominator.toString()));
+/** Scales are decimals, so the 1/12 of inches to feet is found again as `→Q` would find it. */
+const ratioOf = (unit: NamedUnit, other: NamedUnit): Sum =>
+  nearestFraction(sizeOf(scaledBy(unit.scale, other.scale, -1)), DEFAULT_SETTINGS, false);
 
 /** Converts each unit to the first one of its dimension, so that `1_ft+6_in` can be gathered. */
 export function inLikeUnits(sum: Sum): Sum {
@@ -15,6 +19,6 @@ export function inLikeUnits(sum: Sum): Sum {
   return replaceAtoms(sum, ({ key }) => {
     const own = units.find((atom) => atom.key === key);
     const first = own && units.find(({ unit }) => sameDims(unit.dims, own.unit.dims));
-    return first && scale(fromAtom(first), Q.divide(sizeOf(own.unit), sizeOf(first.unit)));
+    return first && multiply(fromAtom(first), ratioOf(own.unit, first.unit));
   });
 }

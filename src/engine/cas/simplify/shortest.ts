@@ -4,14 +4,15 @@ import { LIMITS } from '../../limits';
 import type { AngleMode } from '../../settings';
 import { expand } from '../form/expand';
 import { leastLength } from '../form/forecast';
-import { commonFactors, dividedBy, splitAtLine } from '../form/fraction';
+import { commonFactors, dividedBy, isDivisor, splitAtLine } from '../form/fraction';
 import { hasMinus } from '../form/order';
 import { power } from '../form/power';
+import { product } from '../form/product';
 import { changeParts } from '../form/replace';
-import { addAll, negate, withCoefficient, type Atom, type Sum, type Term } from '../form/sum';
-import { asTerm, divideTerms, keeping, multiplyTerms, normalTerm } from '../form/term';
+import { addAll, isZero, negate, ONE, withCoefficient, type Atom, type Sum, type Term } from '../form/sum';
+import { asTerm, divideTerms, multiplyTerms, normalTerm } from '../form/term';
 import * as Q from '../rational';
-import { inStandardBracket, rewriteBrackets, wholeBrackets } from './cancel';
+import { inStandardBracket, rewriteBrackets, wholeBrackets, type Bracket } from './cancel';
 import { combine } from './combine';
 import { factorBrackets } from './factor';
 import { hasTangent, withoutTangents, withTangents } from './identities';
@@ -21,8 +22,11 @@ import { distinct, smallest } from './size';
 /** Past this degree, a complete factoring takes long and is hardly ever shorter. */
 const FACTORING_REACH = 16;
 
-/** A form may be this much longer on the way than the sum it comes from, in case most of it then cancels. */
-const roomFor = (sum: Sum): number => Math.min(LIMITS.textLength, 10_000 + 20 * leastLength(sum));
+/** A single fraction may be far longer on the way than the sum it comes from, since much of it may then cancel. */
+const roomToWork = (sum: Sum): number => Math.min(LIMITS.textLength, 10_000 + 20 * leastLength(sum));
+const roomToCompete = (sum: Sum): number => 100 + 2 * leastLength(sum);
+
+const hasBrackets = (term: Term): boolean => wholeBrackets(term).length > 0;
 
 /** A form that outgrows its room is simply not the shortest. */
 function* ifRoom<Form>(job: Job<Form>): Job<Form[]> {
@@ -45,52 +49,56 @@ function withoutMinus(term: Term): Term {
 }
 
 /** With the common factors outside, and every bracket inside left closed. */
-function withCommonFactorsOut(sum: Sum): Term {
+function withCommonFactorsOut(sum: Sum): Sum {
   const common = normalTerm(Q.ONE, commonFactors(sum));
-  return multiplyTerms(common, inStandardBracket(dividedBy(sum, common)));
+  const rest = dividedBy(sum, common);
+  return isZero(rest) ? rest : [withoutMinus(multiplyTerms(common, inStandardBracket(rest)))];
 }
 
-/** One side of a fraction as it is, with its brackets multiplied into one, or factored. */
-function* shortestProduct(term: Term, room: number): Job<Term> {
-  const brackets = wholeBrackets(term).map(({ factor }) => factor);
-  if (brackets.length === 0) return term;
-  const forms = new Set([term, yield* factorBrackets(term, FACTORING_REACH)]);
-  if (brackets.length > 1) {
-    for (const opened of yield* ifRoom(expand([normalTerm(Q.ONE, brackets)], room))) {
-      forms.add(
-        multiplyTerms(
-          keeping(term, (factor) => !brackets.includes(factor)),
-          asTerm(opened),
-        ),
-      );
-    }
+/** Multiplies together the brackets that have the same power: (x−1)²·(x+1)² is (x²−1)². */
+function* withLikePowersJoined(term: Term): Job<Term> {
+  const brackets = wholeBrackets(term);
+  const products: [Bracket, Term][] = [];
+  for (const bracket of brackets) {
+    const like = brackets.filter(({ factor }) => Q.equals(factor.exponent, bracket.factor.exponent));
+    if (like.length < 2) continue;
+    products.push([
+      bracket,
+      asTerm(bracket === like[0] ? yield* expand(product(like.map(({ sum }) => sum)), roomToCompete([term])) : ONE),
+    ]);
   }
-  return smallest([...forms].map((form) => [form]))[0];
+  return products.length === 0 ? term : rewriteBrackets(term, products);
+}
+
+/** One side of a fraction, as it is or factored. */
+function* shortestProduct(term: Term): Job<Term> {
+  if (!hasBrackets(term)) return term;
+  const factored = yield* factorBrackets(term, FACTORING_REACH);
+  const forms = [term, factored, ...(yield* ifRoom(withLikePowersJoined(factored)))];
+  return smallest([...new Set(forms)].map((form) => [form]))[0];
 }
 
 function* singleFraction(sum: Sum, room: number): Job<Sum> {
   const [term] = yield* combine(sum, room);
   if (!term) return [];
   const { above, below } = splitAtLine(term);
-  const fraction = divideTerms(yield* shortestProduct(above, room), yield* shortestProduct(below, room));
+  const fraction = divideTerms(yield* shortestProduct(above), yield* shortestProduct(below));
   return [withoutMinus(withTangents(fraction))];
 }
-
-const hasBrackets = (term: Term): boolean => wholeBrackets(term).length > 0;
 
 /** Ways to write a sum, with those that a textbook prefers first. */
 function* formsOf(sum: Sum): Job<Sum[]> {
   const spellings = [sum];
   if (hasTangent(sum)) spellings.push(withoutTangents(sum));
   if (sum.length < 2 && !sum.some(hasBrackets)) return spellings.map((spelling) => spelling.map(withTangents));
-  const room = roomFor(sum);
   if (hasSurdDivisor(sum)) spellings.push(rationalised(sum));
+  yield;
   const fractions: Sum[] = [];
-  for (const spelling of spellings) fractions.push(...(yield* ifRoom(singleFraction(spelling, room))));
-  const forms: Sum[] = [];
-  for (const form of [sum, ...fractions]) forms.push(...(yield* ifRoom(expand(form, room / 20))));
+  for (const spelling of spellings) fractions.push(...(yield* ifRoom(singleFraction(spelling, roomToWork(sum)))));
+  const forms = fractions.filter((fraction) => fraction.some(({ factors }) => factors.some(isDivisor)));
+  for (const form of [sum, ...fractions]) forms.push(...(yield* ifRoom(expand(form, roomToCompete(sum)))));
   if (sum.length === 1) return [sum, ...forms, ...fractions];
-  forms.push(...fractions, sum, [withoutMinus(withCommonFactorsOut(sum))]);
+  forms.push(...fractions, sum, withCommonFactorsOut(sum));
   const terms: Sum[] = [];
   for (const term of sum) terms.push(smallest(yield* formsOf([term])));
   return [...forms, addAll(terms)];
@@ -101,7 +109,7 @@ function* shortestRadicand(sum: Sum, angle: AngleMode): Job<Sum> {
   const forms = distinct([sum, ...(yield* formsOf(yield* withShortestRadicands(sum, angle)))]);
   if (forms.length === 1) return sum;
   const roots = forms.map((form) => power(form, Q.HALF));
-  return forms[roots.indexOf(smallest(roots))];
+  return forms[roots.indexOf(smallest(roots.toReversed()))];
 }
 
 function* withShortestRadicands(sum: Sum, angle: AngleMode): Job<Sum> {
