@@ -11,7 +11,7 @@ import { useAppNavigation } from '../navigation/routes';
 import { ExpressionGraph } from '../plot/ExpressionGraph';
 import type { GraphSpec } from '../plot/request';
 import { Button, Card, Text, useLocale } from '../ui';
-import { WithResults } from './WithResults';
+import { Prose } from './Prose';
 
 function graphOf({ variables, plot, settings }: CalcState): GraphSpec | undefined {
   const equation = findVariable(variables, EQ);
@@ -45,11 +45,11 @@ export const AnswerCard = memo(function AnswerCard({ example, solved }: AnswerCa
         </Card>
       )}
       <Card title={strings.answer}>
-        <WithResults testID="example-answer" parts={withResults(example.answer[locale], solved)} />
+        <Prose testID="example-answer" text={withResults(example.answer[locale], solved)} />
         <Text role="heading" variant="label" color="dim">
           {strings.assumes}
         </Text>
-        <Text color="dim">{example.assumes[locale]}</Text>
+        <Prose color="dim" text={example.assumes[locale]} />
       </Card>
     </>
   );

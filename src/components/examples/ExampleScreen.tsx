@@ -1,6 +1,6 @@
 import { useMemo, useRef, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { exampleById } from '../../content/examples';
 import { replay } from '../../content/replay';
 import { CalculatorPicture } from '../calculator/CalculatorPicture';
@@ -21,7 +21,7 @@ const AROUND_IN_PLAYER = 256;
 const BESIDE_IN_PLAYER = 112;
 
 function usePictureRoom(): { pinned: boolean; width: number } {
-  const frame = useSafeAreaFrame();
+  const frame = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const pinned = layoutFor(frame.width, frame.height).sideBySide;
   const height = frame.height - insets.top - insets.bottom - (pinned ? AROUND_PINNED : AROUND_IN_PLAYER);

@@ -5,7 +5,7 @@ import { Card, space, Text, typography, useStrings } from '../ui';
 import { PlayerControls } from './PlayerControls';
 import { StepChips } from './StepChips';
 import type { Playback } from './usePlayback';
-import { WithResults } from './WithResults';
+import { Prose } from './Prose';
 
 interface PlayerProps extends Pick<ViewProps, 'onLayout'> {
   playback: Playback;
@@ -33,7 +33,7 @@ export function Player({ playback, picture, onLayout }: PlayerProps): ReactEleme
         </View>
       )}
       <View aria-live="polite" style={styles.caption}>
-        <WithResults testID="step-caption" parts={frames[step].caption} />
+        <Prose testID="step-caption" text={frames[step].caption} />
       </View>
     </Card>
   );

@@ -4,7 +4,8 @@ import { DIAGRAMS } from '../../content/diagrams';
 import type { Example } from '../../content/examples/example';
 import { exampleStrings } from '../../i18n/screens/examples';
 import { DiagramView } from '../diagram/DiagramView';
-import { Card, space, Text, useLocale } from '../ui';
+import { Card, space, useLocale } from '../ui';
+import { Prose } from './Prose';
 
 export const ProblemCard = memo(function ProblemCard({ example }: { example: Example }): ReactElement {
   const locale = useLocale();
@@ -14,12 +15,12 @@ export const ProblemCard = memo(function ProblemCard({ example }: { example: Exa
       {example.lesson && (
         <Card title={exampleStrings[locale].lesson}>
           {example.lesson[locale].map((paragraph) => (
-            <Text key={paragraph}>{paragraph}</Text>
+            <Prose key={paragraph} text={paragraph} />
           ))}
         </Card>
       )}
       <Card style={styles.problem}>
-        <Text style={styles.words}>{example.problem[locale]}</Text>
+        <Prose text={example.problem[locale]} style={styles.words} />
         {diagram && (
           <View style={styles.diagram}>
             <DiagramView diagram={diagram} />

@@ -2,7 +2,7 @@ import { useEffect, useRef, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { exampleStrings } from '../../i18n/screens/examples';
 import { Ring } from '../calculator/Ring';
-import { radius, size, space, Touchable, useLocale } from '../ui';
+import { radius, size, space, Touchable, useLocale, useTheme } from '../ui';
 import { chipName, KeyChip } from './KeyChip';
 import type { Playback } from './usePlayback';
 
@@ -14,6 +14,7 @@ interface StepChipsProps {
 
 export function StepChips({ playback: { frames, step, goTo }, oneRow }: StepChipsProps): ReactElement {
   const locale = useLocale();
+  const { colors } = useTheme();
   const row = useRef<ScrollView>(null);
   const offsets = useRef<number[]>([]);
 
@@ -28,9 +29,9 @@ export function StepChips({ playback: { frames, step, goTo }, oneRow }: StepChip
       aria-label={exampleStrings[locale].chip(index + 1, chipName(frame, locale))}
       onPress={() => goTo(index)}
       onLayout={({ nativeEvent }) => (offsets.current[index] = nativeEvent.layout.x)}
-      style={styles.chip}
     >
       <KeyChip tap={frame} />
+      <View style={[StyleSheet.absoluteFill, styles.edge, { borderColor: colors.line }]} />
       {index === step && <Ring />}
     </Touchable>
   ));
@@ -52,5 +53,6 @@ export function StepChips({ playback: { frames, step, goTo }, oneRow }: StepChip
 const styles = StyleSheet.create({
   chips: { flexDirection: 'row', alignItems: 'center', gap: space.xs + space.xxs, padding: space.xs },
   wrapped: { flexWrap: 'wrap' },
-  chip: { borderRadius: radius.md },
+  // A white digit key would have no edge on a white card.
+  edge: { borderWidth: 1, borderRadius: radius.md },
 });
