@@ -1,0 +1,78 @@
+import type { Job } from '../../../job';
+import { power, realRoot } from '../../form/power';
+import { product, square } from '../../form/product';
+import { isNegative } from '../../form/sign';
+import { callAtom, constant, fromAtom, isZero, negate, ONE, subtract, ZERO } from '../../form/sum';
+import type { Atom, CallAtom, Sum } from '../../form/sum';
+import { keeping } from '../../form/term';
+import { signOf } from '../../interval/value';
+import * as Q from '../../rational';
+import type { Rational } from '../../rational';
+import { gather, realValues } from '../attempts';
+import type { Root, Unknown } from '../unknown';
+import { INVERSES, periodOf } from './inverses';
+import { exponentIn, type Method, type Solver } from './method';
+import { equalsInEveryTurn } from './periodic';
+import { bothSquareRoots, byDegree, polynomialRoots } from './polynomial';
+
+/** Powers of 0, 1 and -1 repeat themselves, so no logarithm undoes them. Nor does it for a negative base in disguise. */
+function hasNoLogarithm(base: Sum, unknown: Unknown): boolean {
+  if (unknown.hasParameters(base)) return false;
+  const size = isNegative(base) ? negate(base) : base;
+  return signOf(unknown.formulaOf(product([size, square(subtract(size, ONE))]))) !== 1;
+}
+
+function* callEquals({ name, args }: CallAtom, target: Sum, solver: Solver): Job<Root[]> {
+  const { unknown } = solver;
+  const place = args.findIndex((arg) => unknown.isIn(arg));
+  const other = args[1 - place] ?? ZERO;
+  const inverse = INVERSES.get(name)?.[place];
+  if (!inverse || unknown.isIn(other)) return unknown.failToIsolate();
+  if (name === (place === 0 ? 'XROOT' : '^') && hasNoLogarithm(other, unknown)) unknown.failToIsolate();
+
+  const reachesTarget = (value: Sum): boolean => {
+    const miss = subtract(fromAtom(callAtom(name, args.toSpliced(place, 1, value))), target);
+    return unknown.hasParameters(miss) || signOf(unknown.formulaOf(miss)) === 0;
+  };
+  const values = realValues(() => inverse(target, unknown.angle, other)).filter(reachesTarget);
+  const period = periodOf(name, unknown.angle);
+  return yield* gather(values, (value) =>
+    period ? equalsInEveryTurn(args[place], value, period, solver) : solver.zerosOf(subtract(args[place], value)),
+  );
+}
+
+/** Undoes the outermost function of a kernel. */
+export function* kernelEquals(kernel: Atom, target: Sum, solver: Solver): Job<Root[]> {
+  if (kernel.type === 'name') return [{ value: target }];
+  if (kernel.type === 'bracket') return yield* solver.zerosOf(subtract(kernel.sum, target));
+  return kernel.type === 'call' ? yield* callEquals(kernel, target, solver) : solver.unknown.failToIsolate();
+}
+
+/** The numbers whose power is the target. */
+function* basesOf(target: Sum, exponent: Rational, unknown: Unknown): Job<Sum[]> {
+  if (Q.isOne(exponent)) return [target];
+  if (Q.isOdd(exponent)) return [realRoot(target, constant(exponent))];
+  if (unknown.hasParameters(target) ? isNegative(target) : signOf(unknown.formulaOf(target)) < 0) return [];
+  if (Q.equals(exponent, Q.TWO)) return yield* bothSquareRoots(target);
+  const base = power(target, Q.invert(exponent));
+  return Q.isEven(exponent) ? [negate(base), base] : [base];
+}
+
+/** A polynomial in one kernel, or in a root of one: `x^2-3*x+1`, `LN(x)^2=LN(x)+2`, `x-√(x)=1`. */
+export const byOneKernel: Method = function* (sum, solver) {
+  const { unknown } = solver;
+  const [kernel, ...others] = unknown.kernelsOf(sum);
+  if (others.length > 0) return undefined;
+  const exponents = sum.map((term) => exponentIn(term, kernel));
+  const parts = sum.map((term) => [keeping(term, ({ atom }) => atom.key !== kernel.key)]);
+  const lowest = exponents.reduce((least, exponent) => (Q.compare(exponent, least) < 0 ? exponent : least));
+  const rises = exponents.map((exponent) => Q.subtract(exponent, lowest));
+  // Factoring finds simpler roots for x^4-3*x^2+1 than taking it as a quadratic in x^2 would.
+  const canFactor = sum.length > 2 && rises.every(Q.isWhole) && parts.every(([{ key }]) => key === '');
+  const step = canFactor || rises.every(Q.isZero) ? Q.ONE : rises.reduce(Q.commonMeasure);
+  const degrees = rises.map((rise) => Q.toNumber(Q.divide(rise, step)));
+  const powers = yield* polynomialRoots(byDegree(parts, degrees), unknown);
+  const values = yield* gather(powers, (value) => basesOf(value, step, unknown));
+  if (lowest.numerator > 0n) values.unshift(ZERO);
+  return yield* gather(values, (value) => kernelEquals(kernel, value, solver));
+};

@@ -1,0 +1,73 @@
+import { failPastLimit } from '../../../errors';
+import type { Job } from '../../../job';
+import { LIMITS } from '../../../limits';
+import { expand } from '../../form/expand';
+import { leadsWithMinus } from '../../form/order';
+import { squareRoot } from '../../form/power';
+import { divide, product, square } from '../../form/product';
+import { add, asRational, contentOf, factorOf, isZero, negate, scale, subtract, ZERO, type Sum } from '../../form/sum';
+import { divideTerms, fromTerm, normalTerm } from '../../form/term';
+import * as Q from '../../rational';
+import { combine } from '../../simplify/combine';
+import { shortest } from '../../simplify/shortest';
+import { gather, realValues, whereDefined } from '../attempts';
+import type { Unknown } from '../unknown';
+import { factored } from './method';
+import { rationalPolynomialRoots } from './rationalPolynomial';
+
+/** Coefficients from the lowest power that occurs, given each part's degree. */
+export function byDegree(parts: readonly Sum[], degrees: readonly number[]): Sum[] {
+  const lowest = degrees.reduce((least, degree) => Math.min(least, degree));
+  const coefficients: Sum[] = [];
+  parts.forEach((part, place) => {
+    const power = degrees[place] - lowest;
+    if (power > LIMITS.degree) failPastLimit('degree');
+    coefficients[power] = coefficients[power] ? add(coefficients[power], part) : part;
+  });
+  return Array.from(coefficients, (coefficient) => coefficient ?? ZERO);
+}
+
+/** The two square roots. As both signs are given, a square factor comes out from under them with no `ABS`. */
+export function* bothSquareRoots(radicand: Sum): Job<Sum[]> {
+  const term = yield* factored(radicand);
+  if (!term) return [ZERO];
+  const halves = term.factors
+    .filter(({ exponent }) => Q.isWhole(exponent))
+    .map(({ atom, exponent }) => factorOf(atom, Q.of(exponent.numerator / 2n)));
+  const outside = normalTerm(Q.ONE, halves);
+  const inside = outside.key === '' ? radicand : fromTerm(divideTerms(divideTerms(term, outside), outside));
+  return realValues(() => [product([[outside], squareRoot(inside)])]).flatMap((root) => [negate(root), root]);
+}
+
+function* quadraticFormula(coefficients: readonly Sum[], unknown: Unknown): Job<Sum[]> {
+  const [c, b, a] = leadsWithMinus(coefficients[2]) ? coefficients.map(negate) : coefficients;
+  const discriminant = yield* expand(subtract(square(b), scale(product([a, c]), Q.of(4n))));
+  const roots = yield* bothSquareRoots(unknown.vetted(discriminant) ?? discriminant);
+  return roots.map((root) => divide(subtract(root, b), scale(a, Q.TWO)));
+}
+
+/** The real roots of a polynomial whose coefficients, lowest power first, are free of the unknown. */
+export function* polynomialRoots(given: readonly Sum[], unknown: Unknown): Job<Sum[]> {
+  const vetted = given.map((coefficient) => unknown.vetted(coefficient));
+  if (!vetted.every((coefficient) => coefficient !== undefined)) return [];
+  if (vetted.every(isZero)) unknown.failToIsolate();
+  const toWhole = Q.invert(contentOf(vetted.flat()));
+  const coefficients = vetted
+    .slice(0, vetted.findLastIndex((sum) => !isZero(sum)) + 1)
+    .map((sum) => scale(sum, toWhole));
+  const numbers = coefficients.map((coefficient) => asRational(coefficient)?.numerator);
+  if (numbers.every((number) => number !== undefined)) return yield* rationalPolynomialRoots(numbers, unknown);
+
+  if (isZero(yield* combine(coefficients[coefficients.length - 1]))) {
+    return yield* polynomialRoots(coefficients.slice(0, -1), unknown);
+  }
+  if (coefficients.length === 1) return [];
+  if (isZero(coefficients[0])) return [ZERO, ...(yield* polynomialRoots(coefficients.slice(1), unknown))];
+  if (coefficients.length > 3) unknown.failToIsolate();
+  const roots =
+    coefficients.length === 2
+      ? [divide(negate(coefficients[0]), coefficients[1])]
+      : yield* quadraticFormula(coefficients, unknown);
+  const real = roots.map((root) => unknown.vetted(root)).filter((root) => root !== undefined);
+  return yield* gather(real, (root) => whereDefined(shortest(root, unknown.angle)));
+}

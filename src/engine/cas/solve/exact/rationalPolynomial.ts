@@ -1,0 +1,64 @@
+import type { Job } from '../../../job';
+import { abs, gcd } from '../../../numbers/integers';
+import { realRoot, squareRoot } from '../../form/power';
+import { divide } from '../../form/product';
+import { add, constant, negate, scale, whole, type Sum } from '../../form/sum';
+import { bitLength } from '../../integers';
+import type { Constant } from '../../interval/formula';
+import * as I from '../../interval/interval';
+import { factorPolynomial } from '../../polynomial/factor';
+import { isolateRoots, type Bracket } from '../../polynomial/isolate';
+import { degreeOf, type Polynomial } from '../../polynomial/polynomial';
+import { refineRoot } from '../../polynomial/refine';
+import * as Q from '../../rational';
+import { gather } from '../attempts';
+import type { Unknown } from '../unknown';
+
+/** Where b² is this many times 4ac, the usual formula would lose five digits of the smaller root when it is evaluated. */
+const HEAVY_CANCELLING = 100_000n;
+
+/** Ascending, for a positive leading coefficient. */
+export function quadraticRoots([c, b, a]: Polynomial): Sum[] {
+  const discriminant = b * b - 4n * a * c;
+  if (discriminant < 0n) return [];
+  const surd = squareRoot(whole(discriminant));
+  const cancels = b * b > HEAVY_CANCELLING * abs(4n * a * c);
+  return [negate(surd), surd].map((signed, place) =>
+    cancels && b > 0n === (place === 1)
+      ? divide(whole(-b < 0n ? -c : c), scale(add(whole(abs(b)), surd), Q.HALF))
+      : scale(add(whole(-b), signed), Q.of(1n, 2n * a)),
+  );
+}
+
+function numericRoot(polynomial: Polynomial, isolated: Bracket): Constant {
+  let bracket = isolated;
+  return {
+    kind: 'constant',
+    detail: Math.max(bitLength(isolated.denominator), ...polynomial.map(bitLength)),
+    enclose(bits) {
+      bracket = refineRoot(polynomial, bracket, bits);
+      return I.divide(I.hull(I.whole(bracket.low), I.whole(bracket.high)), I.whole(bracket.denominator), bits);
+    },
+  };
+}
+
+/** Exact where the polynomial is linear or quadratic in some power of its variable. */
+function* rootsOfIrreducible(polynomial: Polynomial, unknown: Unknown): Job<Sum[]> {
+  const step = Number(polynomial.reduce((shared, n, power) => (n === 0n ? shared : gcd(shared, BigInt(power))), 0n));
+  if (degreeOf(polynomial) > 2 * step) {
+    return (yield* isolateRoots(polynomial)).map((bracket) => unknown.standIn(numericRoot(polynomial, bracket)));
+  }
+  const inPower = polynomial.filter((_, power) => power % step === 0);
+  const [c, b] = inPower;
+  const powers = degreeOf(inPower) === 1 ? [constant(Q.of(-c, b))] : quadraticRoots(inPower);
+  if (step === 1) return powers;
+  if (step % 2 === 1) return powers.map((power) => realRoot(power, whole(step)));
+  const positive = c < 0n ? powers.slice(-1) : b < 0n ? powers : [];
+  return positive.map((power) => realRoot(power, whole(step))).flatMap((root) => [negate(root), root]);
+}
+
+/** The distinct real roots. */
+export function* rationalPolynomialRoots(polynomial: Polynomial, unknown: Unknown): Job<Sum[]> {
+  const { factors } = yield* factorPolynomial(polynomial);
+  return yield* gather(factors, (factor) => rootsOfIrreducible(factor.polynomial, unknown));
+}

@@ -1,0 +1,49 @@
+import { integralOf, rootOf } from '../cas/numeric/ofQuantities';
+import { solve } from '../cas/solve/solve';
+import { fail } from '../errors';
+import { algebraicValue, listValue } from '../rpl/objects';
+import { isQuantity, type Quantity, type Value } from '../value';
+import { defineTask, type Machine } from './declare';
+import { anything, expression, name, quantity, reference } from './readers';
+
+const MOST_GUESSES = 3;
+
+function guesses(value: Value): Quantity[] {
+  if (value.kind !== 'list') return [quantity(value)];
+  if (value.items.length === 0 || value.items.length > MOST_GUESSES) fail('invalidDimension', { code: 'guessShape' });
+  return value.items.map(quantity);
+}
+
+/** Another name stands for the equation or program that it holds, as in `'EQ' 'x' 1 ROOT`. */
+function functionOf(f: Value, variable: string, machine: Machine): Value {
+  const stored = f.kind === 'algebraic' && f.expr.type === 'name' && f.expr.name !== variable && machine.recall(f.expr);
+  return stored && !isQuantity(stored) ? stored : f;
+}
+
+export const SOLVE_COMMAND = defineTask({
+  name: 'SOLVE',
+  takes: [expression, name],
+  example: ["'x^2=2' 'x' SOLVE", ["{ 'x=-√(2)' 'x=√(2)' }"]],
+  *run(f, x, { settings }) {
+    return listValue((yield* solve(f, x, settings.angle)).map(algebraicValue));
+  },
+});
+
+export const ROOT_COMMAND = defineTask({
+  name: 'ROOT',
+  takes: [anything, reference, guesses],
+  example: ["'x^3+x=10' 'x' 1 ROOT", ['2']],
+  *run(f, x, near, machine) {
+    const root = yield* rootOf(functionOf(f, x.name, machine), x.name, near, machine);
+    machine.store(x, root);
+    return root;
+  },
+});
+
+export const INTEGRAL_COMMAND = defineTask({
+  name: '∫',
+  takes: [quantity, quantity, anything, name],
+  inAlgebraic: { quoted: [2, 3] },
+  example: ["0 3 'x^2' 'x' ∫", ['9']],
+  run: (from, to, f, x, machine) => integralOf(functionOf(f, x, machine), x, from, to, machine),
+});
