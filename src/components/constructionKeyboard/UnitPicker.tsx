@@ -7,7 +7,7 @@ import { parseUnit } from '../../engine/units/unit';
 import { dimensionNames } from '../../i18n/dimensions';
 import { keyboardStrings } from '../../i18n/screens/constructionKeyboard';
 import { spokenUnit } from '../../i18n/spoken';
-import { Chip, space, useLocale, useStrings } from '../ui';
+import { Chip, size, space, Text, Touchable, useLocale, useStrings, useTheme } from '../ui';
 
 type Dimension = (typeof NAMED_DIMENSIONS)[number];
 
@@ -19,6 +19,7 @@ interface UnitPickerProps {
 
 /** Every unit by its dimension, and the constants. */
 export const UnitPicker = memo(function UnitPicker({ first, onKey }: UnitPickerProps): ReactElement {
+  const { colors } = useTheme();
   const locale = useLocale();
   const strings = useStrings(keyboardStrings);
   const names = useStrings(dimensionNames);
@@ -28,7 +29,20 @@ export const UnitPicker = memo(function UnitPicker({ first, onKey }: UnitPickerP
 
   function tab(group: typeof chosen): ReactElement {
     const label = group === 'constants' ? strings.constants : names[group.id];
-    return <Chip key={label} role="radio" label={label} selected={group === chosen} onPress={() => setChosen(group)} />;
+    const selected = group === chosen;
+    return (
+      <Touchable
+        key={label}
+        role="tab"
+        aria-selected={selected}
+        onPress={() => setChosen(group)}
+        style={[styles.tab, { borderColor: selected ? colors.ink : colors.line }]}
+      >
+        <Text variant="button" color={selected ? 'ink' : 'dim'} maxFontSizeMultiplier={1.3}>
+          {label}
+        </Text>
+      </Touchable>
+    );
   }
 
   function unitKey(source: string): ReactElement {
@@ -56,7 +70,7 @@ export const UnitPicker = memo(function UnitPicker({ first, onKey }: UnitPickerP
         showsHorizontalScrollIndicator={false}
         style={styles.tabs}
       >
-        <View role="radiogroup" aria-label={strings.groups} style={styles.row}>
+        <View role="tablist" aria-label={strings.groups} style={styles.row}>
           {groups.map(tab)}
         </View>
       </ScrollView>
@@ -64,7 +78,7 @@ export const UnitPicker = memo(function UnitPicker({ first, onKey }: UnitPickerP
         key={groups.indexOf(chosen)}
         testID="unit-keys"
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[styles.row, styles.wrapped]}
+        contentContainerStyle={styles.keys}
       >
         {chosen === 'constants' ? CONSTANTS.map(constantKey) : chosen.units.map(unitKey)}
       </ScrollView>
@@ -75,6 +89,13 @@ export const UnitPicker = memo(function UnitPicker({ first, onKey }: UnitPickerP
 const styles = StyleSheet.create({
   picker: { flex: 1 },
   tabs: { flexGrow: 0, flexShrink: 0 },
-  row: { flexDirection: 'row', columnGap: space.xs, paddingHorizontal: space.sm },
-  wrapped: { flexWrap: 'wrap' },
+  row: { flexDirection: 'row' },
+  tab: { minHeight: size.touch, justifyContent: 'center', paddingHorizontal: space.md, borderBottomWidth: 2 },
+  keys: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: space.xs,
+    paddingHorizontal: space.sm,
+    paddingTop: space.xs,
+  },
 });

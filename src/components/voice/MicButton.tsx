@@ -1,10 +1,11 @@
 import { useFocusEffect } from '@react-navigation/native';
 import Mic from 'lucide-react-native/icons/mic';
 import { useCallback, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { voiceStrings } from '../../i18n/screens/voice';
 import { submitSpoken } from '../../store/actions';
 import { useAppDispatch } from '../../store/hooks';
-import { Dialog, IconButton, useLocale, useServices, useStrings, useToast } from '../ui';
+import { Button, Dialog, IconButton, useLocale, useServices, useStrings, useToast } from '../ui';
 import { useSpeechAvailable } from './useSpeechAvailable';
 
 type Stage = 'idle' | 'opening' | 'listening' | 'denied';
@@ -23,10 +24,7 @@ export function MicButton(): ReactElement | null {
 
   async function listen(): Promise<void> {
     setStage('opening');
-    const result = await speech.start(locale, () => {
-      setStage('listening');
-      toast(strings.listening);
-    });
+    const result = await speech.start(locale, () => setStage('listening'));
     setStage(result.type === 'denied' ? 'denied' : 'idle');
     if (result.type === 'silence' || result.type === 'failed') toast(strings[result.type]);
     if (result.type !== 'heard') return;
@@ -42,15 +40,26 @@ export function MicButton(): ReactElement | null {
   }
 
   if (!available) return null;
-  const busy = stage === 'opening' || stage === 'listening';
+
   return (
     <>
       <IconButton
         icon={Mic}
-        label={busy ? strings.stop : strings.speak}
-        {...(stage === 'listening' && { fill: 'mark', color: 'onMark' })}
-        onPress={busy ? () => speech.cancel() : listen}
+        label={strings.speak}
+        disabled={stage === 'opening' || stage === 'listening'}
+        onPress={listen}
       />
+      {/* It covers its row of buttons, and is not announced: the microphone would hear a screen reader. */}
+      {stage === 'listening' && (
+        <Button
+          kind="danger"
+          icon={Mic}
+          label={strings.listening}
+          accessibilityHint={strings.stop}
+          onPress={() => speech.cancel()}
+          style={styles.listening}
+        />
+      )}
       {stage === 'denied' && (
         <Dialog
           title={strings.deniedTitle}
@@ -65,3 +74,7 @@ export function MicButton(): ReactElement | null {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  listening: { position: 'absolute', inset: 0, zIndex: 1 },
+});

@@ -37,7 +37,7 @@ export class Cursor {
   }
 
   has(role: Role, ahead: number = 0): boolean {
-    return (this.tokens[this.at + ahead] ?? this.end).meaning.roles.has(role);
+    return (this.tokens[this.at + ahead] ?? this.end).meaning.roles[role];
   }
 
   skip(role: Role): boolean {

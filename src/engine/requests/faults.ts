@@ -62,7 +62,7 @@ function refuseUnknown(cursor: Cursor, token: Token, suggests: boolean): never {
 
 /** An unknown word is named before anything is worked out, with a guess at it unless the text is plainly talk. */
 export function refuseUnknownWords(cursor: Cursor): void {
-  const unknown = cursor.tokens.filter(({ type, meaning }) => type === 'word' && meaning === NO_MEANING);
+  const unknown = cursor.tokens.filter(({ type, meaning }) => meaning === NO_MEANING && type === 'word');
   if (unknown.length === 0) return;
   const telling = cursor.tokens.filter((token) => startsNumber(token) || token.meaning.unit);
   refuseUnknown(cursor, unknown[0], telling.length >= unknown.length);

@@ -13,7 +13,7 @@ import { loneFraction, METRE, readPart, readUnsaidOne, type Part } from './part'
 import { ROLE_WORDS } from './words/roles';
 
 /** A number, or a quantity in one part or several: `5 ft 3 1/4 in`. */
-export interface Measure {
+export interface Measure extends Span {
   readonly value: Quantity;
   readonly parts: readonly Part[];
 }
@@ -121,6 +121,7 @@ function readZeroAndDigit(cursor: Cursor): UnitPart | null {
 
 function readNextPart(cursor: Cursor, last: UnitPart): UnitPart | null {
   const { text } = cursor.peek();
+  if (cursor.done || text === '+') return null;
   if (text === '-' || (last.marked && cursor.hasTight('—'))) return readDashedPart(cursor, last);
   cursor.skip('with');
   const afterAnd = cursor.skip('and');
@@ -147,9 +148,10 @@ function total(parts: readonly UnitPart[]): Quantity {
 export function readMeasure(cursor: Cursor): Measure | null {
   const first = readPart(cursor) ?? cursor.tryTo(readUnsaidOne);
   if (!first) return null;
-  if (!hasUnit(first)) return { value: realValue(first.amount.value), parts: [first] };
+  if (!hasUnit(first))
+    return { value: realValue(first.amount.value), parts: [first], start: first.start, end: first.end };
   const parts = [first];
   const readMore = (): UnitPart | null => readNextPart(cursor, parts[parts.length - 1]);
   for (let part = cursor.tryTo(readMore); part; part = cursor.tryTo(readMore)) parts.push(part);
-  return { value: total(parts), parts };
+  return { value: total(parts), parts, start: first.start, end: cursor.peek(-1).end };
 }

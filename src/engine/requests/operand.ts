@@ -10,6 +10,7 @@ import type { Cursor } from './cursor';
 import { refuseHere } from './faults';
 import { readMeasure } from './measure';
 import type { Part } from './part';
+import { readPlainMeasure } from './plainMeasure';
 import { readUnit } from './unitPhrase';
 import type { Role } from './words/roles';
 
@@ -29,7 +30,7 @@ export interface Nesting {
 
 const plain = (number: number | string): Quantity => realValue(realOf(number));
 
-const PREFIXES = new Map<Role, (value: Quantity) => Quantity>([
+const PREFIXES: readonly (readonly [Role, (value: Quantity) => Quantity])[] = [
   ['minus', negate],
   ['negative', negate],
   ['squareRoot', squareRoot],
@@ -37,7 +38,7 @@ const PREFIXES = new Map<Role, (value: Quantity) => Quantity>([
   ['halfOf', (value) => divide(value, plain(2))],
   ['twice', (value) => multiply(value, plain(2))],
   ['thrice', (value) => multiply(value, plain(3))],
-]);
+];
 
 /** Does some arithmetic, and marks the span in the text if it fails. */
 export function worked({ start, end }: Span, work: () => Quantity): Operand {
@@ -61,16 +62,13 @@ function readPrimary(cursor: Cursor, nesting: Nesting): Operand {
   const first = cursor.peek();
   if (cursor.has('open')) return readBracket(cursor, nesting);
   if (first.meaning.constant) return { value: first.meaning.constant, start: first.start, end: cursor.take().end };
-  for (const role of first.meaning.roles) {
-    const apply = PREFIXES.get(role);
-    if (!apply) continue;
-    cursor.take();
-    const isCall = apply !== negate && cursor.has('open');
-    const { value } = isCall ? readBracket(cursor, nesting) : readOperand(cursor, nesting);
-    return worked(cursor.spanFrom(first), () => apply(value));
-  }
-  const { value, parts } = readMeasure(cursor) ?? refuseHere(cursor);
-  return { value, parts, start: first.start, end: cursor.peek(-1).end };
+  const apply = first.type === 'digits' ? undefined : PREFIXES.find(([role]) => first.meaning.roles[role])?.[1];
+  if (!apply) return readMeasure(cursor) ?? refuseHere(cursor);
+
+  cursor.take();
+  const isSign = apply === negate;
+  const { value, parts } = !isSign && cursor.has('open') ? readBracket(cursor, nesting) : readOperand(cursor, nesting);
+  return { ...worked(cursor.spanFrom(first), () => apply(value)), parts: isSign ? parts : undefined };
 }
 
 /** A number alone, so that the unit of `10^3 mm` goes to the power and not to the 3. */
@@ -135,6 +133,8 @@ function afterNumber(cursor: Cursor, number: Operand, nesting: Nesting): Operand
 }
 
 export function readOperand(cursor: Cursor, nesting: Nesting): Operand {
+  const measure = readPlainMeasure(cursor);
+  if (measure) return measure;
   if (cursor.has('about') || cursor.has('the')) cursor.take();
   if (cursor.peek().text === '+' && cursor.at === 0) cursor.take();
   let operand = withPower(cursor, readPrimary(cursor, nesting), nesting);

@@ -20,14 +20,14 @@ export type Request =
 /** A command by its name, in any case where that is not a unit, or by an operator's word. */
 function commandIn(cursor: Cursor): string | undefined {
   const { tokens, text } = cursor;
-  if (tokens[0]?.meaning.constant && tokens.length === 1) return undefined;
+  if (tokens[0]?.type === 'digits' || (tokens[0]?.meaning.constant && tokens.length === 1)) return undefined;
   const exact = findCommand(text.trim());
-  if (exact || tokens.length === 0 || tokens[0].type === 'digits') return exact?.name;
+  if (exact || tokens.length === 0) return exact?.name;
 
   const written = cursor.quote({ start: tokens[0].start, end: tokens[tokens.length - 1].end }).replace(/\.$/, '');
   const only = tokens.length === 1 ? tokens[0].meaning : undefined;
   const spellings = only?.unit ? [written] : [written, text.trim().toUpperCase(), written.toUpperCase()];
-  const byRole = ROLE_COMMANDS.find(([, roles]) => roles.some((role) => only?.roles.has(role)));
+  const byRole = ROLE_COMMANDS.find(([, roles]) => roles.some((role) => only?.roles[role]));
   return byRole?.[0] ?? spellings.map(findCommand).find(Boolean)?.name;
 }
 

@@ -4,6 +4,8 @@ import type { Span } from '../errors';
 export interface Piece extends Span {
   readonly type: 'digits' | 'word' | 'glyphFraction' | 'superscript' | 'symbol' | 'end';
   readonly text: string;
+  /** What the vocabulary files it under. */
+  readonly key: string;
   /** A space stands before it. */
   readonly spaced: boolean;
 }
@@ -12,6 +14,7 @@ const LOOKALIKES = { "'": '’‘′‵´`ʹʼ‛', '"': '”“″‶„ʺ˝〃
 const PLAIN_FORMS = new Map(
   Object.entries(LOOKALIKES).flatMap(([plain, others]) => [...others].map((other) => [other, plain] as const)),
 );
+const UNUSUAL = /[^ -_a-~]/g;
 const FULL_WIDTH = /[！-～]/;
 
 /** One character for one, so that offsets still point into the text as it was given. */
@@ -25,14 +28,17 @@ const PIECE =
 const withoutGlyphs = (text: string): string => text.normalize('NFKC').replace('⁄', '/').replace('−', '-');
 
 export function scan(source: string): Piece[] {
-  const text = source.replace(/[^ -_a-~]/g, plainForm);
+  const isPlain = source.search(UNUSUAL) < 0;
+  const text = isPlain ? source : source.replace(UNUSUAL, plainForm);
   const pieces: Piece[] = [];
   PIECE.lastIndex = 0;
   for (let match = PIECE.exec(text); match; match = PIECE.exec(text)) {
     const { 1: space, 2: digits, 3: word, 4: fraction, 5: superscript, 6: symbol } = match;
+    const written = digits ?? word ?? (isPlain ? symbol : withoutGlyphs(fraction ?? superscript ?? symbol));
     pieces.push({
       type: digits ? 'digits' : word ? 'word' : fraction ? 'glyphFraction' : superscript ? 'superscript' : 'symbol',
-      text: digits ?? word ?? withoutGlyphs(fraction ?? superscript ?? symbol),
+      text: written,
+      key: !word ? written : isPlain ? word.toLowerCase() : fold(word),
       start: match.index + space.length,
       end: PIECE.lastIndex,
       spaced: space !== '',

@@ -21,7 +21,7 @@ export interface Sentence {
   readonly target?: Target;
 }
 
-const plays = (token: Token | undefined, role: Role): boolean => token?.meaning.roles.has(role) ?? false;
+const plays = (token: Token | undefined, role: Role): boolean => token?.meaning.roles[role] ?? false;
 
 const SIGNS: readonly Role[] = ['plus', 'minus', 'times', 'cross', 'by', 'divide'];
 const AFTER_A_PAUSE: readonly Role[] = ['plus', 'minus', 'convert', 'howMany'];
@@ -71,9 +71,9 @@ const isTime = ({ meaning: { unit } }: Token): boolean => unit !== undefined && 
 const isArticle = (tokens: readonly Token[], at: number): boolean =>
   plays(tokens[at], 'article') && at + 1 < tokens.length && takesArticle(tokens[at + 1]);
 
-/** Not so the `a` of "half a foot" or "gallons a minute", nor the `in` of `20 in-lb`. */
+/** Whether a word that can convert does so here. Not so the `a` of "half a foot" or "gallons a minute", nor the `in` of `20 in-lb`. */
 function converts(tokens: readonly Token[], at: number): boolean {
-  if (at === 0 || at + 1 === tokens.length || !plays(tokens[at], 'convert')) return false;
+  if (at === 0 || at + 1 === tokens.length) return false;
   const [before, word, after] = tokens.slice(at - 1, at + 2);
   if (plays(before, 'of')) return false;
   if (isArticle(tokens, at)) return before.meaning.unit !== undefined && isTime(before) === isTime(after);
@@ -83,8 +83,9 @@ function converts(tokens: readonly Token[], at: number): boolean {
 function splitConversion(cursor: Cursor): Sentence {
   const { tokens } = cursor;
   for (let at = 0; at < tokens.length; at++) {
-    if (plays(tokens[at], 'howMany')) return splitQuestion(cursor, at);
-    if (!converts(tokens, at)) continue;
+    const { roles } = tokens[at].meaning;
+    if (roles.howMany) return splitQuestion(cursor, at);
+    if (!roles.convert || !converts(tokens, at)) continue;
     cursor.at = at + 1;
     const target = readTarget(cursor);
     if (target && cursor.done) return { sum: tokens.slice(0, at), target };

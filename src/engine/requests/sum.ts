@@ -37,27 +37,30 @@ function couldBeSides(number: Operand, { parts }: Operand): boolean {
 
 /** Gives the bare sides of a size their unit: "10 by 12 feet" is an area. Operator `n` stands after operand `n`. */
 function withSides(pass: Pass, operands: readonly Operand[], operators: readonly Token[]): Quantity[] {
+  if (!operators.some(standsBetweenSides) || !operands.some(isBare)) return operands.map(({ value }) => value);
   const units = operands.map(sideUnit);
   const lend = (from: number, to: number, certain: boolean): void => {
     const unit = units[from];
-    if (!unit || units[to] || !isBare(operands[to]) || operators[to - 1]?.meaning.roles.has('divide')) return;
+    if (!unit || units[to] || !isBare(operands[to]) || operators[to - 1]?.meaning.roles.divide) return;
     if (!certain) pass.doubts.push({ number: operands[to], operator: operators[Math.min(from, to)], unit });
     if (certain || pass.asSides) units[to] = unit;
   };
   for (let at = operators.length - 1; at >= 0; at--) {
     const { roles } = operators[at].meaning;
-    if (roles.has('by')) lend(at + 1, at, true);
-    else if (roles.has('cross') && pass.cursor.options.typed && couldBeSides(operands[at], operands[at + 1]))
+    if (roles.by) lend(at + 1, at, true);
+    else if (roles.cross && pass.cursor.options.typed && couldBeSides(operands[at], operands[at + 1]))
       lend(at + 1, at, false);
   }
-  operators.forEach(({ meaning }, at) => meaning.roles.has('by') && lend(at, at + 1, false));
+  operators.forEach(({ meaning }, at) => meaning.roles.by && lend(at, at + 1, false));
   return operands.map(({ value }, at) =>
     value.kind === 'real' && units[at] ? quantityOf(value.magnitude, units[at]) : value,
   );
 }
 
-const isProductSign = (cursor: Cursor): boolean =>
-  cursor.has('times') || cursor.has('cross') || cursor.has('divide') || cursor.has('by');
+const isProductSign = ({ meaning: { roles } }: Token): boolean =>
+  roles.times || roles.cross || roles.divide || roles.by;
+
+const standsBetweenSides = ({ meaning: { roles } }: Token): boolean => roles.cross || roles.by;
 
 /** `12 ft/3/4` */
 function askIfSlashesChain(cursor: Cursor): void {
@@ -72,18 +75,18 @@ function readProduct(pass: Pass, depth: number): Operand {
   const { cursor } = pass;
   const nesting = { depth, readSum: (deeper: number) => readSum(pass, deeper).value };
   const first = readOperand(cursor, nesting);
-  if (!isProductSign(cursor)) return first;
+  if (!isProductSign(cursor.peek())) return first;
 
   const operands = [first];
   const operators: Token[] = [];
-  while (isProductSign(cursor)) {
+  while (isProductSign(cursor.peek())) {
     askIfSlashesChain(cursor);
     operators.push(cursor.take());
     operands.push(readOperand(cursor, nesting));
   }
   return worked(cursor.spanFrom(first), () =>
     withSides(pass, operands, operators).reduce((product, value, at) =>
-      operators[at - 1].meaning.roles.has('divide') ? divide(product, value) : multiply(product, value),
+      operators[at - 1].meaning.roles.divide ? divide(product, value) : multiply(product, value),
     ),
   );
 }
@@ -92,10 +95,10 @@ function readSum(pass: Pass, depth: number): Operand {
   const { cursor } = pass;
   const first = readProduct(pass, depth);
   let total = first;
-  while (cursor.has('plus') || cursor.has('minus')) {
-    const tight = cursor.hasTight('-');
-    const operate = cursor.has('plus') ? add : subtract;
-    const sign = cursor.take();
+  for (let sign = cursor.peek(); sign.meaning.roles.plus || sign.meaning.roles.minus; sign = cursor.peek()) {
+    const operate = sign.meaning.roles.plus ? add : subtract;
+    const tight = !sign.spaced && cursor.hasTight('-');
+    cursor.at++;
     const left = total.value;
     const { value, percent, parts } = readProduct(pass, depth);
     // "Plus 10%" adds a tenth of what stands before it.
@@ -131,8 +134,10 @@ export function workOut(cursor: Cursor, finish: (sum: Operand) => Operand): Oper
     return cursor.done ? finish(sum) : refuseHere(cursor);
   };
   const counting: Pass = { cursor, asSides: false, doubts: [] };
-  const sizing: Pass = { cursor, asSides: true, doubts: [] };
   const counted = attempt(() => run(counting));
+  if (counted.result && counting.doubts.length === 0) return counted.result;
+
+  const sizing: Pass = { cursor, asSides: true, doubts: [] };
   const sized = counting.doubts.length > 0 ? attempt(() => run(sizing)).result : undefined;
   if (counted.problem) {
     if (sized && counted.problem.kind === 'incompatibleUnits') return sized;

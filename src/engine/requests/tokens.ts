@@ -11,9 +11,10 @@ export interface Token extends Piece {
   readonly meaning: Meaning;
 }
 
-const tokenOf = ({ type, text, start, end, spaced }: Piece, meaning: Meaning): Token => ({
+const tokenOf = ({ type, text, key, start, end, spaced }: Piece, meaning: Meaning): Token => ({
   type,
   text,
+  key,
   start,
   end,
   spaced,
@@ -21,7 +22,7 @@ const tokenOf = ({ type, text, start, end, spaced }: Piece, meaning: Meaning): T
 });
 
 export const endToken = (at: number): Token =>
-  tokenOf({ type: 'end', text: '', start: at, end: at, spaced: true }, NO_MEANING);
+  tokenOf({ type: 'end', text: '', key: '', start: at, end: at, spaced: true }, NO_MEANING);
 
 /** A symbol in its exact case is that unit, unless it is more likely an everyday one in capitals: `PT`, `Mm`. */
 function withExactCase(word: string, meaning: Meaning, typed: boolean): Meaning {
@@ -44,8 +45,8 @@ function withConstantNamed(name: string, meaning: Meaning): Meaning {
 function splitAtCross(piece: Piece, typed: boolean): Token[] | null {
   if (!/.[xX]$/.test(piece.text)) return null;
   const seam = piece.start + piece.text.length - 1;
-  const unit = { ...piece, text: piece.text.slice(0, -1), end: seam };
-  const cross = { ...piece, text: 'x', start: seam, spaced: false };
+  const unit = { ...piece, text: piece.text.slice(0, -1), key: piece.key.slice(0, -1), end: seam };
+  const cross = { ...piece, text: 'x', key: 'x', start: seam, spaced: false };
   const meaning = withExactCase(unit.text, phraseAt([unit], 0).meaning, typed);
   return meaning.unit ? [tokenOf(unit, meaning), tokenOf(cross, phraseAt([cross], 0).meaning)] : null;
 }
@@ -53,9 +54,9 @@ function splitAtCross(piece: Piece, typed: boolean): Token[] | null {
 function phraseInPlace(pieces: readonly Piece[], at: number): Phrase {
   const phrase = phraseAt(pieces, at);
   const after = pieces[phrase.last + 1];
-  if (pieces[at].type !== 'word' || !after) return phrase;
+  if (!after) return phrase;
   // "Por ciento veinte" is times 120.
-  if (phrase.meaning.roles.has('percent') && phraseAt([after], 0).meaning.cardinal) {
+  if (phrase.meaning.roles.percent && phraseAt([after], 0).meaning.cardinal) {
     return { meaning: phraseAt([pieces[at]], 0).meaning, last: at };
   }
   if (after.type !== 'digits' || after.spaced) return phrase;
@@ -68,14 +69,15 @@ function lookUp(text: string, typed: boolean): Token[] {
   const tokens: Token[] = [];
   for (let at = 0; at < pieces.length; at++) {
     const piece = pieces[at];
-    const { meaning, last } = phraseInPlace(pieces, at);
+    const { meaning, last } = piece.type === 'word' ? phraseInPlace(pieces, at) : phraseAt(pieces, at);
 
     if (last > at) {
       const { end } = pieces[(at = last)];
       tokens.push(tokenOf({ ...piece, type: 'word', text: text.slice(piece.start, end), end }, meaning));
     } else if (piece.type === 'word') {
       const word = tokenOf(piece, withExactCase(piece.text, meaning, typed));
-      tokens.push(...((word.meaning === NO_MEANING && splitAtCross(piece, typed)) || [word]));
+      if (word.meaning === NO_MEANING) tokens.push(...(splitAtCross(piece, typed) ?? [word]));
+      else tokens.push(word);
     } else {
       tokens.push(tokenOf(piece, meaning));
     }
@@ -90,10 +92,10 @@ function isSpellingHyphen(hyphen: Token, at: number, tokens: readonly Token[]): 
   if (after?.type !== 'word' || after.spaced) return false;
   const { unit, cardinal, scale, denominator, singular, roles } = after.meaning;
   if (before.type !== 'word')
-    return before.type !== 'symbol' && Boolean(unit || (denominator && !singular) || roles.has('and'));
+    return before.type !== 'symbol' && Boolean(unit || (denominator && !singular) || roles.and);
   return (
     !before.meaning.constant &&
-    Boolean(unit || cardinal || scale || denominator || roles.has('and') || roles.has('article') || roles.has('of'))
+    Boolean(unit || cardinal || scale || denominator || roles.and || roles.article || roles.of)
   );
 }
 
@@ -103,8 +105,8 @@ function settleMil(token: Token, at: number, tokens: readonly Token[]): Token {
   if (!meaning.scale || !meaning.unit) return token;
   const before = tokens[at - 1];
   const after = tokens[at + 1]?.meaning ?? NO_MEANING;
-  const leads = after.cardinal !== undefined || (after.unit !== undefined && !after.roles.has('convert'));
-  const follows = !before || (before.meaning.locale === 'es' && !before.meaning.roles.has('convert'));
+  const leads = after.cardinal !== undefined || (after.unit !== undefined && !after.roles.convert);
+  const follows = !before || (before.meaning.locale === 'es' && !before.meaning.roles.convert);
   return tokenOf(token, leads || follows ? { ...meaning, unit: undefined } : { ...meaning, scale: undefined });
 }
 
@@ -113,11 +115,10 @@ const isTemperature = ({ meaning: { unit } }: Token): boolean =>
 
 /** `C` and `F` are the coulomb and the farad, except in `72 F to C`, which has no other sense. */
 function withDegreeSigns(tokens: Token[]): Token[] {
-  const letters = tokens.filter(({ text }) => text.length === 1 && 'CcFf'.includes(text));
-  if (letters.length === 0 || tokens.some(({ meaning }) => meaning.roles.has('per') || meaning.roles.has('times')))
-    return tokens;
-  const scales = new Set(letters.map(({ text }) => text.toUpperCase())).size + tokens.filter(isTemperature).length;
-  if (scales < 2 || !tokens.some(({ meaning }) => meaning.roles.has('convert'))) return tokens;
+  const letters = tokens.filter(({ key }) => key === 'c' || key === 'f');
+  if (letters.length === 0 || tokens.some(({ meaning }) => meaning.roles.per || meaning.roles.times)) return tokens;
+  const scales = new Set(letters.map(({ key }) => key)).size + tokens.filter(isTemperature).length;
+  if (scales < 2 || !tokens.some(({ meaning }) => meaning.roles.convert)) return tokens;
   return tokens.map((token) =>
     letters.includes(token)
       ? tokenOf(token, { ...NO_MEANING, unit: parseUnit(`°${token.text.toUpperCase()}`).factors })
@@ -125,7 +126,13 @@ function withDegreeSigns(tokens: Token[]): Token[] {
   );
 }
 
-export const tokenize = (text: string, typed: boolean): Token[] =>
-  withDegreeSigns(lookUp(text, typed))
-    .filter((token, at, tokens) => !isSpellingHyphen(token, at, tokens))
+/** The tokens whose sense their neighbours settle. */
+const isUnsettled = ({ key }: Token): boolean => key === '-' || key === 'mil' || key === 'c' || key === 'f';
+
+export function tokenize(text: string, typed: boolean): Token[] {
+  const tokens = lookUp(text, typed);
+  if (!tokens.some(isUnsettled)) return tokens;
+  return withDegreeSigns(tokens)
+    .filter((token, at) => !isSpellingHyphen(token, at, tokens))
     .map(settleMil);
+}

@@ -2,7 +2,7 @@ import { FOOT, INCH } from '../tape/marks';
 import { namedUnit } from '../units/catalog';
 import { FORCE, LENGTH, sameDims, TIME, type Dims } from '../units/dims';
 import { raisedFactors, type Factor } from '../units/factors';
-import { unitOf, type Unit } from '../units/unit';
+import { parseUnit, unitOf, type Unit } from '../units/unit';
 import type { Cursor } from './cursor';
 import { isWholeDigits } from './digits';
 import type { Token } from './tokens';
@@ -21,7 +21,7 @@ export const isMark = ({ type, meaning }: Token): boolean => type === 'symbol' &
 
 /** The `a` of "a foot" is an article, and that of "a pies" is Spanish for "to". */
 export const takesArticle = ({ meaning: { singular, locale, roles } }: Token): boolean =>
-  (singular === true && locale === 'en') || roles.has('squareBefore') || roles.has('cubicBefore');
+  (singular === true && locale === 'en') || roles.squareBefore || roles.cubicBefore;
 
 const raised = (factors: Factors, exponent: number): Factors =>
   exponent === 1 ? factors : raisedFactors(factors, exponent);
@@ -128,7 +128,7 @@ function readMultiplier(cursor: Cursor): Factors | null {
 
 function readFactors(cursor: Cursor): Factors | null {
   const first = readTerm(cursor, false);
-  if (!first) return null;
+  if (!first || cursor.done) return first;
   let factors = (cursor.peek().meaning.unit && cursor.tryTo(() => readPair(cursor, first))) || first;
   let belowLine = false;
   while (cursor.has('times') || cursor.has('per') || cursor.has('each')) {
@@ -141,8 +141,11 @@ function readFactors(cursor: Cursor): Factors | null {
   return factors;
 }
 
+export const unitFrom = (factors: Factors): Unit =>
+  factors.length === 1 && factors[0].power === 1 ? parseUnit(factors[0].named.symbol) : unitOf(factors);
+
 /** A whole unit, however it is written: `km/h`, "miles an hour", `J/(kg·K)`. */
 export function readUnit(cursor: Cursor): Unit | null {
   const factors = readFactors(cursor);
-  return factors && unitOf(factors);
+  return factors && unitFrom(factors);
 }

@@ -12,7 +12,7 @@ import { CONSTANT_WORDS, UNIT_SHORTHAND } from './words/units';
 
 /** Everything that a word, phrase or sign can mean. */
 export interface Meaning {
-  readonly roles: ReadonlySet<Role>;
+  readonly roles: Readonly<Record<Role, boolean>>;
   readonly locale?: Locale;
   readonly cardinal?: number;
   readonly scale?: number;
@@ -25,7 +25,11 @@ export interface Meaning {
   readonly constant?: Quantity;
 }
 
-export const NO_MEANING: Meaning = { roles: new Set() };
+const ROLES = Object.keys(ROLE_WORDS) as Role[];
+
+export const NO_MEANING: Meaning = {
+  roles: Object.fromEntries(ROLES.map((role) => [role, false])) as Meaning['roles'],
+};
 
 /** A tree of phrases, one piece to a branch. */
 interface Branch {
@@ -41,17 +45,17 @@ const isHyphenInPhrase = (pieces: readonly Piece[], at: number): boolean =>
   pieces[at].text === '-' && !pieces[at].spaced && pieces[at - 1]?.type === 'word' && pieces[at + 1]?.type === 'word';
 
 /** A space counts only beside digits, where it tells `3rd` from `3 rd`. */
-function keyOf(pieces: readonly Piece[], at: number, first: number): string {
-  const { type, text, spaced } = pieces[at];
-  const apart = at > first && spaced && (type === 'digits' || pieces[at - 1].type === 'digits');
-  return (apart ? ' ' : '') + (type === 'word' ? fold(text) : text);
+function keyOf(pieces: readonly Piece[], at: number): string {
+  const { type, key, spaced } = pieces[at];
+  const apart = at > 0 && spaced && (type === 'digits' || pieces[at - 1].type === 'digits');
+  return apart ? ` ${key}` : key;
 }
 
 function branchFor(root: Branch, phrase: string): Branch {
   const pieces = scan(phrase);
   return pieces.reduce((branch, _, at) => {
     if (isHyphenInPhrase(pieces, at)) return branch;
-    const key = keyOf(pieces, at, 0);
+    const key = keyOf(pieces, at);
     const next = (branch.next ??= new Map()).get(key) ?? { meaning: NO_MEANING };
     branch.next.set(key, next);
     return next;
@@ -63,13 +67,13 @@ function teach(root: Branch, spellings: string, senses: Partial<Meaning>, role?:
   for (const phrase of spellings.split('|')) {
     const branch = branchFor(root, phrase);
     const { roles } = branch.meaning;
-    branch.meaning = { ...senses, ...branch.meaning, roles: role ? new Set([...roles, role]) : roles };
+    branch.meaning = { ...senses, ...branch.meaning, roles: role ? { ...roles, [role]: true } : roles };
   }
 }
 
 function teachWords(root: Branch): void {
-  for (const [role, row] of Object.entries(ROLE_WORDS) as [Role, Record<string, string>][]) {
-    for (const [language, spellings] of Object.entries(row)) {
+  for (const role of ROLES) {
+    for (const [language, spellings] of Object.entries(ROLE_WORDS[role])) {
       teach(root, spellings, { locale: LOCALES.find((locale) => locale === language) }, role);
     }
   }
@@ -87,7 +91,7 @@ function teachUnitWords(root: Branch, named: NamedUnit, locale: Locale): void {
   const unit = [{ named, power: 1 }];
   named.words[locale].forEach((word, at, words) => {
     // "Times the speed of light" would swallow an operator.
-    if (root.next?.get(word.split(' ')[0])?.meaning.roles.has('times')) return;
+    if (root.next?.get(word.split(' ')[0])?.meaning.roles.times) return;
     teach(root, word, { unit, locale, singular: at === 0 || words[at + 1] === `${word}s` });
   });
 }
@@ -119,16 +123,14 @@ function teachConstants(root: Branch): void {
   }
 }
 
-let built: Branch | undefined;
+function buildVocabulary(): Branch {
+  const root = { meaning: NO_MEANING };
+  for (const teachSome of [teachWords, teachUnits, teachConstants]) teachSome(root);
+  return root;
+}
 
 /** Both languages at once, since crews mix them. It is built on first use, to keep it out of the app's start. */
-function vocabulary(): Branch {
-  if (!built) {
-    built = { meaning: NO_MEANING };
-    for (const teachSome of [teachWords, teachUnits, teachConstants]) teachSome(built);
-  }
-  return built;
-}
+let vocabulary: Branch | undefined;
 
 export interface Phrase {
   readonly meaning: Meaning;
@@ -138,11 +140,11 @@ export interface Phrase {
 
 /** The longest phrase that starts at a piece. */
 export function phraseAt(pieces: readonly Piece[], first: number): Phrase {
-  const found = { meaning: NO_MEANING, last: first };
-  let branch: Branch | undefined = vocabulary();
-  for (let at = first; branch?.next && at < pieces.length; at++) {
-    if (at > first && isHyphenInPhrase(pieces, at)) continue;
-    branch = branch.next.get(keyOf(pieces, at, first));
+  let branch = (vocabulary ??= buildVocabulary()).next?.get(pieces[first].key);
+  const found = { meaning: branch?.meaning ?? NO_MEANING, last: first };
+  for (let at = first + 1; branch?.next && at < pieces.length; at++) {
+    if (isHyphenInPhrase(pieces, at)) continue;
+    branch = branch.next.get(keyOf(pieces, at));
     if (branch && branch.meaning !== NO_MEANING) {
       found.meaning = branch.meaning;
       found.last = at;

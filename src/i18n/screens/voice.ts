@@ -4,7 +4,7 @@ export const voiceStrings = defineStrings(
   {
     speak: 'Speak',
     stop: 'Stop listening',
-    listening: 'Listening… Say a length or a sum.',
+    listening: 'Listening…',
     heard: (transcript: string) => `Heard “${transcript}”`,
     silence: 'Nothing was heard. Tap the mic and try again.',
     failed: 'Listening stopped. Try again, or type it.',
@@ -17,7 +17,7 @@ export const voiceStrings = defineStrings(
   {
     speak: 'Dictar',
     stop: 'Dejar de escuchar',
-    listening: 'Escuchando… Di una medida o una cuenta.',
+    listening: 'Escuchando…',
     heard: (transcript) => `Se oyó «${transcript}»`,
     silence: 'No se oyó nada. Toca el micrófono y prueba otra vez.',
     failed: 'Se cortó el dictado. Prueba otra vez o escríbelo.',
