@@ -1,6 +1,5 @@
 import { Real } from '../numbers/real';
 import { join } from '../rpl/join';
-import { unlabelled } from '../rpl/objects';
 import {
   absolute,
   add,
@@ -113,14 +112,14 @@ export const MATH_COMMANDS: readonly Command[] = [
     name: 'MIN',
     takes: [quantity, quantity],
     example: ['1_m 3_ft MIN', ['3_ft']],
-    run: (x, y) => unlabelled(compare(x, y) <= 0 ? x : y),
+    run: (x, y) => (compare(x, y) <= 0 ? x : y),
     double: (x, y) => Math.min(x, y),
   }),
   defineFunction({
     name: 'MAX',
     takes: [quantity, quantity],
     example: ['1_m 3_ft MAX', ['1_m']],
-    run: (x, y) => unlabelled(compare(x, y) >= 0 ? x : y),
+    run: (x, y) => (compare(x, y) >= 0 ? x : y),
     double: (x, y) => Math.max(x, y),
   }),
   defineFunction({

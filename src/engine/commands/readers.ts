@@ -4,6 +4,7 @@ import { settled, type Real } from '../numbers/real';
 import { itemCount } from '../rpl/lists';
 import { exprOf, isName, unlabelled } from '../rpl/objects';
 import { isConstant } from '../rpl/operators';
+import { plainNumber } from '../units/arithmetic';
 import { isQuantity, type ListValue, type Quantity, type UnitValue, type Value } from '../value';
 import type { Reader } from './declare';
 
@@ -14,18 +15,20 @@ export const quantity = (value: Value): Quantity =>
 
 /** A plain number, with its guard digits. */
 export const real = (value: Value): Real =>
-  value.kind === 'real' ? value.magnitude : fail('badArgumentType', { code: 'needsKind', kind: 'real' });
+  (isQuantity(value) && plainNumber(value)) || fail('badArgumentType', { code: 'needsKind', kind: 'real' });
 
 export const unitObject = (value: Value): UnitValue =>
   value.kind === 'unit' ? value : fail('badArgumentType', { code: 'needsKind', kind: 'unit' });
 
 export const truth = (value: Value): boolean => !real(value).isZero();
 
-/** A count or a position. One beyond 2^53 is not exact, and may be infinite. */
-export function whole(value: Value): number {
+export function wholeReal(value: Value): Real {
   const number = settled(real(value));
-  return number.isInteger() ? number.toNumber() : fail('badArgumentValue', { code: 'needsKind', kind: 'whole' });
+  return number.isInteger() ? number : fail('badArgumentValue', { code: 'needsKind', kind: 'whole' });
 }
+
+/** A count or a position. One beyond 2^53 is not exact, and may be infinite. */
+export const whole = (value: Value): number => wholeReal(value).toNumber();
 
 export const wholeBetween =
   (least: number, most: number = Infinity) =>

@@ -1,12 +1,13 @@
 import { fail } from '../errors';
 import { nthRoot, raise, sqrt } from '../numbers/powers';
-import { checked, compareReals, isWhole, minus, negated, over, plus, settled, times, type Real } from '../numbers/real';
+import { checked, compareReals, minus, negated, ONE, over, plus, times, type Real } from '../numbers/real';
 import { realValue, type Quantity } from '../value';
 import { converted, inBaseUnits } from './conversion';
 import { NO_DIMS, sameDims, type Dims } from './dims';
 import { finishProduct, finishQuotient, refuseReading } from './products';
 import { quantityOf, unitOfQuantity, withMagnitude } from './quantity';
 import { unitPower, type RaisePower } from './roots';
+import { isUnscaled } from './scale';
 import { sum } from './sums';
 import type { Unit } from './unit';
 
@@ -67,33 +68,34 @@ function raised(x: Quantity, raiseNumber: (magnitude: Real) => Real, raisePower:
   return convert(quantityOf(raiseNumber(magnitudeIn(x, units.base)), units.raised), units.shown);
 }
 
-const wholeOrNothing = (power: Real): number | undefined => (isWhole(power) ? settled(power).toNumber() : undefined);
+/** The exponent need match a fraction only in its 32 digits, so 0.33…3 takes the cube root of a volume. */
+const raisingBy =
+  (exponent: Real): RaisePower =>
+  (unitsPower) => {
+    const nearest = exponent.times(unitsPower).round();
+    return compareReals(nearest.dividedBy(unitsPower), exponent) === 0 ? nearest.toNumber() : undefined;
+  };
 
-/** A ratio such as mm/m is a plain number too. */
-function plainExponent(exponent: Quantity): Real {
-  const { dims, angle } = unitOfQuantity(exponent);
-  if (exponent.kind === 'real' || (angle === 0 && sameDims(dims, NO_DIMS))) return siMagnitude(exponent);
-  return fail('badArgumentType', { code: 'exponentHasUnit' });
+/** The number that a quantity stands for, if it is one: a real, a ratio such as mm/m, or radians. */
+export function plainNumber(quantity: Quantity): Real | undefined {
+  if (quantity.kind === 'real') return quantity.magnitude;
+  const { dims, angle, scale } = quantity.unit;
+  return sameDims(dims, NO_DIMS) && (angle === 0 || isUnscaled(scale)) ? siMagnitude(quantity) : undefined;
 }
+
+const plainExponent = (exponent: Quantity): Real =>
+  plainNumber(exponent) ?? fail('badArgumentType', { code: 'exponentHasUnit' });
 
 export function power(x: Quantity, y: Quantity): Quantity {
   const exponent = plainExponent(y);
-  return raised(
-    x,
-    (magnitude) => raise(magnitude, exponent),
-    (unitsPower) => wholeOrNothing(exponent.times(unitsPower)),
-  );
+  return raised(x, (magnitude) => raise(magnitude, exponent), raisingBy(exponent));
 }
 
 /** The real n-th root, so an odd root of a negative number is negative. */
 export function root(x: Quantity, n: Quantity): Quantity {
   const degree = plainExponent(n);
-  if (degree.isZero()) fail('divisionByZero');
-  return raised(
-    x,
-    (magnitude) => nthRoot(magnitude, degree),
-    (unitsPower) => wholeOrNothing(degree.toPower(-1).times(unitsPower)),
-  );
+  if (degree.isZero()) fail('undefinedResult');
+  return raised(x, (magnitude) => nthRoot(magnitude, degree), raisingBy(ONE.dividedBy(degree)));
 }
 
 const halfOf: RaisePower = (unitsPower) => (unitsPower % 2 === 0 ? unitsPower / 2 : undefined);

@@ -1,12 +1,12 @@
 import { fail } from '../errors';
-import { checked, ONE, settled, type Real } from '../numbers/real';
+import { checked, settled, type Real } from '../numbers/real';
 import type { Quantity } from '../value';
 import { findNamedUnit } from './catalog';
 import { TIME } from './dims';
 import { measures, type Factor } from './factors';
 import { productUnit, type Direction } from './productUnit';
 import { quantityOf } from './quantity';
-import { rescaleBy, scaledBy, sizeOf, type Scale } from './scale';
+import { isUnscaled, rescaleBy, scaledBy, type Scale } from './scale';
 import { compoundUnit, forEachPair, type Unit } from './unit';
 
 /** Gives the product or quotient of two bare magnitudes its unit. */
@@ -44,7 +44,7 @@ function finishWithPrefix(plain: Factor, scale: Scale): Finish {
 
 /** Whoever works in plain SI units gets a plain SI unit back: 120 V × 15 A is 1800 W. */
 const isUnprefixed = ({ factors }: Unit): boolean =>
-  factors.every(({ named }) => named.system === 'shared' || sizeOf(named.scale).equals(ONE));
+  factors.every(({ named }) => named.system === 'shared' || isUnscaled(named.scale));
 
 function plan(first: Unit, second: Unit, direction: Direction): Finish {
   refuseReading(first);

@@ -20,7 +20,10 @@ export const scaledBy = (scale: Scale, other: Scale, power: number): Scale => sc
 
 export const sizeOf = (scale: Scale): Real => new Real(scale.toSignificantDigits(MULTIPLIER_DIGITS));
 
+export const isUnscaled = (scale: Scale): boolean => sizeOf(scale).equals(ONE);
+
 export function rescaleBy(scale: Scale): Rescale {
+  if (isUnscaled(scale)) return (magnitude) => magnitude;
   const multiplier = sizeOf(scale);
-  return multiplier.equals(ONE) ? (magnitude) => magnitude : (magnitude) => magnitude.times(multiplier);
+  return (magnitude) => magnitude.times(multiplier);
 }

@@ -1,10 +1,10 @@
 import { fail } from '../errors';
-import { minus, ONE, plus, type Real } from '../numbers/real';
+import { minus, plus, type Real } from '../numbers/real';
 import { FOOT, INCH } from '../tape/marks';
 import type { Quantity } from '../value';
 import { converted, isDifference, requireSameDims } from './conversion';
 import { quantityOf, unitOfQuantity } from './quantity';
-import { sizeOf } from './scale';
+import { isUnscaled } from './scale';
 import { compoundUnit, NO_UNIT, parseUnit, type Unit } from './unit';
 
 type Operation = typeof plus | typeof minus;
@@ -31,7 +31,7 @@ function sumWithPlainAngle(x: Quantity, y: Quantity, operation: Operation): Quan
   requireSameDims(angle, NO_UNIT);
   const result = operation(x.magnitude, y.magnitude);
   if (plain.magnitude.isZero()) return quantityOf(result, angle);
-  if (!sizeOf(angle.scale).equals(ONE)) fail('incompatibleUnits', { code: 'angleAndPlainNumber' });
+  if (!isUnscaled(angle.scale)) fail('incompatibleUnits', { code: 'angleAndPlainNumber' });
   // ωt + 0.5 is an angle, but 1 + (ωRC)² is a plain number.
   return quantityOf(result, angle.angle === 1 ? angle : NO_UNIT);
 }

@@ -3,7 +3,7 @@ import { listValue } from '../../rpl/objects';
 import type { Real } from '../../numbers/real';
 import { DEFAULT_SETTINGS, type Settings } from '../../settings';
 import type { Quantity, Value } from '../../value';
-import { defineCommand, valueOf, type Machine, type PlainCommand, type Reader } from '../declare';
+import { valueOf, type PlainCommand, type Reader } from '../declare';
 import type { BuildLabel } from './labels';
 
 export interface Input<Argument> {
@@ -26,7 +26,7 @@ type Results = Partial<Record<BuildLabel, Quantity | Real | Quantity[]>>;
 
 interface BuildRow<Arguments extends readonly unknown[]> extends Pick<PlainCommand, 'name' | 'example'> {
   readonly inputs: { readonly [Place in keyof Arguments]: Input<Arguments[Place]> };
-  readonly run: NoInfer<(...args: [...Arguments, Machine]) => Results>;
+  readonly run: NoInfer<(...args: [...Arguments, Settings]) => Results>;
 }
 
 function labelled(results: Results): Value[] {
@@ -41,7 +41,13 @@ export function defineBuild<const Arguments extends readonly unknown[]>(row: Bui
   const inputs: readonly Input<unknown>[] = row.inputs;
   const run = row.run as (...args: unknown[]) => Results;
   return {
-    ...defineCommand({ ...row, takes: inputs.map(({ read }) => read), run: (...args) => labelled(run(...args)) }),
+    shape: 'plain',
+    name: row.name,
+    takes: inputs.map(({ read }) => read),
+    example: row.example,
+    // The dispatcher would take the labels off results that were returned to it.
+    apply: (values, { stack, settings }) =>
+      stack.pushAll(labelled(run(...inputs.map(({ read }, place) => read(values[place], settings)), settings))),
     inputs: inputs.map(({ name, read }) => ({
       name,
       fits: (value, settings = DEFAULT_SETTINGS) => !attempt(() => read(value, settings)).problem,

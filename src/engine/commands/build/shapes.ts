@@ -54,7 +54,7 @@ export const TAPE = defineBuild({
   name: 'TAPE',
   inputs: [anyLength('length')],
   example: ['3.26_in TAPE', ['3.265625_in']],
-  run: (exact, { settings }) => ({ length: roundedToTape(exact, settings.fractionDenominator) }),
+  run: (exact, settings) => ({ length: roundedToTape(exact, settings.fractionDenominator) }),
 });
 
 export const ARC = defineBuild({
