@@ -25,6 +25,7 @@ function* takeReading(reading: Reading, command: string, turn: Turn): Job<void> 
     return yield* runForm(turn);
   }
   turn.replace(inputsOf(command, turn.state.variables).length - reading.argument, reading.value);
+  turn.clearEntry();
   yield* runByName(command, turn);
 }
 

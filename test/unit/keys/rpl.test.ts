@@ -1,0 +1,35 @@
+import { describe, expect, test } from 'vitest';
+import { press } from './press';
+
+const inRpl = (ids) => press(ids, { mode: 'rpl' });
+
+describe('the RPL keypad', () => {
+  test.each([
+    ['«» 2 × cmd:SIN', '« 2 * SIN  »'],
+    ['«» cmd:IF 1', '« IF 1 THEN  END »'],
+    ["'' () x + 1 () yˣ 2", "'(x+1)^2'"],
+    ["'' 2 x cmd:SIN x", "'2*x*SIN(x)'"],
+    ["'' () x + 1 () () x − 1", "'(x+1)*(x-1)'"],
+    ["'' cmd:COMB 5 () 2", "'COMB(5,2)'"],
+    ["'' 2 const:g", "'2*CONST(g)'"],
+    ['{} 1 SPC 2 ±', '{ 1 -2 }'],
+    ['3 unit:ft unit:ft 4 unit:m', '3_ft^2 4_m'],
+    ['3 _ unit:ft', '3_ft'],
+    ['«» ⌫', ''],
+  ])('%s types %s', (ids, entry) => {
+    expect(inRpl(ids)).toMatchObject({ entry, stack: [] });
+  });
+
+  test.each([
+    ['2 SPC 3 yˣ', ['8']],
+    ['2 ENTER 3 ENTER ⌫', ['2']],
+    ['10 unit:m 2 unit:s ÷', ['5 m/s']],
+    ["5 '' x cmd:STO var:x", ['5']],
+    ["'' x yˣ 3 '' '' x cmd:DERIV", ["'3*x^2'"]],
+    ["'' () x + 1 () yˣ 2 cmd:EXPAND", ["'x^2+2*x+1'"]],
+    ['«» 2 × ENTER 4 SWAP cmd:EVAL', ['8']],
+    ['2 ENTER ±', ['-2']],
+  ])('%s leaves %j', (ids, stack) => {
+    expect(inRpl(ids)).toMatchObject({ entry: '', stack, error: null });
+  });
+});
