@@ -1,3 +1,11 @@
 const { name, slug, version, scheme, userInterfaceStyle } = require('../app.json').expo;
 
-module.exports = { name, slug, version, scheme, userInterfaceStyle, platforms: ['ios', 'android', 'web'] };
+module.exports = {
+  name,
+  slug,
+  version,
+  scheme,
+  userInterfaceStyle,
+  platforms: ['ios', 'android', 'web'],
+  web: { favicon: '../assets/splash-icon.png' },
+};

@@ -54,6 +54,7 @@ export function Navigator(): ReactElement {
         {/* Loaded when first opened, so that start-up does without their content. */}
         <Stack.Screen name="Examples" getComponent={() => require('../examples/ExamplesScreen').ExamplesScreen} />
         <Stack.Screen name="Example" getComponent={() => require('../examples/ExampleScreen').ExampleScreen} />
+        <Stack.Screen name="Licences" getComponent={() => require('../licences/LicencesScreen').LicencesScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );
