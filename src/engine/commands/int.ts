@@ -4,7 +4,7 @@ import type { Job } from '../job';
 import { divisors, primePowers, totient } from '../numbers/factors';
 import { abs, flooredRemainder, gcd, lcm } from '../numbers/integers';
 import { isPrime, nextPrime, previousPrime } from '../numbers/primes';
-import { DIGITS, settled, type Real } from '../numbers/real';
+import { DIGITS, settled } from '../numbers/real';
 import { modulo } from '../numbers/rounding';
 import { algebraicValue, listValue } from '../rpl/objects';
 import { magnitudeIn } from '../units/arithmetic';
@@ -14,13 +14,7 @@ import { quantityOf, unitOfQuantity, withMagnitude } from '../units/quantity';
 import type { Unit } from '../units/unit';
 import type { Quantity, Value } from '../value';
 import { defineCommand, defineFunction, defineTask, valueOf, type Command } from './declare';
-import { anything, quantity, real } from './readers';
-
-/** A whole number of any size. */
-export function wholeReal(value: Value): Real {
-  const number = settled(real(value));
-  return number.isInteger() ? number : fail('badArgumentValue', { code: 'needsKind', kind: 'whole' });
-}
+import { anything, quantity, wholeReal } from './readers';
 
 function integer(value: Value): bigint {
   const number = wholeReal(value);

@@ -3,6 +3,7 @@ import type { Job } from '../job';
 import { ListBuilder } from '../rpl/extent';
 import { join } from '../rpl/join';
 import { listValue, unlabelled } from '../rpl/objects';
+import { sorted } from '../sorted';
 import { add } from '../units/arithmetic';
 import type { Value } from '../value';
 import { defineCommand, defineFunction, defineTask, type Command, type Machine } from './declare';
@@ -48,11 +49,13 @@ export const LIST_COMMANDS: readonly Command[] = [
     example: ['{ 1 2 3 } REVLIST', ['{ 3 2 1 }']],
     run: (items) => listValue(items.toReversed()),
   }),
-  defineCommand({
+  defineTask({
     name: 'SORT',
     takes: [list],
     example: ['{ 1_m 3_ft 37_in } SORT', ['{ 3_ft 37_in 1_m }']],
-    run: (items) => listValue([...items].sort(compareObjects)),
+    *run(items) {
+      return listValue(yield* sorted(items, compareObjects));
+    },
   }),
   defineFunction({
     name: 'ADD',

@@ -6,8 +6,7 @@ import { nextRandom, seedFrom } from '../numbers/random';
 import { DIGITS, snapped, type Real } from '../numbers/real';
 import type { Value } from '../value';
 import { defineCommand, defineFunction, type Command } from './declare';
-import { wholeReal } from './int';
-import { real } from './readers';
+import { real, wholeReal } from './readers';
 
 function count(value: Value): Real {
   const number = wholeReal(value);

@@ -22,18 +22,23 @@ export interface Surroundings {
 
 const WORD = String.raw`HMS[-+](?=\()|(?:[\p{L}←→%∑∏∆]|->|\\..)(?:[\p{L}\p{M}\d→?∞]|->)*`;
 const TOKEN = new RegExp(`(${NUMBER})|${WORD}|==|[<>]=|!=(?!=)|[^${SPACE}]`, 'gu');
-const UNIT_SYMBOL = /[\p{L}\p{So}∆′″][\p{L}\p{So}\d]*|1(?=\/)/uy;
+const SYMBOL = String.raw`[\p{L}\p{So}∆′″][\p{L}\p{So}\d]*`;
+const FACTOR = String.raw`${SYMBOL}(?:\^\d+|[²³])?`;
+const UNIT_SYMBOL = new RegExp(`${SYMBOL}|1(?=/)`, 'uy');
+const UNIT_GROUP = new RegExp(String.raw`\(${FACTOR}(?:\*${FACTOR})+\)`, 'uy');
 const UNIT_POWER = /\^(?:-?\d+(?![\d.])|\(-?\d+\))|[²³]|/y;
 const SUPERSCRIPTS = new Map([
   ['²', '2'],
   ['³', '3'],
 ]);
 
-const tidyNumber = (text: string): string =>
-  text
-    .toUpperCase()
-    .replace(/^0+(?=\d)|\.(?!\d)|\+/g, '')
-    .replace(/^\./, '0.');
+function numberLiteral(text: string, span: Span): Expr {
+  if (/^[1-9]\d*$/.test(text)) return numberExpr(text);
+  // Its digits stay exact, but its exponent must be one that a real can have.
+  if (/e/i.test(text)) quantityLiteral(text, undefined, span);
+  const trimmed = text.toUpperCase().replace(/^0+(?=\d)|\.(?!\d)|\+/g, '');
+  return numberExpr(trimmed.replace(/^\./, '0.'));
+}
 
 function afterBrackets(text: string, start: number): number {
   let end = start;
@@ -54,13 +59,15 @@ function unitEnd(text: string, start: number, { offset, isVariable }: Surroundin
   let end = start;
   let divided = false;
   for (let from = start; ; from = end + 1) {
-    const symbol = matchAt(UNIT_SYMBOL, text, from)?.[0];
-    if (!symbol) return end;
-    const after = from + symbol.length;
+    const factor = matchAt(divided && text[from] === '(' ? UNIT_GROUP : UNIT_SYMBOL, text, from)?.[0];
+    if (!factor) return end;
+    const after = from + factor.length;
     if (from > start) {
-      if (text[after] === '(' || !findNamedUnit(symbol) || (!divided && isVariable(symbol))) return end;
-      const span = { start: offset + from, end: offset + after };
-      if (isVariable(symbol)) fail('ambiguous', { code: 'unitOrName', name: symbol }, { span });
+      const symbols = factor.split(/[()*²³]|\^\d+/).filter((symbol) => symbol !== '');
+      const name = symbols.find(isVariable);
+      if (text[after] === '(' || !symbols.every(findNamedUnit) || (name && !divided)) return end;
+      if (name)
+        fail('ambiguous', { code: 'unitOrName', name }, { span: { start: offset + from, end: offset + after } });
     }
     end = after + (matchAt(UNIT_POWER, text, after)?.[0].length ?? 0);
     divided ||= text[end] === '/';
@@ -71,6 +78,8 @@ function unitEnd(text: string, start: number, { offset, isVariable }: Surroundin
 export function algebraicTokensOf(written: string, surroundings: Surroundings): AlgebraicToken[] {
   const text = withPlainDashes(written);
   const tokens: AlgebraicToken[] = [];
+  const add = ({ start, end }: Span, spelling: string, literal?: Expr): number =>
+    tokens.push({ start, end, text: spelling, literal });
   for (let found = matchAt(TOKEN, text, 0), end = 0; found; found = matchAt(TOKEN, text, end)) {
     const [spelling, number] = found;
     const after = found.index + spelling.length;
@@ -81,19 +90,14 @@ export function algebraicTokensOf(written: string, surroundings: Surroundings): 
 
     if (hasUnit) {
       if (end === after + 1) failSyntax({ code: 'outOfPlace', word: '_' }, span);
-      tokens.push({
-        ...span,
-        text: number,
-        literal: exprOf(quantityLiteral(number, text.slice(after + 1, end), span)),
-      });
+      add(span, number, exprOf(quantityLiteral(number, text.slice(after + 1, end), span)));
     } else if (number) {
-      // Its digits stay exact, but its exponent must be one that a real can have.
-      if (/e/i.test(number)) quantityLiteral(number, undefined, span);
-      tokens.push({ ...span, text: number, literal: numberExpr(tidyNumber(number)) });
+      add(span, number, numberLiteral(number, span));
     } else if (exponent) {
-      tokens.push({ ...span, text: '^' }, { ...span, text: exponent, literal: numberExpr(exponent) });
+      add(span, '^');
+      add(span, exponent, numberExpr(exponent));
     } else {
-      tokens.push({ ...span, text: standardSpelling(spelling) });
+      add(span, standardSpelling(spelling));
     }
   }
   return tokens;

@@ -6,33 +6,38 @@ const SURROGATE = /[\ud800-\udfff]/;
 /** A shorter string is quicker to look through than to look up. */
 const SHORT = 32;
 
+/** Known to have one UTF-16 unit to each character, so that a loop over a long string never looks through it again. */
+class NarrowString implements StringValue {
+  readonly kind = 'string';
+
+  constructor(readonly text: string) {}
+}
+
 const known = new WeakMap<StringValue, string | string[]>();
 
-/** Something to index by code point: the text itself, where each character is one UTF-16 unit. */
+const split = (text: string): string | string[] => (SURROGATE.test(text) ? [...text] : text);
+
+/** Something to index by code point: the text itself, where it has no surrogates. */
 export function charactersOf(value: StringValue): string | readonly string[] {
   const { text } = value;
-  const found = known.get(value);
-  if (found) return found;
-  const characters = SURROGATE.test(text) ? [...text] : text;
-  if (text.length > SHORT) known.set(value, characters);
+  if (text.length <= SHORT) return split(text);
+  if (value instanceof NarrowString) return text;
+  const characters = known.get(value) ?? split(text);
+  known.set(value, characters);
   return characters;
 }
 
-/** A string made of parts with no surrogates needs no looking through, so a loop over a long one stays quick. */
-function madeFrom(text: string, parts: readonly StringValue[]): StringValue {
-  const value = stringValue(text);
-  const isNarrow = (part: StringValue): boolean =>
-    typeof (part.text.length > SHORT ? known.get(part) : charactersOf(part)) === 'string';
-  if (text.length > SHORT && parts.every(isNarrow)) known.set(value, text);
-  return value;
-}
+const isKnownNarrow = (value: StringValue): boolean =>
+  value.text.length <= SHORT ? !SURROGATE.test(value.text) : value instanceof NarrowString;
 
-export const joinedStrings = (left: StringValue, right: StringValue): StringValue =>
-  madeFrom(left.text + right.text, [left, right]);
+export function joinedStrings(left: StringValue, right: StringValue): StringValue {
+  const text = left.text + right.text;
+  return isKnownNarrow(left) && isKnownNarrow(right) ? new NarrowString(text) : stringValue(text);
+}
 
 export function slicedString(value: StringValue, start: number, end: number): StringValue {
   const part = charactersOf(value).slice(start, end);
-  return madeFrom(typeof part === 'string' ? part : part.join(''), [value]);
+  return typeof part === 'string' ? new NarrowString(part) : stringValue(part.join(''));
 }
 
 /** By code point, where `<` goes by UTF-16 unit. */

@@ -1,12 +1,15 @@
 import { valueOf, type Command, type Outputs } from '../commands/declare';
 import type { Value } from '../value';
 import { withinLimits } from './extent';
-import { applyAtOnce, applyToItems } from './functions';
+import { applyAtOnce, applyToItems, areQuantities } from './functions';
 import type { Interpreter } from './interpreter';
 import { withLocalsOf } from './locals';
 import type { Task } from './machine';
 import { unlabelled } from './objects';
 import type { Stack } from './stack';
+
+/** Work on a list or a string may be long, so a slice holds less of it. */
+const FUEL_FOR_OBJECTS = 20;
 
 const isSeveral = (outputs: Outputs): outputs is Extract<Outputs, readonly unknown[]> => Array.isArray(outputs);
 
@@ -38,9 +41,12 @@ export function dispatch(command: Command, machine: Interpreter): void {
   try {
     if (command.shape === 'plain') {
       const outputs = command.apply(args, machine);
-      if (outputs !== undefined) stack.pushAll(valuesOf(outputs));
-      return;
+      if (outputs === undefined) return;
+      if (!areQuantities(args)) machine.fuel -= FUEL_FOR_OBJECTS;
+      return stack.pushAll(valuesOf(outputs));
     }
+    if (areQuantities(args)) return stack.push(unlabelled(command.apply(args, settings)));
+    machine.fuel -= FUEL_FOR_OBJECTS;
     const result = applyAtOnce(command, args, settings);
     if (result) return stack.push(result);
   } catch (error) {

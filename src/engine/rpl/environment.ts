@@ -1,11 +1,15 @@
+import { fail } from '../errors';
 import type { NameExpr } from '../expr';
 import type { Settings } from '../settings';
 import type { Memory } from '../state';
 import type { Value } from '../value';
 import { Globals } from './globals';
 import { localOf, type Local, type Scope } from './locals';
-import type { Registers } from './machine';
+import type { Registers, Task } from './machine';
 import { unlabelled } from './objects';
+import { isConstant } from './operators';
+
+const isSharedName = (name: string): boolean => name[0] === '←';
 
 /** The variables, locals and modes of a running line. */
 export class Environment {
@@ -34,11 +38,13 @@ export class Environment {
 
   store(name: string | NameExpr, value: Value): void {
     const local = this.localNamed(name);
+    const text = typeof name === 'string' ? name : name.name;
     if (local) local.value = unlabelled(value);
-    else this.globals.set(typeof name === 'string' ? name : name.name, unlabelled(value));
+    else if (isSharedName(text) || isConstant(text)) fail('undefinedName', { code: 'onlyLocal', name: text });
+    else this.globals.set(text, unlabelled(value));
   }
 
-  openLocal(name: string, value: Value, outer: Scope, isShared: boolean = name[0] === '←'): Local {
+  openLocal(name: string, value: Value, outer: Scope, isShared: boolean = isSharedName(name)): Local {
     const local: Local = { name, value, outer };
     if (isShared && !this.shared.get(name)?.push(local)) this.shared.set(name, [local]);
     return local;
@@ -54,21 +60,25 @@ export class Environment {
     return outer;
   }
 
-  /** Gives a way to put back everything that text in this scope could change. */
-  protected checkpoint(scope: Scope): () => void {
+  /** If what it starts fails, puts back every variable, local and mode that text in this scope could have changed. */
+  protected *undoneIfFailed(scope: Scope, start: () => void): Task<void> {
     const { registers, opensPlot } = this;
-    const { variables } = this.globals;
     const messageCount = this.messages.length;
     const locals = [...this.shared.values()].flatMap((namesakes) => namesakes.slice(-1));
     for (let local = scope; local; local = local.outer) locals.push(local);
     const values = locals.map((local) => local.value);
-    return () => {
+    this.globals.mark();
+    try {
+      yield start;
+      this.globals.keep();
+    } catch (error) {
       this.change(registers);
       this.opensPlot = opensPlot;
-      this.globals.restore(variables);
+      this.globals.rewind();
       this.messages.length = messageCount;
       locals.forEach((local, index) => (local.value = values[index]));
-    };
+      throw error;
+    }
   }
 
   protected localNamed(name: string | NameExpr): Local | undefined {

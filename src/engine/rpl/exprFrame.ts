@@ -1,203 +1,182 @@
-import type { Command } from '../commands/declare';
-import { indexIn, truth } from '../commands/readers';
+import type { Command, FunctionCommand } from '../commands/declare';
+import { indexIn, quantity, truth } from '../commands/readers';
 import { fail, type Problem } from '../errors';
-import { callExpr, isCall, type CallExpr, type Expr, type NameExpr, type NumberExpr } from '../expr';
-import { DIGITS, E, PI, realOf } from '../numbers/real';
-import { isQuantity, realValue, type Value } from '../value';
-import { isReady, nextArgument, openCall, type OpenCall } from './calls';
+import { callExpr, type CallExpr, type Expr, type NameExpr } from '../expr';
+import { E, PI } from '../numbers/real';
+import { subtract } from '../units/arithmetic';
+import type { AlgebraicValue, Value } from '../value';
 import { dispatch } from './dispatch';
 import { withinLimits } from './extent';
 import type { Frame } from './frame';
-import { applyAtOnce } from './functions';
+import { applyAtOnce, areQuantities } from './functions';
 import type { Interpreter } from './interpreter';
 import { itemAt } from './lists';
-import { enclosed, findLocal, type Scope } from './locals';
+import { asWritten, enclosed, findLocal, scopeOf, type Scope } from './locals';
 import { algebraicValue, exprOf, unlabelled } from './objects';
-import { formOf, resultOf, type Operand } from './operands';
-import { isConstant } from './operators';
+import { standingFor, formOf, plainValue, resultOf, type Operand } from './operands';
+import { asTest, isConstant } from './operators';
+import { stepsOf, type Application, type Choice, type Step } from './postfix';
 import { namedInputs } from './program';
 import { withValuesPutIn } from './substitution';
 
 export interface Evaluation {
-  readonly expr: Expr;
-  readonly scope: Scope;
-  /** As `→NUM`: a name with no value is an error. */
-  readonly numeric: boolean;
+  /** As `→NUM`: a name with no value is an error, and an equation is the difference of its sides. */
+  readonly numeric?: boolean;
   /** The level that the result replaces. With none it is pushed. */
   readonly level?: number;
-  readonly isCall?: boolean;
-}
-
-const numbers = new WeakMap<NumberExpr, Operand>();
-
-function numberOperand(expr: NumberExpr): Operand {
-  let operand = numbers.get(expr);
-  if (!operand) {
-    operand = { value: realValue(realOf(expr.text)), exact: expr.text.length > DIGITS ? () => expr : undefined };
-    numbers.set(expr, operand);
-  }
-  return operand;
 }
 
 /** An algebraic that is being evaluated. */
 export class ExprFrame implements Frame {
-  readonly isCall: boolean;
-  readonly scope: Scope;
-  private readonly open: OpenCall[] = [];
-  private unvisited: Expr | undefined;
-  private result: Value | undefined = undefined;
-  /** The call that is being applied, which is the one to blame. */
-  private applying: OpenCall | undefined = undefined;
+  private readonly steps: readonly Step[];
+  private position = 0;
+  private readonly operands: Operand[] = [];
   /** The stack's depth without the result of the program or command that it waits for. */
   private awaitedAt: number | undefined = undefined;
 
   constructor(
     private readonly machine: Interpreter,
+    expr: Expr,
+    readonly scope: Scope,
     private readonly evaluation: Evaluation,
+    readonly isCall: boolean = false,
   ) {
-    const { expr, scope, numeric, isCall: counts = false } = evaluation;
-    this.isCall = counts;
-    this.scope = scope;
-    this.unvisited =
-      numeric && isCall(expr, '=') ? callExpr('+', [expr.args[0], callExpr('NEG', [expr.args[1]])]) : expr;
+    this.steps = stepsOf(expr);
   }
 
   advance(): boolean {
-    const { machine } = this;
-    while (!this.result) {
+    const { machine, steps } = this;
+    while (this.awaitedAt !== undefined || this.position < steps.length) {
       if (machine.fuel-- <= 0) return false;
-      this.step();
+      if (this.awaitedAt === undefined) this.execute(steps[this.position++]);
+      else this.collect(this.awaitedAt);
       if (machine.frame !== this) return false;
     }
+    const result = withinLimits(plainValue(this.operands[0]));
     const { level } = this.evaluation;
-    if (level) machine.stack.set(level, this.result);
-    else machine.stack.push(this.result);
+    if (level) machine.stack.set(level, result);
+    else machine.stack.push(result);
     return true;
   }
 
   blame(problem: Problem): Problem {
-    const { applying } = this;
-    return problem.command || !applying ? problem : { ...problem, command: (applying.command ?? applying.call).name };
+    const step = this.steps[this.position - 1];
+    if (problem.command || step.op !== 'apply') return problem;
+    return { ...problem, command: (step.command ?? step.call).name };
   }
 
+  /** A sum or integral that meets a name with no value stays as it is written. */
   recover(problem: Problem): boolean {
-    const { applying } = this;
+    const step = this.steps[this.position - 1];
     if (this.awaitedAt !== undefined) this.machine.stack.rewind();
     this.awaitedAt = undefined;
-    const isSumOrIntegral = applying?.call.name === 'Σ' || applying?.call.name === '∫';
+    const isSumOrIntegral = step.op === 'apply' && (step.call.name === 'Σ' || step.call.name === '∫');
     if (!isSumOrIntegral || problem.kind !== 'undefinedName' || this.evaluation.numeric) return false;
-    this.leaveUnworked(applying.call);
+    this.leaveUnworked(step.call);
     return true;
   }
 
-  private step(): void {
-    const { unvisited, awaitedAt } = this;
-    if (awaitedAt !== undefined) return this.collect(awaitedAt);
-    this.applying = this.unvisited = undefined;
-    if (unvisited) return this.visit(unvisited);
-
-    const open = this.open[this.open.length - 1];
-    if (isReady(open)) return this.apply(open);
-    const isQuoted = open.command?.inAlgebraic?.quoted?.includes(open.visited);
-    const arg = nextArgument(open);
-    if (isQuoted) this.give({ value: enclosed(algebraicValue(arg), this.scope) });
-    else this.visit(arg);
+  private execute(step: Step): void {
+    if (step.op === 'apply') this.apply(step);
+    else if (step.op === 'operand') this.operands.push(step.operand);
+    else if (step.op === 'name') this.lookUp(step.name);
+    else if (step.op === 'choose') this.choose(step);
+    else if (step.op === 'chosen') this.position = step.choice.end;
+    else this.operands.push(enclosed(algebraicValue(step.expr), this.scope));
   }
 
-  private give(operand: Operand): void {
-    if (this.open.length > 0) this.open[this.open.length - 1].operands.push(operand);
-    else this.result = withinLimits(operand.value);
-  }
-
-  private valueOf(name: NameExpr | string): Value | undefined {
+  private contentsOf(name: NameExpr | string): Value | undefined {
     return findLocal(this.scope, typeof name === 'string' ? name : name.name)?.value ?? this.machine.recall(name);
   }
 
-  private visit(expr: Expr): void {
-    if (expr.type === 'call') this.open.push(openCall(expr));
-    else if (expr.type === 'name') this.visitName(expr);
-    else this.give(expr.type === 'number' ? numberOperand(expr) : { value: expr.quantity });
+  private lookUp(name: NameExpr): void {
+    const value = this.contentsOf(name);
+    if (value?.kind === 'program') this.call(value, []);
+    else if (value?.kind === 'algebraic') this.goInto(value);
+    else if (value) this.operands.push(value);
+    else if (isConstant(name.name)) this.operands.push(standingFor(name, name.name === 'e' ? E : PI));
+    else this.leaveUndefined(name);
   }
 
-  private visitName(name: NameExpr): void {
-    const { machine } = this;
-    const value = this.valueOf(name);
-    if (!value && isConstant(name.name)) {
-      this.give({ value: realValue(name.name === 'e' ? E : PI), exact: () => name });
-    } else if (!value) {
-      this.leaveUndefined(name);
-    } else if (value.kind === 'program') {
-      this.expectResult([]);
-      machine.start(value);
-    } else if (value.kind === 'algebraic') {
-      this.goInto(value.expr);
-    } else {
-      this.give({ value });
+  private choose({ call, ifFalse, end }: Choice): void {
+    asTest(call.args[0]);
+    const [test] = this.operands.splice(-1);
+    if (test.kind === 'algebraic') {
+      this.leaveUnworked(call);
+      this.position = end;
+    } else if (!truth(test)) {
+      this.position = ifFalse;
     }
   }
 
-  /** Evaluates an algebraic that was written elsewhere, and so does not see this one's locals. */
-  private goInto(expr: Expr): void {
-    const { machine, evaluation } = this;
-    this.expectResult([]);
-    machine.enter(new ExprFrame(machine, { expr, scope: undefined, numeric: evaluation.numeric, isCall: true }));
+  private apply({ call, command, count }: Application): void {
+    const operands = this.operands.splice(this.operands.length - count);
+    if (command?.shape === 'function') return this.applyFunction(command, operands);
+    if (!command) return this.applyStored(call.name, operands);
+    const quoted = command.inAlgebraic?.quoted;
+    if (call.name === '=') this.equate(operands);
+    else if (operands.some(({ kind }, place) => kind === 'algebraic' && !quoted?.includes(place)))
+      this.leaveUnworked(call);
+    else this.run(command, operands);
   }
 
-  private apply(open: OpenCall): void {
-    const { call, command, operands } = open;
-    this.applying = open;
-    if (open.visited === open.args.length) this.open.pop();
-    else open.operands = [];
-
-    const values = operands.map((operand) => operand.value);
-    const isSymbolic = (value: Value, place: number): boolean =>
-      value.kind === 'algebraic' && !command?.inAlgebraic?.quoted?.includes(place);
-    if (call.name === '=') this.give({ value: algebraicValue(callExpr('=', values.map(exprOf))) });
-    else if (!command) this.applyStored(call.name, operands);
-    else if (command.shape === 'function') this.applyFunction(command, operands, values);
-    else if (values.some(isSymbolic)) this.leaveUnworked(call);
-    else if (call.name === 'IFTE') this.unvisited = call.args[truth(values[0]) ? 1 : 2];
-    else this.run(command, values);
+  private equate(sides: readonly Operand[]): void {
+    if (this.evaluation.numeric) this.operands.push(subtract(quantity(sides[0]), quantity(sides[1])));
+    else this.operands.push(algebraicValue(callExpr('=', sides.map(exprOf))));
   }
 
-  private applyFunction(command: Command & { shape: 'function' }, operands: Operand[], values: Value[]): void {
+  private applyFunction(command: FunctionCommand, operands: readonly Operand[]): void {
     const { settings } = this.machine;
-    if (values.every(isQuantity)) {
-      const value = command.apply(values, settings);
-      return this.give(this.evaluation.numeric ? { value } : resultOf(command, operands, value));
+    if (areQuantities(operands)) {
+      const value = command.apply(operands, settings);
+      this.operands.push(this.evaluation.numeric ? value : resultOf(command, operands, value));
+      return;
     }
-    const staysExact = values.some((value) => value.kind === 'algebraic');
-    const args = operands.map(({ value, exact }) => (staysExact && exact ? algebraicValue(exact()) : value));
+    const staysExact = operands.some(({ kind }) => kind === 'algebraic');
+    const args = operands.map((each) => (staysExact && each.from ? algebraicValue(formOf(each)) : plainValue(each)));
     const value = applyAtOnce(command, args, settings);
-    if (value) this.give({ value });
+    if (value) this.operands.push(value);
     else this.run(command, args);
   }
 
-  private applyStored(name: string, operands: Operand[]): void {
-    const stored = this.valueOf(name);
+  private applyStored(name: string, operands: readonly Operand[]): void {
+    const stored = this.contentsOf(name);
     if (!stored) return this.leaveUndefined(callExpr(name, operands.map(formOf)));
     const count = stored.kind === 'program' ? namedInputs(stored).length : Number(stored.kind === 'list');
     if (count === 0) fail('badArgumentType', { code: 'notAFunction', name });
     if (count !== operands.length) {
       fail(count > operands.length ? 'tooFewArguments' : 'badArgumentValue', { code: 'callTakes', name, count });
     }
-    if (stored.kind === 'list') {
-      return this.give({ value: itemAt(stored, indexIn(stored, operands[0].value)) });
-    }
-    this.expectResult(operands.map((operand) => operand.value));
-    this.machine.start(stored);
+    if (stored.kind !== 'list') return this.call(stored, operands);
+    const [position] = operands;
+    if (position.kind === 'algebraic') return this.leaveUndefined(callExpr(name, [position.expr]));
+    const item = itemAt(stored, indexIn(stored, position));
+    if (item.kind === 'algebraic') this.goInto(item);
+    else this.operands.push(item);
   }
 
-  private run(command: Command, args: readonly Value[]): void {
+  /** Evaluates an algebraic that was written elsewhere, and so does not see this one's locals. */
+  private goInto(value: AlgebraicValue): void {
+    const { machine, evaluation } = this;
+    this.expectResult([]);
+    machine.enter(new ExprFrame(machine, asWritten(value), scopeOf(value), { numeric: evaluation.numeric }, true));
+  }
+
+  private call(program: Value, args: readonly Operand[]): void {
+    this.expectResult(args);
+    this.machine.start(program);
+  }
+
+  private run(command: Command, args: readonly Operand[]): void {
     this.expectResult(args);
     dispatch(command, this.machine);
   }
 
-  private expectResult(args: readonly Value[]): void {
+  private expectResult(args: readonly Operand[]): void {
     const { stack } = this.machine;
     stack.mark();
     this.awaitedAt = stack.depth;
-    stack.pushAll(args);
+    stack.pushAll(args.map(plainValue));
   }
 
   private collect(depth: number): void {
@@ -206,17 +185,16 @@ export class ExprFrame implements Frame {
     const [value] = stack.take(1);
     stack.keep();
     this.awaitedAt = undefined;
-    if (this.evaluation.numeric && value.kind === 'algebraic') this.goInto(value.expr);
-    else this.give({ value: unlabelled(value) });
+    if (this.evaluation.numeric && value.kind === 'algebraic') this.goInto(value);
+    else this.operands.push(unlabelled(value));
   }
 
   private leaveUndefined(expr: NameExpr | CallExpr): void {
-    this.applying = undefined;
     if (this.evaluation.numeric) fail('undefinedName', { code: 'nameHasNoValue', name: expr.name });
-    this.give({ value: algebraicValue(expr) });
+    this.operands.push(algebraicValue(expr));
   }
 
   private leaveUnworked(call: CallExpr): void {
-    this.give({ value: algebraicValue(withValuesPutIn(call, (name) => this.valueOf(name))) });
+    this.operands.push(algebraicValue(withValuesPutIn(call, (name) => this.contentsOf(name))));
   }
 }

@@ -1,14 +1,14 @@
 import { failPastLimit } from '../errors';
 import type { CallExpr, Expr } from '../expr';
 import { LIMITS } from '../limits';
-import type { ListValue, Value } from '../value';
+import type { ListValue, Quantity, Value } from '../value';
 import { foldExpr } from './foldExpr';
 import { hasOwnBrackets, layOut, needsBrackets, shedsBrackets } from './layout';
 import { partsOf } from './program';
-import { bareWordOf, exprSource, sourceOf } from './source';
+import { bareWordOf, leafSource, sourceOf } from './source';
 
 /** An object's size as text, found without writing the text, which a loop could have made enormous. */
-interface Extent {
+export interface Extent {
   readonly length: number;
   /** Of brackets inside one another. */
   readonly depth: number;
@@ -16,57 +16,67 @@ interface Extent {
   readonly deepest: number;
 }
 
-/** By list, program code or call. Objects never change, so each is measured once. */
+/** What a loop makes on every turn carries its own extent, because a weak map that large slows the collector. */
+interface MaybeMeasured {
+  readonly extent?: Extent;
+}
+
+/** By list, program code or expression. Objects never change, so each is measured once. */
 const measured = new WeakMap<object, Extent>();
+
+/** A shorter object is quicker to measure again than to remember. */
+const SHORT = 40;
 
 const EMPTY_BRACKETS: Extent = { length: '{ }'.length, depth: 1, deepest: 0 };
 
 const flat = (length: number): Extent => ({ length, depth: 0, deepest: 0 });
 
-function partExtent(part: string | Value): Extent {
-  return typeof part === 'string' ? flat(part.length) : extentOf(part);
+function remembered(key: object, extent: Extent): Extent {
+  if (extent.length > SHORT) measured.set(key, extent);
+  return extent;
 }
 
 /** Brackets with parts put in, or with a sign of -1 taken out. */
-function withParts(extent: Extent, parts: readonly (string | Value)[], sign: 1 | -1): Extent {
+function withParts(extent: Extent, parts: readonly (string | Value)[], sign: 1 | -1, inList: boolean = true): Extent {
   let { length, depth, deepest } = extent;
   for (const part of parts) {
-    const inner = partExtent(part);
+    const written = inList && typeof part !== 'string' ? (bareWordOf(part) ?? part) : part;
+    const inner = typeof written === 'string' ? flat(written.length) : extentOf(written);
     length += sign * (inner.length + 1);
-    if (inner.depth + 1 > depth) [depth, deepest] = [inner.depth + 1, 0];
+    if (inner.depth >= depth) deepest = 0;
+    depth = Math.max(depth, inner.depth + 1);
     if (inner.depth + 1 === depth) deepest += sign;
   }
   return { length, depth, deepest };
 }
 
-const withItems = (extent: Extent, items: readonly Value[], sign: 1 | -1): Extent =>
-  withParts(
-    extent,
-    items.map((item) => bareWordOf(item) ?? item),
-    sign,
-  );
-
 function callExtent(call: CallExpr, parts: readonly Extent[]): Extent {
-  let length = layOut(call, new Array<string>(parts.length).fill('')).length;
+  const blanks = parts.map(() => '');
+  let { length } = layOut(call, blanks);
   let depth = 0;
-  parts.forEach((part, place) => {
+  for (let place = 0; place < parts.length; place++) {
     const sheds = shedsBrackets(call, place);
-    length += part.length - (sheds ? '-()'.length : 0);
-    depth = Math.max(depth, part.depth + Number(needsBrackets(call, place)) - Number(sheds));
-  });
-  return remembered(call, { length, depth: depth + Number(hasOwnBrackets(call)), deepest: 0 });
+    length += parts[place].length - (sheds ? '-()'.length : 0);
+    depth = Math.max(depth, parts[place].depth + Number(needsBrackets(call, place)) - Number(sheds));
+  }
+  return { length, depth: depth + Number(hasOwnBrackets(call)), deepest: 0 };
 }
 
-const exprExtent = (root: Expr): Extent =>
-  foldExpr(root, {
-    leaf: (expr) => flat(expr.type === 'number' ? expr.text.length : exprSource(expr).length),
-    call: callExtent,
-    known: (call) => measured.get(call),
-  });
+const knownExtent = (object: (CallExpr | ListValue) & MaybeMeasured): Extent | undefined =>
+  object.extent ?? measured.get(object);
 
-function remembered(key: object, extent: Extent): Extent {
-  measured.set(key, extent);
-  return extent;
+function exprExtent(root: Expr): Extent {
+  if (root.type !== 'call') return flat(leafSource(root).length);
+  // A small tree that shares its parts can have more leaves than there is time to visit.
+  let leaves = 0;
+  const leaf = (expr: Expr): Extent => (++leaves > LIMITS.textLength ? failPastLimit('textLength') : exprExtent(expr));
+  return knownExtent(root) ?? remembered(root, foldExpr(root, { leaf, call: callExtent, known: knownExtent }));
+}
+
+function quantityLength(quantity: Quantity): number {
+  const { kind, magnitude } = quantity;
+  const isCount = kind === 'real' && magnitude.e < 9 && magnitude.isInteger();
+  return isCount ? magnitude.e + 1 + Number(magnitude.isNegative()) : sourceOf(quantity).length;
 }
 
 function extentOf(value: Value): Extent {
@@ -74,17 +84,17 @@ function extentOf(value: Value): Extent {
     case 'string':
       return flat(value.text.length + '""'.length);
     case 'algebraic': {
-      const inner = exprExtent(value.expr);
-      return { ...inner, length: inner.length + "''".length };
+      const { length, depth } = exprExtent(value.expr);
+      return { length: length + "''".length, depth, deepest: 0 };
     }
     case 'list':
-      return measured.get(value) ?? remembered(value, withItems(EMPTY_BRACKETS, value.items, 1));
+      return knownExtent(value) ?? remembered(value, withParts(EMPTY_BRACKETS, value.items, 1));
     case 'program': {
       const { code } = value.body;
-      return measured.get(code) ?? remembered(code, withParts(EMPTY_BRACKETS, partsOf(value.body), 1));
+      return measured.get(code) ?? remembered(code, withParts(EMPTY_BRACKETS, partsOf(value.body), 1, false));
     }
     default:
-      return flat(sourceOf(value).length);
+      return flat(quantityLength(value));
   }
 }
 
@@ -98,23 +108,30 @@ export function withinLimits<Kind extends Value>(value: Kind): Kind {
   return value;
 }
 
-interface ListChange {
-  readonly from: ListValue;
-  readonly added?: readonly Value[];
-  readonly removed?: readonly Value[];
+/** A list's extent after a small change. There is none where the last of its deepest items has gone. */
+export function extentAfter(list: ListValue, added: readonly Value[], removed?: readonly Value[]): Extent | undefined {
+  const grown = withParts(extentOf(list), added, 1);
+  const extent = removed ? withParts(grown, removed, -1) : grown;
+  return extent.deepest > 0 ? extent : undefined;
 }
 
-/** Measures a list by how it differs from another, so that a small change to a long list stays cheap. */
-export function measuredBy(list: ListValue, { from, added = [], removed = [] }: ListChange): ListValue {
-  const extent = withItems(withItems(extentOf(from), added, 1), removed, -1);
-  if (extent.deepest > 0) remembered(list, extent);
-  return list;
-}
+/** A call that a loop may go on building upon. */
+export class MeasuredCall implements CallExpr {
+  readonly type = 'call';
+  readonly #extent: Extent;
 
-/** Measures a call by another that is written the same. */
-export function measuredAs(call: CallExpr, twin: CallExpr): CallExpr {
-  remembered(call, exprExtent(twin));
-  return call;
+  /** `writtenAs` are fewer arguments that give the same text. */
+  constructor(
+    readonly name: string,
+    readonly args: readonly Expr[],
+    writtenAs: readonly Expr[] = args,
+  ) {
+    this.#extent = callExtent({ type: 'call', name, args: writtenAs }, writtenAs.map(exprExtent));
+  }
+
+  get extent(): Extent {
+    return this.#extent;
+  }
 }
 
 /** Collects a list, and refuses it as soon as it is too large. */
@@ -123,7 +140,7 @@ export class ListBuilder {
   private extent = EMPTY_BRACKETS;
 
   add(items: readonly Value[]): void {
-    this.extent = withItems(this.extent, items, 1);
+    this.extent = withParts(this.extent, items, 1);
     check(this.extent);
     for (const item of items) this.items.push(item);
   }

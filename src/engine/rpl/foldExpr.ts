@@ -9,9 +9,10 @@ interface Folder<Result> {
 
 /** Works from the leaves up with no recursion, because `a/b/c/…` is a deep tree with no brackets to limit it. */
 export function foldExpr<Result>(root: Expr, folder: Folder<Result>): Result {
+  if (root.type !== 'call') return folder.leaf(root);
   const results: Result[] = [];
   const open: { call: CallExpr; first: number }[] = [];
-  for (let expr = root; ;) {
+  for (let expr: Expr = root; ;) {
     const result = expr.type === 'call' ? folder.known?.(expr) : folder.leaf(expr);
     if (result !== undefined) results.push(result);
     else if (expr.type === 'call') open.push({ call: expr, first: results.length });

@@ -4,18 +4,18 @@ import { callExpr, isCall, numberExpr, type Expr } from '../expr';
 import type { Job } from '../job';
 import type { Settings } from '../settings';
 import { isQuantity, type Value } from '../value';
-import { ListBuilder, measuredAs, withinLimits } from './extent';
+import { ListBuilder, MeasuredCall, withinLimits } from './extent';
 import { algebraicValue, exprOf, unlabelled } from './objects';
 
 /** A sum that a loop keeps adding to starts a new node at this many terms, so that no step copies them all. */
-const LONGEST_CHAIN = 200;
+const LONGEST_CHAIN = 100;
 
 const ITEMS_PER_SLICE = 16;
 
-function chained(name: string, [left, right]: readonly Expr[]): Expr {
-  const pair = callExpr(name, [left, right]);
-  if (!isCall(left, name) || left.args.length >= LONGEST_CHAIN) return pair;
-  return measuredAs(callExpr(name, [...left.args, right]), pair);
+function chained(name: string, pair: readonly Expr[]): Expr {
+  const [left, right] = pair;
+  const goesOn = isCall(left, name) && left.args.length < LONGEST_CHAIN;
+  return new MeasuredCall(name, goesOn ? left.args.concat([right]) : pair, pair);
 }
 
 const AS_OPERATORS = new Map<string, (args: readonly Expr[]) => Expr>([
@@ -23,9 +23,9 @@ const AS_OPERATORS = new Map<string, (args: readonly Expr[]) => Expr>([
   ['ADD', (args) => chained('+', args)],
   ['-', ([x, y]) => chained('+', [x, callExpr('NEG', [y])])],
   ['*', (args) => chained('*', args)],
-  ['SQ', ([x]) => callExpr('^', [x, numberExpr('2')])],
-  ['INV', ([x]) => callExpr('/', [numberExpr('1'), x])],
-  ['ALOG', ([x]) => callExpr('^', [numberExpr('10'), x])],
+  ['SQ', ([x]) => new MeasuredCall('^', [x, numberExpr('2')])],
+  ['INV', ([x]) => new MeasuredCall('/', [numberExpr('1'), x])],
+  ['ALOG', ([x]) => new MeasuredCall('^', [numberExpr('10'), x])],
 ]);
 
 /** A command applied to expressions in stack order. Given an equation, it applies to each side. */
@@ -33,14 +33,22 @@ export function appliedExpr(command: Command, args: readonly Expr[]): Expr {
   const { name } = command;
   if (command.shape === 'function' && args.some((arg) => isCall(arg, '='))) {
     const side = (place: number): Expr[] => args.map((arg) => (isCall(arg, '=') ? arg.args[place] : arg));
-    return callExpr('=', [appliedExpr(command, side(0)), appliedExpr(command, side(1))]);
+    return new MeasuredCall('=', [appliedExpr(command, side(0)), appliedExpr(command, side(1))]);
   }
-  return AS_OPERATORS.get(name)?.(args) ?? callExpr(name, command.inAlgebraic?.reversed ? args.toReversed() : args);
+  return (
+    AS_OPERATORS.get(name)?.(args) ?? new MeasuredCall(name, command.inAlgebraic?.reversed ? args.toReversed() : args)
+  );
+}
+
+/** A plain loop, because this runs before every addition. */
+export function areQuantities(values: readonly Value[]): boolean {
+  for (let place = 0; place < values.length; place++) if (!isQuantity(values[place])) return false;
+  return true;
 }
 
 /** A function's result, or nothing where it has lists to work through. */
 export function applyAtOnce(command: FunctionCommand, values: readonly Value[], settings: Settings): Value | undefined {
-  if (values.every(isQuantity)) return unlabelled(command.apply(values, settings));
+  if (areQuantities(values)) return unlabelled(command.apply(values, settings));
   const special = command.onObjects?.(values, settings);
   if (special !== undefined) return withinLimits(valueOf(special));
   if (values.some((value) => value.kind === 'list')) return undefined;

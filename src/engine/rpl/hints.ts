@@ -41,6 +41,7 @@ type ArgumentHint =
 type RunHint =
   | { code: 'nameHasNoValue'; name: string }
   | { code: 'notAFunction'; name: string }
+  | { code: 'onlyLocal'; name: string }
   | { code: 'oneResult' }
   | { code: 'equationAsTest' }
   | { code: 'outsideDosubs' };

@@ -8,13 +8,13 @@ import type { Host } from '../outcome';
 import type { Memory } from '../state';
 import type { Quantity, Value } from '../value';
 import { Environment } from './environment';
-import { ExprFrame } from './exprFrame';
+import { ExprFrame, type Evaluation } from './exprFrame';
 import type { Frame } from './frame';
 import { applyFunction } from './functions';
-import type { Scope } from './locals';
+import { asWritten, scopeOf, type Scope } from './locals';
 import type { Given, Machine, Task } from './machine';
 import { algebraicValue, isName, nameValue, unlabelled } from './objects';
-import { asTest, isConstant } from './operators';
+import { isConstant } from './operators';
 import { parseLine } from './parse';
 import { ProgramFrame } from './programFrame';
 import { Stack } from './stack';
@@ -22,6 +22,9 @@ import { TaskFrame } from './taskFrame';
 
 /** Steps between pauses: few enough that the slowest functions fit in a frame of the screen. */
 const FUEL_PER_SLICE = 100;
+
+const PUSHED: Evaluation = {};
+const IN_PLACE: Evaluation = { level: 1 };
 
 /** A handler would have no more room to run in than what failed, so these end the line. */
 const isRunaway = ({ hint }: Problem): boolean =>
@@ -77,11 +80,12 @@ export class Interpreter extends Environment implements Machine {
   start(value: Value): void {
     if (value.kind === 'program') return this.enter(new ProgramFrame(this, value.body, value.body.scope, true));
     if (value.kind === 'list') return this.enter(new TaskFrame(this, this.runEach(value.items), true));
-    if (isName(value) && !isConstant(value.expr.name)) return this.startName(value.expr);
-    // An algebraic waits on level 1, where a handler finds it if it fails.
+    if (value.kind !== 'algebraic') return this.stack.push(value);
+    const isVariable = asWritten(value).type === 'name' && isName(value) && !isConstant(value.expr.name);
+    if (isVariable) return this.startName(value.expr);
+    // It waits on level 1, where a handler finds it if it fails.
     this.stack.push(value);
-    if (value.kind !== 'algebraic') return;
-    this.enter(new ExprFrame(this, { expr: value.expr, scope: undefined, numeric: false, level: 1 }));
+    this.startExpr(asWritten(value), scopeOf(value), IN_PLACE);
   }
 
   startName(first: string | NameExpr): void {
@@ -96,13 +100,8 @@ export class Interpreter extends Environment implements Machine {
     failPastLimit('callDepth');
   }
 
-  startExpr(expr: Expr, scope: Scope): void {
-    this.enter(new ExprFrame(this, { expr, scope, numeric: false }));
-  }
-
-  /** Turns an algebraic that is a structure's test, bound or step into a number, where it stands. */
-  startNumberAt(level: number, expr: Expr): void {
-    this.enter(new ExprFrame(this, { expr: asTest(expr), scope: undefined, numeric: true, level }));
+  startExpr(expr: Expr, scope: Scope, evaluation: Evaluation = PUSHED): void {
+    this.enter(new ExprFrame(this, expr, scope, evaluation));
   }
 
   startTask(task: Task<void>): void {
@@ -123,19 +122,14 @@ export class Interpreter extends Environment implements Machine {
     const { result: body, problem } = attempt(() => parseLine(text, (name) => this.recall(name) !== undefined));
     // Its span is a place in the string, not in the line.
     if (problem) throw new CalcError({ ...problem, span: undefined });
-    const undo = this.checkpoint(this.scope);
-    try {
-      yield () => this.enter(new ProgramFrame(this, body, this.scope, true));
-    } catch (error) {
-      undo();
-      throw error;
-    }
+    const { scope } = this;
+    yield* this.undoneIfFailed(scope, () => this.enter(new ProgramFrame(this, body, scope, true)));
   }
 
   *resultsOf(value: Value, given: Given = {}, numeric: boolean = false): Task<Value[]> {
     const { stack } = this;
     const { depth } = stack;
-    const outer = value.kind === 'program' ? value.body.scope : undefined;
+    const outer = scopeOf(value);
     const scope = this.openGiven(given, outer);
     stack.mark();
     try {
@@ -172,7 +166,7 @@ export class Interpreter extends Environment implements Machine {
 
   private startIn(scope: Scope, value: Value, numeric: boolean): void {
     if (value.kind === 'program') this.enter(new ProgramFrame(this, value.body, scope, true));
-    else if (value.kind === 'algebraic') this.enter(new ExprFrame(this, { expr: value.expr, scope, numeric }));
+    else if (value.kind === 'algebraic') this.startExpr(asWritten(value), scope, { numeric });
     else this.start(value);
   }
 
@@ -187,9 +181,10 @@ export class Interpreter extends Environment implements Machine {
 
   private unwind(cause: Problem): void {
     let problem = cause;
+    const canRecover = !isRunaway(cause);
     while (this.frame) {
       problem = this.frame.blame(problem);
-      if (!isRunaway(problem) && this.frame.recover(problem)) return;
+      if (canRecover && this.frame.recover(problem)) return;
       this.leave();
     }
     throw new CalcError(problem);

@@ -1,6 +1,8 @@
 import { isCall, type CallExpr, type Expr } from '../expr';
 import { BINDING, INFIX } from './operators';
 
+const WORDS = new Set([...INFIX.keys()].filter((name) => /^[A-Z]/.test(name)));
+
 const isInfix = ({ name, args }: CallExpr): boolean => args.length > 1 && INFIX.has(name);
 
 /** Whether it is written as `NAME(…)`. */
@@ -39,7 +41,7 @@ function withOperator(call: CallExpr, left: string, right: string, place: number
   const { name } = call;
   if (shedsBrackets(call, place)) return `${left}-${right.slice(2, -1)}`;
   if (name === '+' && isCall(call.args[place], 'NEG')) return left + right;
-  if (/^[A-Z]/.test(name)) return `${left} ${name} ${right}`;
+  if (WORDS.has(name)) return `${left} ${name} ${right}`;
   // With no space, `!=` would read as `≠`.
   return left + (name === '=' && left.endsWith('!') ? ' =' : name) + right;
 }

@@ -1,5 +1,5 @@
 import type { ListValue, Value } from '../value';
-import { measuredBy } from './extent';
+import { extentAfter, type Extent } from './extent';
 import { listValue } from './objects';
 
 /** A list of up to this many items is cheaper to copy than to share. */
@@ -37,6 +37,7 @@ class SharedList implements ListValue {
     readonly shelf: Shelf,
     readonly from: number,
     readonly to: number,
+    readonly extent?: Extent,
   ) {
     this.version = shelf.replaced.length;
   }
@@ -82,12 +83,12 @@ export function joinedLists(left: ListValue, right: ListValue): ListValue {
     const added = right.items;
     const { shelf, from } = shared(left, (list) => list.to === list.shelf.back.length);
     for (const item of added) shelf.back.push(item);
-    return measuredBy(new SharedList(shelf, from, shelf.back.length), { from: left, added });
+    return new SharedList(shelf, from, shelf.back.length, extentAfter(left, added));
   }
   const added = left.items;
   const { shelf, to } = shared(right, (list) => list.from === -list.shelf.front.length);
   for (const item of added.toReversed()) shelf.front.push(item);
-  return measuredBy(new SharedList(shelf, -shelf.front.length, to), { from: right, added });
+  return new SharedList(shelf, -shelf.front.length, to, extentAfter(right, added));
 }
 
 export function slicedList(list: ListValue, start: number, end: number): ListValue {
@@ -95,13 +96,13 @@ export function slicedList(list: ListValue, start: number, end: number): ListVal
   if (end - start <= Math.max(SHORT, count / 2)) return listValue(itemsIn(list, start, end));
   const { shelf, from } = shared(list);
   const removed = itemsIn(list, 0, start).concat(itemsIn(list, end, count));
-  return measuredBy(new SharedList(shelf, from + start, from + end), { from: list, removed });
+  return new SharedList(shelf, from + start, from + end, extentAfter(list, [], removed));
 }
 
 export function withItem(list: ListValue, index: number, item: Value): ListValue {
   if (itemCount(list) <= SHORT) return listValue(list.items.toSpliced(index, 1, item));
-  const removed = [itemAt(list, index)];
+  const extent = extentAfter(list, [item], [itemAt(list, index)]);
   const { shelf, from, to } = shared(list);
   shelf.put(from + index, item);
-  return measuredBy(new SharedList(shelf, from, to), { from: list, added: [item], removed });
+  return new SharedList(shelf, from, to, extent);
 }

@@ -1,5 +1,5 @@
 import type { Expr, NameExpr } from '../expr';
-import type { ListValue, Value } from '../value';
+import type { AlgebraicValue, ListValue, Value } from '../value';
 import { mapNames } from './foldExpr';
 import { algebraicValue, listValue } from './objects';
 
@@ -29,9 +29,33 @@ export const localOf = ({ name, local }: LocalName): Local | undefined => findLo
 function tiedTo(expr: Expr, localFor: (name: string) => Local | undefined): Expr {
   return mapNames(expr, (name): LocalName => {
     const local = localFor(name.name);
-    return local ? { ...name, local } : name;
+    return local ? { type: 'name', name: name.name, local } : name;
   });
 }
+
+/** An algebraic with the locals around it. Most are only evaluated, which needs no copy with its names tied. */
+class EnclosedAlgebraic implements AlgebraicValue {
+  readonly kind = 'algebraic';
+  private tied: Expr | undefined = undefined;
+
+  constructor(
+    readonly written: Expr,
+    readonly scope: Scope,
+  ) {}
+
+  get expr(): Expr {
+    return (this.tied ??= tiedTo(this.written, (name) => findLocal(this.scope, name)));
+  }
+}
+
+export function scopeOf(value: Value): Scope {
+  if (value.kind === 'program') return value.body.scope;
+  return value instanceof EnclosedAlgebraic ? value.scope : undefined;
+}
+
+/** The expression to evaluate in `scopeOf(value)`. */
+export const asWritten = (value: AlgebraicValue): Expr =>
+  value instanceof EnclosedAlgebraic ? value.written : value.expr;
 
 const listsOfData = new WeakSet<ListValue>();
 
@@ -46,7 +70,7 @@ export function enclosed(value: Value, scope: Scope): Value {
   if (!scope || isData(value)) return value;
   if (value.kind === 'program') return { kind: 'program', body: { ...value.body, scope } };
   if (value.kind === 'list') return listValue(value.items.map((item) => enclosed(item, scope)));
-  return value.kind === 'algebraic' ? algebraicValue(tiedTo(value.expr, (name) => findLocal(scope, name))) : value;
+  return value.kind === 'algebraic' ? new EnclosedAlgebraic(value.expr, scope) : value;
 }
 
 /** Algebra writes its results afresh, so their names are tied again to the locals that its arguments meant. */

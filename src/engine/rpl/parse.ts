@@ -38,13 +38,18 @@ class Parser {
   private readonly locals: (readonly string[])[] = [];
 
   constructor(
-    text: string,
+    line: string,
     private readonly isStored: (name: string) => boolean,
   ) {
-    if (text.length > LIMITS.textLength) failPastLimit('textLength');
-    this.tokens = tokensOf(text)
+    if (line.length > LIMITS.textLength) failPastLimit('textLength');
+    this.tokens = tokensOf(line)
       .filter((token) => token.type !== 'comment')
-      .map((token) => (token.type === 'word' ? { ...token, text: standardSpelling(token.text) } : token));
+      .map(({ type, text, start, end }) => ({
+        type,
+        text: type === 'word' ? standardSpelling(text) : text,
+        start,
+        end,
+      }));
   }
 
   /** Reads up to the `»` that closes `opener`, or with none to the end. */

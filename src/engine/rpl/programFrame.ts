@@ -6,8 +6,9 @@ import { isPastEnd } from './counting';
 import { dispatch } from './dispatch';
 import type { Frame } from './frame';
 import type { Interpreter } from './interpreter';
-import { enclosed, findLocal, type Local, type Scope } from './locals';
+import { asWritten, enclosed, findLocal, scopeOf, type Local, type Scope } from './locals';
 import { unlabelled } from './objects';
+import { asTest } from './operators';
 import type { Binding, Instruction, ProgramBody, Word } from './program';
 
 interface Loop {
@@ -15,19 +16,22 @@ interface Loop {
   readonly end: Real;
   /** The counter of `FOR`, which the body may store into. */
   local: Local | undefined;
+  readonly outer: Loop | undefined;
 }
 
 interface Trap {
   readonly handler: number;
   readonly scope: Scope;
-  readonly loops: number;
+  readonly loop: Loop | undefined;
+  readonly outer: Trap | undefined;
 }
 
 /** A running program, or a line. */
 export class ProgramFrame implements Frame {
   private position = 0;
-  private readonly loops: Loop[] = [];
-  private readonly traps: Trap[] = [];
+  /** The innermost counting loop and `IFERR` that are open. */
+  private loop: Loop | undefined = undefined;
+  private trap: Trap | undefined = undefined;
   private readonly outside: Scope;
   /** The locals of the `→` whose body is running. */
   private bound: Scope = undefined;
@@ -58,25 +62,26 @@ export class ProgramFrame implements Frame {
   }
 
   blame(problem: Problem): Problem {
-    if (problem.command && problem.span) return problem;
+    const isInLine = this.body.origin !== undefined && this.body.origin === this.machine.origin;
+    if (problem.command && (problem.span || !isInLine)) return problem;
     const instruction = this.body.code[this.position - 1];
     const { start, end } = instruction;
     const word = 'word' in instruction ? instruction.word : undefined;
     return {
       ...problem,
       command: problem.command ?? (instruction.op === 'command' ? instruction.command.name : word),
-      span: problem.span ?? (this.body.origin && this.body.origin === this.machine.origin ? { start, end } : undefined),
+      span: problem.span ?? (isInLine ? { start, end } : undefined),
     };
   }
 
   recover(problem: Problem): boolean {
-    const { machine } = this;
-    const trap = this.traps.pop();
+    const { machine, trap } = this;
     this.unbind();
     this.again = false;
     this.scope = machine.closeLocals(this.scope, trap ? trap.scope : this.outside);
     if (!trap) return false;
-    this.loops.length = trap.loops;
+    this.loop = trap.loop;
+    this.trap = trap.outer;
     this.position = trap.handler;
     machine.change({ lastError: machine.host.describe({ ...problem, command: undefined }) });
     return true;
@@ -95,6 +100,8 @@ export class ProgramFrame implements Frame {
         const value = findLocal(this.scope, instruction.word)?.value;
         return value ? machine.stack.push(value) : machine.startName(instruction.word);
       }
+      case 'next':
+        return this.count(ONE, instruction.target);
       case 'bind':
         return this.bind(instruction);
       default:
@@ -103,11 +110,9 @@ export class ProgramFrame implements Frame {
   }
 
   private control({ op, word, target }: Word): void {
-    const { machine, loops } = this;
+    const { machine, loop } = this;
     const { stack } = machine;
     switch (op) {
-      case 'next':
-        return this.count(ONE, target);
       case 'step':
         if (this.worksOut(1)) return;
         this.count(real(stack.peek(1)), target);
@@ -118,19 +123,17 @@ export class ProgramFrame implements Frame {
         return stack.drop();
       case 'loop':
         if (this.worksOut(2) || this.worksOut(1)) return;
-        loops.push({ count: real(stack.peek(2)), end: real(stack.peek(1)), local: undefined });
+        this.loop = { count: real(stack.peek(2)), end: real(stack.peek(1)), local: undefined, outer: loop };
         stack.take(2);
         return;
-      case 'counter': {
-        const loop = loops[loops.length - 1];
-        this.scope = loop.local = machine.openLocal(word, realValue(loop.count), this.scope);
+      case 'counter':
+        if (loop) this.scope = loop.local = machine.openLocal(word, realValue(loop.count), this.scope);
         return;
-      }
       case 'trap':
-        this.traps.push({ handler: target, scope: this.scope, loops: loops.length });
+        this.trap = { handler: target, scope: this.scope, loop, outer: this.trap };
         return;
       case 'untrap':
-        this.traps.pop();
+        this.trap = this.trap?.outer;
         this.position = target;
         return;
       case 'jump':
@@ -142,12 +145,12 @@ export class ProgramFrame implements Frame {
   private worksOut(level: number): boolean {
     const value = this.machine.stack.peek(level);
     if (value.kind !== 'algebraic') return false;
-    this.machine.startNumberAt(level, value.expr);
+    this.machine.startExpr(asTest(asWritten(value)), scopeOf(value), { numeric: true, level });
     return (this.again = true);
   }
 
   private count(step: Real, firstInBody: number): void {
-    const loop = this.loops[this.loops.length - 1];
+    const loop = this.loop as Loop;
     const { local } = loop;
     loop.count = plus(local?.value ? real(local.value) : loop.count, step);
     if (!isPastEnd(loop.count, loop.end, step)) {
@@ -155,7 +158,7 @@ export class ProgramFrame implements Frame {
       this.position = firstInBody;
       return;
     }
-    this.loops.pop();
+    this.loop = loop.outer;
     if (local) this.scope = this.machine.closeLocals(local, local.outer);
   }
 

@@ -1,4 +1,4 @@
-import type { Expr } from '../expr';
+import type { CallExpr, Expr } from '../expr';
 import { formatReal, realSource } from '../numbers/format';
 import type { Real } from '../numbers/real';
 import type { NumberFormat } from '../settings';
@@ -17,15 +17,13 @@ function quantityInAlgebraic({ magnitude, unit }: UnitValue): string {
   return `${realSource(magnitude)}_${/[*/]/.test(text) ? `(${text})` : text}`;
 }
 
+export function leafSource(expr: Exclude<Expr, CallExpr>): string {
+  if (expr.type === 'quantity') return quantityInAlgebraic(expr.quantity);
+  return expr.type === 'name' ? expr.name : expr.text;
+}
+
 /** With no quotes around it. */
-export const exprSource = (root: Expr): string =>
-  foldExpr(root, {
-    leaf(expr) {
-      if (expr.type === 'quantity') return quantityInAlgebraic(expr.quantity);
-      return expr.type === 'name' ? expr.name : expr.text;
-    },
-    call: layOut,
-  });
+export const exprSource = (root: Expr): string => foldExpr(root, { leaf: leafSource, call: layOut });
 
 /** The one word that a name or command is inside a list. */
 export function bareWordOf(item: Value): string | undefined {
@@ -33,7 +31,7 @@ export function bareWordOf(item: Value): string | undefined {
   return item.kind === 'program' && item.body.bare ? partsOf(item.body).join('') : undefined;
 }
 
-export function sourceWith(value: Value, writeNumber: NumberWriter): string {
+function sourceWith(value: Value, writeNumber: NumberWriter): string {
   const write = (part: string | Value): string => (typeof part === 'string' ? part : sourceWith(part, writeNumber));
   switch (value.kind) {
     case 'real':

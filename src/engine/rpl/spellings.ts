@@ -22,7 +22,10 @@ const SIGNS = new Map([
   ['∑', 'Σ'],
   ['∏', 'Π'],
   ['∆', 'Δ'],
+  ['µ', 'μ'],
 ]);
+
+const SIGN = /\\..|->|[<>!]=|[×·÷∑∏∆µ]/g;
 
 const WORDS = new Map([
   ['SQRT', '√'],
@@ -38,6 +41,10 @@ export const withPlainDashes = (text: string): string => text.replace(/[−‐�
 
 /** A word as the catalogue spells it. */
 export function standardSpelling(word: string): string {
-  const signed = withPlainDashes(word).replace(/\\..|->|[<>!]=|[×·÷∑∏∆]/g, (sign) => SIGNS.get(sign) ?? sign);
+  const signed = /^[\w.+*/^]+$/.test(word)
+    ? word
+    : withPlainDashes(word)
+        .replace(SIGN, (sign) => SIGNS.get(sign) ?? sign)
+        .normalize();
   return WORDS.get(signed) ?? signed;
 }

@@ -62,6 +62,7 @@ export const rplHints = defineStrings<HintWording<RplHint>>(
     needsListCount: 'Put the number of lists before the program.',
     nameHasNoValue: ({ name }) => `Nothing is stored in ${name}.`,
     notAFunction: ({ name }) => `${name} holds no list or → program. To multiply, write ${name}*(…).`,
+    onlyLocal: ({ name }) => `${name} can hold a value only inside its own → or FOR.`,
     oneResult: 'The program must leave exactly one result.',
     equationAsTest: 'Use == to compare. A single = makes an equation.',
     outsideDosubs: 'It works only inside DOSUBS.',
@@ -94,6 +95,7 @@ export const rplHints = defineStrings<HintWording<RplHint>>(
     nameHasNoValue: ({ name }) => `No hay nada guardado en ${name}.`,
     notAFunction: ({ name }) =>
       `${name} no guarda una lista ni un programa con →. Para multiplicar, escribe ${name}*(…).`,
+    onlyLocal: ({ name }) => `${name} solo puede guardar un valor dentro de su propio → o FOR.`,
     oneResult: 'El programa debe dejar exactamente un resultado.',
     equationAsTest: 'Usa == para comparar. Un solo = forma una ecuación.',
     outsideDosubs: 'Solo funciona dentro de DOSUBS.',
