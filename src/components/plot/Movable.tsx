@@ -23,6 +23,7 @@ const AT_REST = { x: 0, y: 0, scale: 1 };
 /** Follows a drag or a pinch with a transform, and reports it when the fingers lift, for the picture to be redrawn. */
 export function Movable({ extent: { width, height }, onMove, children }: MovableProps): ReactElement {
   const pose = useSharedValue(AT_REST);
+  const focus = useSharedValue({ x: 0, y: 0 });
   const gesturesUnderWay = useSharedValue(0);
   const [movesMade, setMovesMade] = useState(0);
 
@@ -58,11 +59,15 @@ export function Movable({ extent: { width, height }, onMove, children }: Movable
 
   const pinch = Gesture.Pinch()
     .onStart(start)
-    .onChange(({ scaleChange, focalX, focalY }) => {
+    // The event's own focal point is measured from the view on phones, but from the page in a browser.
+    .onTouchesMove(({ allTouches: [one, other = one] }) => {
+      focus.set({ x: (one.x + other.x - width) / 2, y: (one.y + other.y - height) / 2 });
+    })
+    .onChange(({ scaleChange }) => {
       const { x, y, scale } = pose.get();
       pose.set({
-        x: x * scaleChange + (focalX - width / 2) * (1 - scaleChange),
-        y: y * scaleChange + (focalY - height / 2) * (1 - scaleChange),
+        x: x * scaleChange + focus.get().x * (1 - scaleChange),
+        y: y * scaleChange + focus.get().y * (1 - scaleChange),
         scale: scale * scaleChange,
       });
     })

@@ -14,22 +14,21 @@ export const SAMPLE_EXPRESSION = 'x^3-50*x';
 
 interface PlotFormProps {
   request: PlotRequest;
-  variable: string;
   /** Why the request could not be drawn. */
   problem?: Problem;
   onChange: (change: PlotChange) => void;
 }
 
-export function PlotForm({ request, variable, problem, onChange }: PlotFormProps): ReactElement {
+export function PlotForm({ request, problem, onChange }: PlotFormProps): ReactElement {
   const strings = useStrings(plotStrings);
-  const { plot, settings } = request.memory;
+  const { plot, settings, variables } = request.memory;
   const expression = useDraft(request.equation, (equation) => (equation ? equationText(equation) : ''));
   const xEnds = useDraft(plot.xRange, endsOf);
   const yEnds = useDraft(plot.yRange, endsOf);
 
   function draw(): void {
     const rangeIn = ([from, to]: Ends): Range => readRange(from, to, settings.angle);
-    const equation = expression.read(readEquation);
+    const equation = expression.read((text) => readEquation(text, variables));
     const xRange = xEnds.read(rangeIn);
     const yRange = yEnds.read((ends) => (ends.join('').trim() === '' ? null : rangeIn(ends)));
     if (equation.problem || xRange.problem || yRange.problem) return;
@@ -37,7 +36,7 @@ export function PlotForm({ request, variable, problem, onChange }: PlotFormProps
     onChange({ equation: equation.result, ranges: { xRange: xRange.result, yRange: yRange.result } });
   }
 
-  const expressionProblem = expression.problem ?? problem;
+  const expressionProblem = expression.problem ?? (expression.changed ? undefined : problem);
   return (
     <View style={styles.form}>
       <View style={styles.expression}>
@@ -54,13 +53,8 @@ export function PlotForm({ request, variable, problem, onChange }: PlotFormProps
       </View>
       <FieldError problem={expressionProblem} />
       <View style={styles.ranges}>
-        <RangeFields axis={variable} draft={xEnds} onSubmit={draw} />
-        <RangeFields
-          axis={variable === 'y' ? 'f' : 'y'}
-          draft={yEnds}
-          placeholder={strings.automatic}
-          onSubmit={draw}
-        />
+        <RangeFields axis="x" draft={xEnds} onSubmit={draw} />
+        <RangeFields axis="y" draft={yEnds} placeholder={strings.automatic} onSubmit={draw} />
       </View>
       <FieldError problem={xEnds.problem ?? yEnds.problem} />
     </View>

@@ -56,7 +56,7 @@ export function PlotScreen({ route }: ScreenProps<'Plot'>): ReactElement {
     <Screen wide title={strings.title} actions={angleSwitch}>
       <View style={[styles.page, sideBySide && styles.row]}>
         <View style={sideBySide && styles.sideForm}>
-          <PlotForm request={request} variable={plot?.variable ?? 'x'} problem={problem} onChange={change} />
+          <PlotForm request={request} problem={problem} onChange={change} />
         </View>
         <View style={[styles.page, sideBySide && styles.fill]}>
           <Card style={styles.card}>

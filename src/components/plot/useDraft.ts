@@ -8,6 +8,8 @@ export interface Draft<Text> {
 }
 
 interface ReadableDraft<Value, Text> extends Draft<Text> {
+  /** The text no longer stands for the value. */
+  readonly changed: boolean;
   readonly read: (parse: (text: Text) => Value) => Attempt<Value>;
 }
 
@@ -23,6 +25,7 @@ export function useDraft<Value, Text>(value: Value, textOf: (value: Value) => Te
   const text = typed?.text ?? textOf(value);
   return {
     text,
+    changed: typed !== undefined && typed.reading?.result !== value,
     problem: typed?.reading?.problem,
     edit: (edited) => setTyped({ text: edited }),
     read: (parse) => {

@@ -43,6 +43,8 @@ export const Typeset = memo(function Typeset(props: TypesetProps): ReactElement 
 
   return (
     <View
+      // A new view is measured even where its size is that of the last one.
+      key={wanted}
       accessible
       role="img"
       aria-label={spokenFormula(row, locale)}

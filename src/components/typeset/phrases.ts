@@ -95,7 +95,7 @@ export const radical = (body: Phrase, index?: Phrase): Phrase => ({
   binding: BINDING.power,
 });
 
-export const absolute = (body: Phrase): Phrase => atom([{ type: 'bars', body: body.row }], 'function', 'word');
+export const absolute = (body: Phrase): Phrase => atom([{ type: 'bars', body: body.row }], 'letter', 'word');
 
 export function factorial(operand: Phrase): Phrase {
   const { row, starts } = heldAt(BINDING.atom, operand);

@@ -58,9 +58,9 @@ export function radical(body: Box, index: Box | undefined, type: Type): Box {
   const hook = foot - 0.45 * size;
   const width = body.width + 0.8 * size;
   const path = `M${0.06 * size} ${hook + 0.07 * size}L${0.18 * size} ${hook}L${0.36 * size} ${foot}L${0.6 * size} ${top}H${width}`;
-  const sign = stroke(path, { width: width + 0.1 * size, above: 0.08 * size - top, below: body.below }, type);
-  const start = index ? Math.max(0, index.width - 0.35 * size) : 0;
-  const raisedIndex = index ? [at(index, 0, hook - index.below)] : [];
+  const sign = stroke(path, { width: width + 0.1 * size, above: 0.14 * size - top, below: body.below }, type);
+  const start = index ? Math.max(0, index.width - 0.28 * size) : 0;
+  const raisedIndex = index ? [at(index, 0, hook - index.below - 0.05 * size)] : [];
   return group([...raisedIndex, at(sign, start, 0), at(body, start + 0.7 * size, 0)]);
 }
 

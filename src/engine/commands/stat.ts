@@ -3,8 +3,9 @@ import type { Job } from '../job';
 import { sqrt } from '../numbers/powers';
 import { ONE, checked, minus, over, plus, times, type Real } from '../numbers/real';
 import { correlation, covariance, fittedLine, mean, median, reduced, type Basis } from '../numbers/statistics';
-import { add, compare, magnitudeIn, multiply, subtract } from '../units/arithmetic';
-import { unitOfQuantity, withMagnitude } from '../units/quantity';
+import { add, compare, magnitudeIn, multiply } from '../units/arithmetic';
+import { quantityOf, unitOfQuantity, withMagnitude } from '../units/quantity';
+import { differenceUnit } from '../units/sums';
 import type { Quantity } from '../value';
 import { defineTask, valueOf, type Command, type Reader } from './declare';
 import { listOf, quantity, real } from './readers';
@@ -43,7 +44,7 @@ function* spreadOf(values: readonly Quantity[], basis: Basis): Job<Real> {
 
 /** In the unit of a difference of two values, which for readings in °C is Δ°C. */
 const asDifference = ([first]: readonly Quantity[], size: Real): Quantity =>
-  withMagnitude(subtract(first, first), size);
+  quantityOf(size, differenceUnit(unitOfQuantity(first)));
 
 function* deviationOf(values: readonly Quantity[], basis: Basis): Job<Quantity> {
   return asDifference(values, sqrt(yield* spreadOf(values, basis)));

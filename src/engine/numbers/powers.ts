@@ -30,6 +30,14 @@ export function raise(base: Real, exponent: Real): Real {
   return base.isNegative() && isOdd(power) ? size.negated() : size;
 }
 
+/** Small whole powers are several times quicker by multiplication. */
+export function raiseDouble(base: number, power: number): number {
+  if (!(power >= 1 && power <= 6 && Number.isInteger(power))) return base ** power;
+  let result = base;
+  for (let left = power; left > 1; left--) result *= base;
+  return result;
+}
+
 export function nthRoot(x: Real, index: Real): Real {
   const n = snapped(index);
   if (n.isZero()) fail('divisionByZero');

@@ -1,5 +1,6 @@
 import { fail } from '../errors';
 import type { Job } from '../job';
+import { sorted } from '../sorted';
 import { sqrt } from './powers';
 import { ZERO, checked, negated, uncheckedMinus, type Real } from './real';
 
@@ -27,7 +28,7 @@ export function* mean(values: readonly Real[]): Job<Real> {
 }
 
 export function* median(values: readonly Real[]): Job<Real> {
-  const ascending = [...values].sort((x, y) => x.comparedTo(y));
+  const ascending = yield* sorted(values, (x, y) => x.comparedTo(y));
   return yield* mean(ascending.slice((values.length - 1) >> 1, (values.length >> 1) + 1));
 }
 

@@ -1,9 +1,13 @@
+import type { FunctionCommand } from '../commands/declare';
 import { findCommand } from '../commands/table';
 import type { Expr } from '../expr';
 import type { AngleMode } from '../settings';
 import type { Value } from '../value';
 
-type DoubleFunction = (x: number) => number;
+/** Works on all the places at once, which spares a call for each node at each place. Its result is a new array. */
+type Compiled = (xs: readonly number[]) => number[];
+
+type Double = NonNullable<FunctionCommand['double']>;
 
 interface Scope {
   readonly variable?: string;
@@ -14,33 +18,50 @@ interface Scope {
 /** A larger expression is left to the interpreter, which can pause in the middle of it. */
 const MOST_NODES = 500;
 
-/** An expression as a function of doubles, or nothing where some part of it has no such form. */
-export function compile(whole: Expr, { variable, angle, recall }: Scope): DoubleFunction | undefined {
-  let nodesLeft = MOST_NODES;
+/** A number stands for a part that is the same at every place. */
+type Part = Compiled | number;
 
-  function compileCall(name: string, written: readonly Expr[]): DoubleFunction | undefined {
+const valuesOf = (part: Part, xs: readonly number[]): number[] =>
+  typeof part === 'number' ? xs.slice().fill(part) : part(xs);
+
+function applied(double: Double, parts: readonly Part[], angle: AngleMode): Part {
+  if (parts.every((part) => typeof part === 'number')) return double(...parts, angle);
+  return (xs) => {
+    const columns = parts.map((part) => valuesOf(part, xs));
+    if (columns.length > 2) return xs.map((_, place) => double(...columns.map((column) => column[place]), angle));
+    const [first, second] = columns;
+    for (let place = xs.length - 1; place >= 0; place--) {
+      first[place] = second ? double(first[place], second[place], angle) : double(first[place], angle);
+    }
+    return first;
+  };
+}
+
+/** An expression as a function of doubles, or nothing where some part of it has no such form. */
+export function compile(whole: Expr, { variable, angle, recall }: Scope): Compiled | undefined {
+  let nodesLeft = MOST_NODES;
+  const constant = (value: number): Part | undefined => (Number.isFinite(value) ? value : undefined);
+
+  function compileCall(name: string, written: readonly Expr[]): Part | undefined {
     const command = findCommand(name);
     if (command?.shape !== 'function' || !command.double) return undefined;
     const { double, inAlgebraic, takes } = command;
-    const args = (inAlgebraic?.reversed ? written.toReversed() : written).map(compilePart);
-    if (!args.every((arg) => arg !== undefined)) return undefined;
-    const [first] = args;
-    if (takes.length === 1) return (x) => double(first(x), angle);
+    const parts = (inAlgebraic?.reversed ? written.toReversed() : written).map(compilePart);
+    if (!parts.every((part) => part !== undefined)) return undefined;
     // A sum or a product may have any number of operands.
-    if (takes.length === 2) return args.reduce((left, right) => (x) => double(left(x), right(x), angle));
-    return takes.length === 0 ? constant(double(angle)) : (x) => double(...args.map((arg) => arg(x)), angle);
+    if (takes.length === 2) return parts.reduce((left, right) => applied(double, [left, right], angle));
+    return applied(double, parts, angle);
   }
 
-  function compilePart(expr: Expr): DoubleFunction | undefined {
+  function compilePart(expr: Expr): Part | undefined {
     if (nodesLeft-- <= 0 || expr.type === 'quantity') return undefined;
     if (expr.type === 'number') return constant(Number(expr.text));
     if (expr.type === 'call') return compileCall(expr.name, expr.args);
-    if (expr.name === variable) return (x) => x;
+    if (expr.name === variable) return (xs) => xs.slice();
     const stored = recall(expr.name);
     return stored?.kind === 'real' ? constant(stored.magnitude.toNumber()) : compileCall(expr.name, []);
   }
 
-  return compilePart(whole);
+  const part = compilePart(whole);
+  return part === undefined ? undefined : (xs) => valuesOf(part, xs);
 }
-
-const constant = (value: number): DoubleFunction | undefined => (Number.isFinite(value) ? () => value : undefined);

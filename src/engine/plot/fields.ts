@@ -1,11 +1,13 @@
+import { findCommand } from '../commands/table';
 import { fail } from '../errors';
 import { realOf, type Real } from '../numbers/real';
 import { algebraicValue } from '../rpl/objects';
 import { parseObject } from '../rpl/parse';
 import { parseExpr } from '../rpl/parseAlgebraic';
 import { exprSource, sourceOf } from '../rpl/source';
+import { findVariable } from '../rpl/variables';
 import type { AngleMode } from '../settings';
-import type { Range } from '../state';
+import type { Range, Variable } from '../state';
 import type { Value } from '../value';
 import { compile } from './compile';
 import { plottable } from './equation';
@@ -16,8 +18,13 @@ import { rangeOf } from './range';
 export const equationText = (equation: Value): string =>
   equation.kind === 'algebraic' ? exprSource(equation.expr) : sourceOf(equation);
 
-export const readEquation = (text: string): Value =>
-  plottable(/^\s*(['‘’{«]|<<)/.test(text) ? parseObject(text) : algebraicValue(parseExpr(text)));
+/** `sin(x)` is `SIN(x)` here, unless the person has a variable called `sin`. */
+export function readEquation(text: string, variables: readonly Variable[] = []): Value {
+  if (/^\s*(['‘’{«]|<<)/.test(text)) return plottable(parseObject(text));
+  const asCommand = (name: string): string =>
+    findCommand(name.toUpperCase()) && !findVariable(variables, name) ? name.toUpperCase() : name;
+  return algebraicValue(parseExpr(text.replace(/(?<![\p{L}\d])\p{L}[\p{L}\d]*(?= ?\()/gu, asCommand)));
+}
 
 /** Each end is a number, or a sum such as `-2*π`. */
 export function readRange(from: string, to: string, angle: AngleMode): Range {
@@ -25,7 +32,7 @@ export function readRange(from: string, to: string, angle: AngleMode): Range {
     if (text.trim() === '') fail('badArgumentValue', { code: 'rangeIncomplete' });
     // A comma before exactly three digits could be either mark, and is left for the parser to refuse.
     const expr = parseExpr(text.trim().replace(/^(\W?\d+),(\d{1,2}|\d{4,})$/, '$1.$2'));
-    const end = compile(expr, { angle, recall: () => undefined })?.(0) ?? NaN;
+    const end = compile(expr, { angle, recall: () => undefined })?.([0])[0] ?? NaN;
     return Number.isFinite(end) ? realOf(end) : fail('badArgumentValue', { code: 'rangeNeedsNumbers' });
   }
   return rangeOf(readEnd(from), readEnd(to));

@@ -1,5 +1,5 @@
 import { CalcError, problemOf, type ErrorKind } from '../errors';
-import { realOf } from '../numbers/real';
+import { ZERO, realOf } from '../numbers/real';
 import type { Given, Machine, Task } from '../rpl/machine';
 import { namedInputs } from '../rpl/program';
 import type { Range } from '../state';
@@ -35,7 +35,7 @@ function interpreted(curve: Value, variable: string, machine: Machine, heightOf:
         hasWorked = true;
       } catch (error) {
         const problem = problemOf(error);
-        if (FAULTS.includes(problem.kind)) fault ??= new CalcError(problem);
+        if (FAULTS.includes(problem.kind) || problem.hint?.code === 'oneResult') fault ??= new CalcError(problem);
         ys.push(NaN);
       }
       yield;
@@ -55,9 +55,11 @@ export function samplerOf(
   const scope = { variable, angle: machine.settings.angle, recall: (name: string) => machine.recall(name) };
   const compiled = curve.kind === 'algebraic' && compile(curve.expr, scope);
   if (!compiled) return interpreted(curve, variable, machine, heightOf);
+  // Its heights are plain numbers, which can't share an axis with another curve's unit.
+  heightOf(realValue(ZERO));
   return function* (xs) {
     yield;
-    return xs.map(compiled);
+    return compiled(xs);
   };
 }
 

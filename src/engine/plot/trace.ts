@@ -23,6 +23,8 @@ type Bend = Readonly<Record<'left' | 'middle' | 'right', Link>>;
 
 /** A bend of less than this share of the y range can't be seen. */
 const TOLERANCE = 1 / 1000;
+/** Nor can one of less than this share of the rise across it, since the points are only a pixel or two apart. */
+const STEEP_TOLERANCE = 0.1;
 /** A bend that is still there after so many halvings is a jump or a pole. */
 const HALVINGS = 30;
 /** With more bends than this, only the steeper half of each is followed, so that their number stops growing. */
@@ -30,8 +32,8 @@ const MOST_BENDS = 400;
 
 /** True where only some of the three are undefined, so that the edge of a gap is found too. */
 function isBend(left: number, middle: number, right: number, tolerance: number): boolean {
-  const sag = middle - (left + right) / 2;
-  if (sag <= tolerance && sag >= -tolerance) return false;
+  const sag = Math.abs(middle - (left + right) / 2);
+  if (sag <= tolerance || sag <= STEEP_TOLERANCE * Math.abs(right - left)) return false;
   return !(Number.isNaN(left) && Number.isNaN(middle) && Number.isNaN(right));
 }
 
