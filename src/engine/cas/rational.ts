@@ -86,7 +86,7 @@ export const floor = ({ numerator, denominator }: Rational): bigint =>
 
 /** The greatest fraction of which both are whole multiples. */
 export const commonMeasure = (x: Rational, y: Rational): Rational =>
-  bounded(gcd(x.numerator, y.numerator), lcm(x.denominator, y.denominator));
+  bounded(gcd(x.numerator, y.numerator), y.denominator === 1n ? x.denominator : lcm(x.denominator, y.denominator));
 
 export function toNumber({ numerator, denominator }: Rational): number {
   const top = Number(numerator);

@@ -1,7 +1,18 @@
 import { failPastLimit } from '../../errors';
 import { LIMITS } from '../../limits';
 import * as Q from '../rational';
-import { atomDependsOn, factorOf, isCallTo, termOf, Total, type Atom, type Factor, type Sum, type Term } from './sum';
+import {
+  atomDependsOn,
+  factorOf,
+  isCallTo,
+  scale,
+  termOf,
+  Total,
+  type Atom,
+  type Factor,
+  type Sum,
+  type Term,
+} from './sum';
 import { divideTerms, keeping } from './term';
 
 /** Each atom to the lowest power that it has in any term, a missing one counting as the power 0. */
@@ -27,6 +38,7 @@ export function commonFactors(sum: Sum): Factor[] {
 
 /** Divides each term, and opens no bracket. */
 export function dividedBy(sum: Sum, divisor: Term): Sum {
+  if (divisor.key === '') return scale(sum, Q.invert(divisor.coefficient));
   const total = new Total();
   for (const term of sum) total.add(divideTerms(term, divisor));
   return total.toSum();

@@ -22,6 +22,7 @@ export function styleOf(expr: Expr): NumberStyle {
 /** The text of `whole / 10^places`. */
 function shiftedText(whole: bigint, places: number): string {
   const text = `${whole}`;
+  if (places === 0 && text.length <= MOST_ZEROS_AFTER) return text;
   let end = text.length;
   while (end > 1 && text[end - 1] === '0') end--;
   const digits = text.slice(0, end);

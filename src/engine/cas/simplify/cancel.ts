@@ -1,90 +1,35 @@
 import type { Job } from '../../job';
-import { leadsWithMinus } from '../form/order';
-import {
-  addAll,
-  atomsOf,
-  bracketAtom,
-  contentOf,
-  factorOf,
-  isCallTo,
-  scale,
-  termOf,
-  type Factor,
-  type Sum,
-  type Term,
-} from '../form/sum';
-import { asTerm, fromTerm, multiplyTerms, termPower } from '../form/term';
+import { addAll, bracketAtom, isCallTo, type Sum, type Term } from '../form/sum';
+import { asTerm, fromTerm, multiplyTerms } from '../form/term';
 import * as Q from '../rational';
-import { commonDivisor } from './commonDivisor';
-import { quotientOf, type Nested } from './nested';
-import { fromNested, ringOf, toNested, type Ring } from './ring';
+import { inStandardBracket, rewriteBrackets, standardProduct, wholeBrackets, type Bracket } from './brackets';
+import { exactQuotient, mayShareDivisor, sharedDivisor } from './divisors';
 
-/** A number times a bracket that starts with a plus and has whole coefficients with no common factor. */
-export function inStandardBracket(sum: Sum): Term {
-  if (sum.length === 1) return sum[0];
-  const content = leadsWithMinus(sum) ? Q.negate(contentOf(sum)) : contentOf(sum);
-  return termOf(content, [factorOf(bracketAtom(scale(sum, Q.invert(content))))]);
+/** The brackets above and below the line that may have a factor in common. */
+function likelyPairs(term: Term): [Bracket, Bracket][] {
+  const brackets = wholeBrackets(term);
+  const pairs: [Bracket, Bracket][] = [];
+  for (let i = 1; i < brackets.length; i++) {
+    for (let j = 0; j < i; j++) {
+      const areOpposed = Q.isNegative(brackets[i].factor.exponent) !== Q.isNegative(brackets[j].factor.exponent);
+      if (areOpposed && mayShareDivisor(brackets[i].sum, brackets[j].sum)) pairs.push([brackets[i], brackets[j]]);
+    }
+  }
+  return pairs;
 }
 
-export interface Bracket {
-  readonly factor: Factor;
-  readonly sum: Sum;
-}
-
-export const wholeBrackets = ({ factors }: Term): Bracket[] =>
-  factors.flatMap((factor) =>
-    factor.atom.type === 'bracket' && Q.isWhole(factor.exponent) ? { factor, sum: factor.atom.sum } : [],
-  );
-
-/** The term with each of these brackets written as a product of the same value. */
-export const rewriteBrackets = (term: Term, products: readonly (readonly [Bracket, Term])[]): Term =>
-  products.reduce(
-    (result, [{ factor }, product]) => multiplyTerms(result, termPower(product, factor.exponent.numerator)),
-    termOf(
-      term.coefficient,
-      term.factors.filter((own) => !products.some(([{ factor }]) => factor === own)),
-    ),
-  );
-
-const primitiveNested = (sum: Sum, ring: Ring): Nested => toNested(scale(sum, Q.invert(contentOf(sum))), ring);
-
-function sharedRing(a: Sum, b: Sum): Ring | undefined {
-  const keys = new Set(atomsOf(a).map(({ key }) => key));
-  return atomsOf(b).some(({ key }) => keys.has(key)) ? ringOf([a, b]) : undefined;
-}
-
-function exactQuotient(dividend: Sum, divisor: Sum): Sum | undefined {
-  const ring = sharedRing(dividend, divisor);
-  const quotient = ring && quotientOf(primitiveNested(dividend, ring), primitiveNested(divisor, ring));
-  return quotient ? scale(fromNested(quotient, ring), Q.divide(contentOf(dividend), contentOf(divisor))) : undefined;
-}
-
-/** A sum of several terms that divides both. */
-export function* sharedDivisor(a: Sum, b: Sum): Job<Sum | undefined> {
-  const ring = sharedRing(a, b);
-  const divisor = ring && fromNested(yield* commonDivisor(primitiveNested(a, ring), primitiveNested(b, ring)), ring);
-  return divisor && divisor.length > 1 ? divisor : undefined;
-}
-
-/** A sum as its divisor, if that is one, and the rest of it. */
-export function splitBy(sum: Sum, divisor: Sum): Sum[] {
-  const rest = exactQuotient(sum, divisor);
-  return rest ? [divisor, rest] : [sum];
-}
-
-export const standardProduct = (sums: readonly Sum[]): Term => sums.map(inStandardBracket).reduce(multiplyTerms);
+export const mayCancel = (term: Term): boolean => likelyPairs(term).length > 0;
 
 function* cancelOnce(term: Term): Job<Term | undefined> {
-  const brackets = wholeBrackets(term);
-  for (const below of brackets.filter(({ factor }) => Q.isNegative(factor.exponent))) {
-    for (const above of brackets.filter(({ factor }) => !Q.isNegative(factor.exponent))) {
-      const divisor = yield* sharedDivisor(above.sum, below.sum);
-      if (!divisor) continue;
-      return rewriteBrackets(
-        term,
-        [above, below].map((side) => [side, standardProduct(splitBy(side.sum, divisor))]),
-      );
-    }
+  for (const pair of likelyPairs(term)) {
+    const divisor = yield* sharedDivisor(pair[0].sum, pair[1].sum);
+    if (!divisor) continue;
+    const rests = pair.map(({ sum }) => exactQuotient(sum, divisor));
+    if (!rests.every((rest) => rest !== undefined)) continue;
+    return rewriteBrackets(
+      term,
+      pair.map((side, i) => [side, standardProduct([divisor, rests[i]])]),
+    );
   }
   return undefined;
 }

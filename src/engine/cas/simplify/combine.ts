@@ -1,27 +1,50 @@
 import { fail } from '../../errors';
 import type { Job } from '../../job';
 import { LIMITS } from '../../limits';
-import { expand } from '../form/expand';
+import { expand, isExpanded } from '../form/expand';
 import { commonFactors, dividedBy, splitAtLine } from '../form/fraction';
 import { addAll, isZero, ONE, ZERO, type Sum, type Term } from '../form/sum';
 import { multiplyTerms, normalTerm } from '../form/term';
 import * as Q from '../rational';
-import { cancel, inStandardBracket, rewriteBrackets, wholeBrackets, type Bracket } from './cancel';
+import { inStandardBracket, isPlain, rewriteBrackets, signedContent, wholeBrackets, type Bracket } from './brackets';
+import { cancel } from './cancel';
 import { byPythagoras } from './identities';
 
 /** Terms with keys this long take long enough to be worth a pause. */
 const BULKY_KEY = 100;
 
-function* combineBrackets(term: Term, room: number): Job<Sum> {
-  const brackets = wholeBrackets(term);
-  if (brackets.length === 0) return [term];
+/** With a constant term, nothing but a number can be taken out of it. */
+const isPlainWithConstant = (sum: Sum): boolean => sum.some(({ key }) => key === '') && isPlain(sum);
+
+const isCombined = (sum: Sum): boolean => isPlainWithConstant(sum) && Q.isOne(signedContent(sum));
+
+function* combineBrackets(term: Term, brackets: readonly Bracket[], room: number): Job<Sum> {
   const products: [Bracket, Term][] = [];
   for (const bracket of brackets) {
     const [product] = yield* combine(bracket.sum, room);
     if (product) products.push([bracket, product]);
     else if (Q.isNegative(bracket.factor.exponent)) fail('divisionByZero');
   }
-  return products.length < brackets.length ? ZERO : [yield* cancel(rewriteBrackets(term, products))];
+  return products.length < brackets.length ? ZERO : [rewriteBrackets(term, products)];
+}
+
+function* overOneLine(sum: Sum, room: number): Job<Term | undefined> {
+  const products: Sum[] = [];
+  for (const term of sum) {
+    const brackets = wholeBrackets(term).filter((bracket) => !isCombined(bracket.sum));
+    products.push(brackets.length > 0 ? yield* combineBrackets(term, brackets, room) : [term]);
+  }
+  const terms = addAll(products);
+  if (terms.length < 2) return terms[0];
+  if (terms.some((term) => term.key.length > BULKY_KEY)) yield;
+  const common = normalTerm(Q.ONE, commonFactors(terms));
+  const rest = dividedBy(terms, common);
+  const expanded = isExpanded(rest) ? rest : yield* expand(rest, room);
+  const opened = isPlain(expanded) ? expanded : yield* byPythagoras(expanded, room);
+  if (isZero(opened)) return undefined;
+  const inner =
+    opened === rest || isPlainWithConstant(opened) ? inStandardBracket(opened) : yield* overOneLine(opened, room);
+  return inner && multiplyTerms(common, inner);
 }
 
 /**
@@ -29,16 +52,9 @@ function* combineBrackets(term: Term, room: number): Job<Sum> {
  * outside the brackets. It is refused if it needs more room, in characters, than it is given.
  */
 export function* combine(sum: Sum, room: number = LIMITS.textLength): Job<Sum> {
-  const products: Sum[] = [];
-  for (const term of sum) products.push(yield* combineBrackets(term, room));
-  const terms = addAll(products);
-  if (terms.length < 2) return terms;
-  if (terms.some((term) => term.key.length > BULKY_KEY)) yield;
-  const common = normalTerm(Q.ONE, commonFactors(terms));
-  const rest = dividedBy(terms, common);
-  const opened = yield* byPythagoras(yield* expand(rest, room), room);
-  const [inner] = opened === rest && !isZero(rest) ? [inStandardBracket(rest)] : yield* combine(opened, room);
-  return inner ? [yield* cancel(multiplyTerms(common, inner))] : ZERO;
+  if (isPlainWithConstant(sum)) return [inStandardBracket(sum)];
+  const term = yield* overOneLine(sum, room);
+  return term ? [yield* cancel(term)] : ZERO;
 }
 
 /** In lowest terms, and both multiplied out. */

@@ -7,7 +7,7 @@ import { changeParts } from '../form/replace';
 import { addAll, contentOf, scale, withCoefficient, type Sum, type Term } from '../form/sum';
 import { keeping } from '../form/term';
 import * as Q from '../rational';
-import { wholeBrackets } from './cancel';
+import { wholeBrackets } from './brackets';
 
 /** A denominator of several terms is multiplied out, and stands once under all the terms that it divides. */
 function* overSharedDenominators(sum: Sum): Job<Sum> {

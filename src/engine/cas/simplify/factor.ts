@@ -4,15 +4,10 @@ import { withCoefficient, type Sum, type Term } from '../form/sum';
 import { factorPolynomial } from '../polynomial/factor';
 import { product, type Polynomial } from '../polynomial/polynomial';
 import * as Q from '../rational';
-import {
-  joinBases,
-  rewriteBrackets,
-  sharedDivisor,
-  splitBy,
-  standardProduct,
-  wholeBrackets,
-  type Bracket,
-} from './cancel';
+import { rewriteBrackets, standardProduct, wholeBrackets, type Bracket } from './brackets';
+import { joinBases } from './cancel';
+import { sharedDivisor, splitBy } from './divisors';
+import { hasLoneVariable, hasUnsplittableValue } from './irreducible';
 import { packing } from './packing';
 import { degreeIn, ringOf, type Ring } from './ring';
 
@@ -53,6 +48,7 @@ function* packedDivisor(sum: Sum, ring: Ring, reach: number): Job<Sum | undefine
 
 /** The factors of a sum with whole coefficients, each as often as it divides. */
 function* factorsOf(sum: Sum, reach: number): Job<Sum[]> {
+  if (hasLoneVariable(sum)) return [sum];
   const ring = ringOf([sum]);
   if (!ring || !sum.every(({ coefficient }) => Q.isWhole(coefficient))) return [sum];
   const { degree, pack, unpack } = packing(sum, ring);
@@ -63,7 +59,9 @@ function* factorsOf(sum: Sum, reach: number): Job<Sum[]> {
     const [first, second] = splitBy(sum, divisor);
     return (yield* factorsOf(first, reach)).concat(yield* factorsOf(second, reach));
   }
-  const { content, factors } = yield* factorPolynomial(pack());
+  const packed = pack();
+  if (hasUnsplittableValue(packed)) return [sum];
+  const { content, factors } = yield* factorPolynomial(packed);
   const repeated = factors.flatMap(({ polynomial, multiplicity }) => Array<Sum>(multiplicity).fill(unpack(polynomial)));
   return [unpack([content]), ...repeated];
 }
@@ -72,9 +70,13 @@ function* factorsOf(sum: Sum, reach: number): Job<Sum[]> {
  * Factors the brackets of a term that `combine` gave. `reach` is the highest degree, of a polynomial or of its stand-in,
  * that is factored completely. Past it, only factors that are repeated or that lack a variable are found.
  */
-export function* factorBrackets(term: Term, reach: number = LIMITS.degree): Job<Term> {
+export function* factorBrackets(
+  term: Term,
+  reach: number = LIMITS.degree,
+  brackets: readonly Bracket[] = wholeBrackets(term),
+): Job<Term> {
   const products: [Bracket, Term][] = [];
-  for (const bracket of wholeBrackets(term)) {
+  for (const bracket of brackets) {
     const factors = yield* factorsOf(bracket.sum, reach);
     if (factors.filter((sum) => sum.length > 1).length > 1) products.push([bracket, standardProduct(factors)]);
   }

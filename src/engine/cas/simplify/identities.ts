@@ -7,7 +7,6 @@ import {
   addAll,
   atomsOf,
   callAtom,
-  containsAtom,
   factorOf,
   fromAtom,
   ONE,
@@ -59,7 +58,11 @@ export function* byPythagoras(sum: Sum, room: number): Job<Sum> {
 }
 
 export const hasTangent = (sum: Sum): boolean =>
-  containsAtom(sum, (atom) => atom.type === 'call' && RATIOS.has(atom.name));
+  sum.some(({ factors }) =>
+    factors.some(({ atom }) =>
+      atom.type === 'bracket' ? hasTangent(atom.sum) : atom.type === 'call' && RATIOS.has(atom.name),
+    ),
+  );
 
 export const withoutTangents = (sum: Sum): Sum =>
   replaceAtoms(sum, (atom: Atom) => {

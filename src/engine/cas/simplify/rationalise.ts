@@ -2,7 +2,7 @@ import { divide, invert, multiply, product, wholePower } from '../form/product';
 import { addAll, atomsOf, isZero, ONE, withCoefficient, type Sum, type Term } from '../form/sum';
 import { keeping } from '../form/term';
 import * as Q from '../rational';
-import { wholeBrackets, type Bracket } from './cancel';
+import { wholeBrackets, type Bracket } from './brackets';
 
 const MOST_SURDS = 3;
 

@@ -28,7 +28,7 @@ export function ringOf(sums: readonly Sum[]): Ring | undefined {
 
 export function degreeIn({ factors }: Term, variable: Factor): number {
   const factor = factors.find(({ atom }) => atom.key === variable.atom.key);
-  return factor ? Number(Q.divide(factor.exponent, variable.exponent).numerator) : 0;
+  return factor ? Math.round(Q.toNumber(factor.exponent) * Number(variable.exponent.denominator)) : 0;
 }
 
 /** For a sum whose coefficients are whole. */

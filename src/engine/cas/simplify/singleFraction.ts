@@ -1,0 +1,68 @@
+import type { Job } from '../../job';
+import { expand } from '../form/expand';
+import { commonFactors, dividedBy } from '../form/fraction';
+import { hasMinus } from '../form/order';
+import { product } from '../form/product';
+import { isZero, negate, ONE, withCoefficient, type Sum, type Term } from '../form/sum';
+import { asTerm, multiplyTerms, normalTerm } from '../form/term';
+import * as Q from '../rational';
+import { inStandardBracket, rewriteBrackets, wholeBrackets, type Bracket } from './brackets';
+import { combine } from './combine';
+import { factorBrackets } from './factor';
+import { withTangents } from './identities';
+import { ifRoom, roomToExpand } from './room';
+import { sizeOf, smallest } from './size';
+
+/** Past this degree, a complete factoring takes long and is hardly ever shorter. */
+const FACTORING_REACH = 16;
+
+/** Turns a bracket about where that saves a minus: −(x−1)/y is (1−x)/y. */
+function withoutMinus(term: Term): Term {
+  if (!hasMinus(term)) return term;
+  const turnable = wholeBrackets(term).filter(
+    ({ factor, sum }) => Q.isOdd(factor.exponent) && sum.length === 2 && sum.some(hasMinus),
+  );
+  const bracket = turnable.find(({ factor }) => !Q.isNegative(factor.exponent)) ?? turnable[0];
+  return bracket ? rewriteBrackets(term, [[bracket, withCoefficient(asTerm(negate(bracket.sum)), Q.MINUS_ONE)]]) : term;
+}
+
+/** With the common factors outside, and every bracket inside left closed. */
+export function withCommonFactorsOut(sum: Sum): Sum {
+  const common = normalTerm(Q.ONE, commonFactors(sum));
+  const rest = dividedBy(sum, common);
+  return isZero(rest) ? rest : [withoutMinus(multiplyTerms(common, inStandardBracket(rest)))];
+}
+
+/** Multiplies together the brackets that have the same power: (x−1)²·(x+1)² is (x²−1)². */
+function* withLikePowersJoined(term: Term, brackets: readonly Bracket[]): Job<Term> {
+  const products: [Bracket, Term][] = [];
+  for (const bracket of brackets) {
+    const like = brackets.filter(({ factor }) => Q.equals(factor.exponent, bracket.factor.exponent));
+    if (like.length < 2) continue;
+    products.push([
+      bracket,
+      asTerm(
+        bracket === like[0] ? yield* expand(product(like.map(({ sum }) => sum)), roomToExpand(sizeOf([term]))) : ONE,
+      ),
+    ]);
+  }
+  return rewriteBrackets(term, products);
+}
+
+/** With the brackets on one side of the line factored or joined, if that is shorter. */
+function* withShortestSide(term: Term, isBelow: boolean): Job<Term> {
+  const bracketsOf = (form: Term): Bracket[] =>
+    wholeBrackets(form).filter(({ factor }) => Q.isNegative(factor.exponent) === isBelow);
+  const brackets = bracketsOf(term);
+  // No product is shorter than two terms are.
+  const long = brackets.filter(({ sum }) => sum.length > 2);
+  const factored = long.length > 0 ? yield* factorBrackets(term, FACTORING_REACH, long) : term;
+  if (factored === term && brackets.length < 2) return term;
+  const forms = new Set([term, factored, ...(yield* ifRoom(withLikePowersJoined(factored, bracketsOf(factored))))]);
+  return smallest([...forms].map((form) => [form]))[0];
+}
+
+export function* singleFraction(sum: Sum, room: number): Job<Sum> {
+  const [term] = yield* combine(sum, room);
+  return term ? [withoutMinus(withTangents(yield* withShortestSide(yield* withShortestSide(term, false), true)))] : [];
+}
