@@ -4,7 +4,7 @@ import { gathered, type Factor } from './factors';
 import { compoundUnit, type Unit } from './unit';
 
 /** One unit for each of the seven dimensions, in their order. */
-export type BaseSymbols = readonly string[];
+type BaseSymbols = readonly string[];
 
 const CUSTOMARY_BASE: BaseSymbols = ['ft', 'lb', 's', 'A', '°F', 'mol', 'cd'];
 

@@ -26,7 +26,7 @@ export interface UnitColumn {
 }
 
 /** The sources of each column's units, as the person has arranged them, by `dimensionKey`. */
-export type UnitOrders = Readonly<Record<string, readonly string[] | undefined>>;
+type UnitOrders = Readonly<Record<string, readonly string[] | undefined>>;
 
 const NAMED_COLUMNS = COLUMN_DIMENSIONS.map(({ id, units }) => ({
   id,

@@ -1,4 +1,4 @@
-import { formatReal, realSource } from '../numbers/format';
+import { formatReal } from '../numbers/format';
 import type { NumberFormat } from '../settings';
 import { tapeText } from '../tape/marks';
 import { exactTapeParts } from '../tape/readout';
@@ -12,7 +12,3 @@ export function formatQuantity(quantity: Quantity, format: NumberFormat): string
   if (parts) return tapeText(parts);
   return `${formatReal(quantity.magnitude, format)}${label === '°' ? '' : ' '}${label}`;
 }
-
-/** RPL text that reads back as the same quantity: `9.80665_m/s^2`. */
-export const quantitySource = (quantity: Quantity): string =>
-  realSource(quantity.magnitude) + (quantity.kind === 'unit' ? `_${quantity.unit.source}` : '');

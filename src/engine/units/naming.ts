@@ -23,8 +23,9 @@ const BY_THE_HOUR = unitsIn('Wh Ah');
 const METRIC_RESULTS = unitsIn('m m^2 m^3 kg m/s m/s^2 m^3/s kg/s kg/m^3');
 const CUSTOMARY_RESULTS = unitsIn('ft ft^2 ft^3 lb ft/s ft/s^2 ft^3/s lb/s lb/ft^3 lbf psi lbf*ft hp');
 
-const includes = (factors: readonly Factor[], { named, power }: Factor): boolean =>
-  factors.some((factor) => factor.named === named && factor.power === power);
+const isMadeOf = ({ parts = [] }: NamedUnit, factors: readonly Factor[]): boolean =>
+  parts.length === factors.length &&
+  parts.every((part) => factors.some(({ named, power }) => named === part.named && power === part.power));
 
 const isLongTime = (factor: Factor): boolean => measures(TIME)(factor) && sizeOf(factor.named.scale).greaterThan(ONE);
 
@@ -35,13 +36,11 @@ function byTheHour(factors: readonly Factor[]): NamedUnit | undefined {
   const rates = factors.filter((factor) => !isLongDuration(factor));
   if (factors.length !== 2 || rates.length !== 1) return undefined;
   const named = findNamedUnit(`${rates[0].named.symbol}h`);
-  return named?.parts && includes(named.parts, rates[0]) ? named : undefined;
+  return named && isMadeOf(named, [rates[0], { named: namedUnit('h'), power: 1 }]) ? named : undefined;
 }
 
 export function shorthandFor(factors: readonly Factor[]): Factor[] | undefined {
-  const isMadeOfThese = ({ parts = [] }: NamedUnit): boolean =>
-    parts.length === factors.length && parts.every((part) => includes(factors, part));
-  const named = SHORTHANDS.find(isMadeOfThese) ?? byTheHour(factors);
+  const named = SHORTHANDS.find((shorthand) => isMadeOf(shorthand, factors)) ?? byTheHour(factors);
   return named && [{ named, power: 1 }];
 }
 
@@ -62,7 +61,6 @@ function isOwnPhrase(factors: readonly Factor[]): boolean {
 }
 
 function readsAsItIs(factors: readonly Factor[]): boolean {
-  if (angleOfFactors(factors) !== 0) return true;
   if (factors.length === 1) return factors[0].power === 1 || isSimple(factors[0]);
   if (!factors.every(isSimple)) return isOwnPhrase(factors);
   const dims = dimsOfFactors(factors);
@@ -73,11 +71,13 @@ function readsAsItIs(factors: readonly Factor[]): boolean {
 
 /** The name for what is left of a product once its like units are merged. */
 export function nameFor(factors: readonly Factor[]): Naming {
-  if (readsAsItIs(factors)) return { factors };
+  if (angleOfFactors(factors) !== 0) return { factors };
   const dims = dimsOfFactors(factors);
+  if (sameDims(dims, FORCE) && factors.some(measures(MASS))) return { factors: parseUnit('N').factors };
+  if (readsAsItIs(factors)) return { factors };
+
   const among = (units: readonly Unit[]): readonly Factor[] | undefined =>
     units.find((unit) => sameDims(unit.dims, dims))?.factors;
-  if (sameDims(dims, FORCE) && factors.some(measures(MASS))) return { factors: parseUnit('N').factors };
 
   const usual = among(isCustomary(factors) ? CUSTOMARY_RESULTS : METRIC_RESULTS);
   if (usual) return { factors: usual };

@@ -17,10 +17,9 @@ const clutter = (factors: readonly Factor[]): number =>
 /** Opens units such as psf and kWh into their parts, if that lets more of them cancel. */
 function simplified(written: readonly Factor[]): Factor[] {
   const whole = merged(written);
-  if (whole.length === 1) return whole;
   const inParts = merged(opened(gathered(written)));
   const hidesAngle = inParts.some(isAngleFactor) && !whole.some(isAngleFactor);
-  return hidesAngle || clutter(inParts) <= clutter(whole) ? inParts : whole;
+  return hidesAngle || (whole.length > 1 && clutter(inParts) <= clutter(whole)) ? inParts : whole;
 }
 
 /** An angle stays in °/s and N·m/rad. In rad/s × m it has done its work, and goes as a number of radians. */
@@ -68,6 +67,8 @@ function isTorque(factors: readonly Factor[]): boolean {
   return Math.abs(anglePower) === 1 && factors.some(measures(TIME)) && sameDims(dimsOfFactors(factors), ENERGY);
 }
 
+const torqueFor = (own: readonly Factor[]): Naming => parseUnit(isCustomary(own) ? 'lbf*ft' : 'N*m');
+
 /** The unit of a product or quotient. docs/units.md lists the rules, with examples. */
 export function productUnit(first: Unit, second: Unit, direction: Direction): Naming {
   const written = [...first.factors, ...raisedFactors(second.factors, direction)];
@@ -78,11 +79,14 @@ export function productUnit(first: Unit, second: Unit, direction: Direction): Na
 
   const simplest = simplified(written);
   const angleStays = keepsAngle(simplest, first, second);
-  if (!angleStays && isTorque(simplest)) return parseUnit(isCustomary(simplest) ? 'lbf*ft' : 'N*m');
+  if (!angleStays && isTorque(simplest)) return torqueFor(simplest);
 
   const left = angleStays ? simplest : simplest.filter((factor) => !isAngleFactor(factor));
   const own = shorthandFor(left) ?? asMoment(left, written);
   if (own) return { factors: own };
+  if (direction === 1 && [FORCE, LENGTH].every((dims) => sameDims(first.dims, dims) || sameDims(second.dims, dims))) {
+    return torqueFor(left);
+  }
   if (isShortTrip(left, written)) return { factors: ownBaseFactors(dimsOfFactors(left), left) };
   return nameFor(direction === -1 ? inLengthOfDivisor(left, second) : left);
 }

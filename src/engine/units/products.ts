@@ -10,7 +10,7 @@ import { isUnscaled, rescaleBy, scaledBy, type Scale } from './scale';
 import { compoundUnit, forEachPair, type Unit } from './unit';
 
 /** Gives the product or quotient of two bare magnitudes its unit. */
-export type Finish = (magnitude: Real) => Quantity;
+type Finish = (magnitude: Real) => Quantity;
 
 /** Each is a thousand times the one before. */
 const EVERYDAY_PREFIXES = ['p', 'n', 'µ', 'm', '', 'k', 'M', 'G'];
@@ -21,7 +21,7 @@ export function refuseReading(unit: Unit): void {
 }
 
 /** For a magnitude that is counted in `scale`. */
-export function finishIn(factors: readonly Factor[], scale: Scale): Finish {
+function finishIn(factors: readonly Factor[], scale: Scale): Finish {
   const unit = compoundUnit(factors);
   const rescale = rescaleBy(scaledBy(scale, unit.scale, -1));
   return (magnitude) => quantityOf(checked(rescale(magnitude)), unit);
@@ -50,7 +50,7 @@ function plan(first: Unit, second: Unit, direction: Direction): Finish {
   refuseReading(first);
   refuseReading(second);
   const { factors, takesPrefix } = productUnit(first, second, direction);
-  // The number follows from the sizes alone, so no choice of unit can make it wrong.
+  // The number follows from the sizes alone, so it is right in whichever unit of that dimension was chosen.
   const scale = scaledBy(first.scale, second.scale, direction);
   const choosesPrefix = takesPrefix && !(isUnprefixed(first) && isUnprefixed(second));
   return choosesPrefix ? finishWithPrefix(factors[0], scale) : finishIn(factors, scale);

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { BUILD_COMMANDS } from '../../../src/engine/commands/build';
 import { evaluate } from '../../../src/engine/evaluate';

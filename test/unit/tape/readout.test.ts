@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { DEFAULT_SETTINGS, DENOMINATORS } from '../../../src/engine/settings';
 import { tapeReadout } from '../../../src/engine/tape/readout';

@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { findNamedUnit, NAMED_UNITS, namedUnit } from '../../../src/engine/units/catalog';
 import { BASE_SYMBOLS } from '../../../src/engine/units/dims';

@@ -1,6 +1,7 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { Real } from '../../../src/engine/numbers/real';
+import { sourceOf } from '../../../src/engine/rpl/source';
 import { DEFAULT_SETTINGS } from '../../../src/engine/settings';
 import {
   compare,
@@ -14,15 +15,12 @@ import {
 } from '../../../src/engine/units/arithmetic';
 import { siBaseUnit } from '../../../src/engine/units/baseUnits';
 import { unitColumn } from '../../../src/engine/units/column';
-import { quantitySource } from '../../../src/engine/units/format';
 import { quantityOf } from '../../../src/engine/units/quantity';
 import { parseUnit } from '../../../src/engine/units/unit';
 import { anyUnit, quantity, SEEDED } from './support';
 
 const anyMagnitude = fc.integer({ min: 1, max: 1e9 }).map((whole) => new Real(whole).dividedBy(1e4));
-const anyQuantity = fc
-  .tuple(anyMagnitude, anyUnit)
-  .map(([magnitude, unit]) => quantitySource(quantityOf(magnitude, unit)));
+const anyQuantity = fc.tuple(anyMagnitude, anyUnit).map(([magnitude, unit]) => sourceOf(quantityOf(magnitude, unit)));
 const anyAmount = anyQuantity.filter((source) => !/_°[CF]$/.test(source));
 
 function expectSize(result, size) {
@@ -67,7 +65,7 @@ test('any quantity has nine different rows, and comes back from each as it was t
     expect(new Set(units).size).toBe(9);
     for (const unit of units) {
       const same = convert(x, unit);
-      expect(quantitySource(convert(same, x.unit))).toBe(source);
+      expect(sourceOf(convert(same, x.unit))).toBe(source);
       expect(compare(x, same)).toBe(0);
       if (!x.unit.offset) expect(subtract(x, same).magnitude.isZero()).toBe(true);
     }

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { attempt } from '../../../src/engine/errors';
 import { parseReal } from '../../../src/engine/numbers/real';
 import { NAMED_UNITS } from '../../../src/engine/units/catalog';
