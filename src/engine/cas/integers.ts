@@ -4,6 +4,11 @@ const LOG10_OF_2 = Math.log10(2);
 
 /** How many bits the magnitude takes. */
 export function bitLength(n: bigint): number {
+  const size = Math.abs(Number(n));
+  if (size < 2 ** 32) return 32 - Math.clz32(size);
+  // A double tells far sooner than the digits do, unless it is all but a power of two.
+  const bits = Math.log2(size);
+  if (Math.abs(bits - Math.round(bits)) > 1e-9) return Math.ceil(bits);
   const hex = abs(n).toString(16);
   return 4 * hex.length + 28 - Math.clz32(parseInt(hex[0], 16));
 }

@@ -28,8 +28,9 @@ export const LEVEL_SCALES: readonly Scale[] = LEVELS.map((level) => ({
   exponent: [],
 }));
 
+/** Series are worked at a precision at which a constant that cannot be told from 0 is 0. */
 export const single = (coefficient: Interval, scale: Scale = STEADY, varies: boolean = false): Series =>
-  I.isZero(coefficient) ? [] : [{ coefficient, scale, varies }];
+  (varies ? I.isZero(coefficient) : I.signOf(coefficient) === 0) ? [] : [{ coefficient, scale, varies }];
 
 /** Which of the two outgrows the other, or 0 if they are the same. */
 export function compareScales(a: Scale, b: Scale): number {
@@ -46,8 +47,7 @@ export function compareScales(a: Scale, b: Scale): number {
 /** 1 for a scale that grows, -1 for one that dies away. */
 export const trendOf = (scale: Scale): number => compareScales(scale, STEADY);
 
-/** Series are worked at a precision at which constants that cancel are equal. */
-function addConstants(a: Interval, b: Interval, bits: number): Interval {
+function addPowers(a: Interval, b: Interval, bits: number): Interval {
   const total = I.add(a, b, bits);
   return I.signOf(total) === 0 ? I.ZERO : total;
 }
@@ -59,7 +59,7 @@ export function gathered(terms: Series, bits: number): Series {
     const last = series.at(-1);
     if (last && compareScales(last.scale, term.scale) === 0) {
       const varies = last.varies || term.varies;
-      const coefficient = (varies ? I.add : addConstants)(last.coefficient, term.coefficient, bits);
+      const coefficient = I.add(last.coefficient, term.coefficient, bits);
       series.splice(-1, 1, ...single(coefficient, term.scale, varies));
     } else series.push(term);
   }
@@ -75,7 +75,7 @@ export const scalePower = ({ powers, exponent }: Scale, power: Interval, bits: n
 });
 
 const scaleProduct = (a: Scale, b: Scale, bits: number): Scale => ({
-  powers: a.powers.map((power, level) => addConstants(power, b.powers[level], bits)),
+  powers: a.powers.map((power, level) => addPowers(power, b.powers[level], bits)),
   exponent: gathered(a.exponent.concat(b.exponent), bits),
 });
 

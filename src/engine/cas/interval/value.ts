@@ -42,11 +42,16 @@ function gapBetween(values: readonly Interval[]): number {
 }
 
 function estimate(top: Formula, unknown: Formula, bits: number): Outcome {
+  let hasCancelled = false;
+  let extremeSize = 0;
+
   function resolved(value: Interval, detail: number, canCancel: boolean): Outcome {
+    if (I.signOf(value) !== 0) extremeSize = Math.max(extremeSize, Math.abs(I.sizeOf(value)));
     if (I.signOf(value) !== 0 || I.isZero(value)) return { value, detail };
     if (!canCancel) return Infinity;
-    if (bits >= bitsToTellZero(detail)) return { value: I.ZERO, detail };
-    return Math.min(8 * bits, bitsToTellZero(detail) + SPARE_BITS);
+    if (bits < bitsToTellZero(detail)) return Math.min(8 * bits, bitsToTellZero(detail) + SPARE_BITS);
+    hasCancelled = true;
+    return { value: I.ZERO, detail };
   }
 
   function raised({ base, exponent, ofPositiveBase }: Extract<Formula, { kind: 'raised' }>): Outcome {
@@ -69,7 +74,7 @@ function estimate(top: Formula, unknown: Formula, bits: number): Outcome {
       case 'constant':
         return resolved(formula.enclose(bits), formula.detail, false);
       case 'rational':
-        return { value: I.fromRational(formula.value, bits), detail: detailOf(formula) };
+        return resolved(I.fromRational(formula.value, bits), detailOf(formula), false);
       case 'raised':
         return raised(formula);
       case 'function': {
@@ -91,7 +96,12 @@ function estimate(top: Formula, unknown: Formula, bits: number): Outcome {
       }
     }
   });
-  return walk(top);
+  const outcome = walk(top);
+  // A part taken for 0 might yet be large enough to balance a minute one elsewhere, as in LN(x)=EXP(-700*x).
+  const restsOnCancelling = hasCancelled && (isEstimate(outcome) ? !I.isZero(outcome.value) : outcome === null);
+  return restsOnCancelling && bits < bitsToTellZero(0) + extremeSize
+    ? bitsToTellZero(SPARE_BITS) + extremeSize
+    : outcome;
 }
 
 /** The value at a point: `null` where it is undefined, exactly 0, or of one sign and right to `goodBits` bits. */

@@ -1,11 +1,10 @@
 import { attempt, fail } from '../../errors';
 import { compareReals, ONE, Real, ZERO } from '../../numbers/real';
 import type { Task } from '../../rpl/machine';
-import { rational, type Formula } from '../interval/formula';
-import { REAL_BITS, spanOf, toReal } from '../interval/real';
+import type { Formula } from '../interval/formula';
+import { fromReal, REAL_BITS, spanOf, toReal } from '../interval/real';
 import { jetOf } from '../interval/jet';
 import { signOf } from '../interval/value';
-import * as Q from '../rational';
 import { pinpoint } from '../solve/search/pinpoint';
 import { rootBetween, rootInDip, type Point, type Probe } from './closeIn';
 
@@ -15,9 +14,9 @@ export interface Target {
   readonly formula?: Formula;
 }
 
-const FIRST_STEP = 2 ** -10;
+const FIRST_STEP = 2 ** -16;
 const GROWTH = 1.2;
-const FINE_STEPS = 90;
+const FINE_STEPS = 110;
 const COARSE_STEPS = 50;
 const GRID_CELLS = 200;
 /** How far from a true root, relative to its size, rounding errors may have put the one that was found. */
@@ -28,7 +27,7 @@ const DOUBTS = ['1e-28', '1e-14', '1e-7', '1e-3'];
  * Intervals tell whether a root is really there, and give all its digits.
  */
 function sharpened(formula: Formula, x: Real): Real | undefined {
-  if (signOf(formula, rational(Q.parse(x.toString()))) === 0) return x;
+  if (signOf(formula, fromReal(x)) === 0) return x;
   for (const doubt of DOUBTS) {
     for (const radius of [x.times(doubt), new Real(doubt)]) {
       const box = spanOf([x.minus(radius), x.plus(radius)]);

@@ -1,27 +1,15 @@
-import { attempt, fail } from '../../errors';
+import { attempt } from '../../errors';
 import { ONE, Real, ZERO } from '../../numbers/real';
 import type { Task } from '../../rpl/machine';
 import type { Formula } from '../interval/formula';
-import * as I from '../interval/interval';
-import { jetOf } from '../interval/jet';
-import { spanOf } from '../interval/real';
+import { fromReal, toReal } from '../interval/real';
 import { gaussRule, interpolated, total } from './gaussRule';
+import { failToIntegrate, halvesOf, mayHideFeature, panelsBetween, xAt, type Panel } from './panel';
 
 export interface Integrand {
   /** Gives `null` where the value underflows. */
   readonly valueAt: (x: Real) => Task<Real | null>;
   readonly formula?: Formula;
-}
-
-/**
- * The x from `end + reach·from²` to `end + reach·to²`. The squares crowd the nodes toward an end of the range, and turn a
- * square root or its reciprocal there into a smooth function.
- */
-interface Panel {
-  readonly end: Real;
-  readonly reach: Real;
-  readonly from: Real;
-  readonly to: Real;
 }
 
 interface Estimate {
@@ -30,128 +18,96 @@ interface Estimate {
   /** The integral of the absolute value. */
   readonly mass: Real;
   readonly error: Real;
+  readonly underflows: boolean;
 }
 
-export const INTEGRAL_DIGITS = 22;
+export const INTEGRAL_DIGITS = 21;
 
-const TOLERANCE = new Real(`1e-${INTEGRAL_DIGITS}`);
+const TOLERANCE = new Real('1e-22');
+const ROOT_OF_TOLERANCE = new Real('1e-11');
 /** An integral that cancels to less than this share of its mass is 0, like any difference of reals. */
 const CANCELLED = new Real('1e-31');
-const NEGLIGIBLE_EXPONENT = -1000;
-const MOST_PANELS = 1500;
-const JET_ORDER = 6;
-/** In bits: the widest gap between nodes beside the panel, and the bump allowed in it beside the function. */
-const NODE_GAP = -4;
-const UNSEEN_BUMP = -12;
-const NARROWEST_AT_END = 2 ** -8;
-const NARROWEST_INSIDE = 2 ** -30;
+const DIED_AWAY_EXPONENT = -1000;
+const CLOSE_TO_END = 1e-3;
+const MOST_PANELS = 800;
 
-function failToIntegrate(): never {
-  fail('noResult', { code: 'integralUncertain' });
+/** A formula keeps all its digits where the calculator's own arithmetic would lose them, as `(1-COS(x))/x^2` does. */
+function* sampleAt({ valueAt, formula }: Integrand, x: Real): Task<Real | null> {
+  const outcome = formula && attempt(() => toReal(formula, fromReal(x)));
+  yield;
+  return outcome?.result ?? (yield* valueAt(x));
 }
 
-const xAt = ({ end, reach }: Panel, u: Real): Real => end.plus(reach.times(u).times(u));
-
-function halvesOf(panel: Panel): Panel[] {
-  const middle = panel.from.plus(panel.to).dividedBy(2);
-  if (xAt(panel, middle).eq(xAt(panel, panel.to))) failToIntegrate();
-  return [
-    { ...panel, to: middle },
-    { ...panel, from: middle },
-  ];
-}
-
-/** Whether a spike or a corner could lie between the nodes, where no sample would show it. */
-function mayHideFeature(formula: Formula, panel: Panel): boolean {
+/** The error is judged by how far the polynomial through the nodes misses the function, up to the panel's very ends. */
+function* estimateOver(panel: Panel, integrand: Integrand): Task<Estimate> {
+  const rule = gaussRule();
   const width = panel.to.minus(panel.from);
-  if (width.lt(NARROWEST_INSIDE)) return false;
-  const box = spanOf([xAt(panel, panel.from), xAt(panel, panel.to)]);
-  const jet = jetOf(formula, box, JET_ORDER, 64 + I.agreedBits(box));
-  if (!jet) return false;
-  if (jet.edge) return !panel.from.isZero() || width.gt(NARROWEST_AT_END);
-  const [value, highest] = [jet.coefficients[0], jet.coefficients[JET_ORDER]].map(I.sizeOf);
-  return !(highest + JET_ORDER * (I.sizeOf(box) - I.agreedBits(box) + NODE_GAP) <= value + UNSEEN_BUMP);
+  const nearStart = panel.from.isZero() ? Real.min(ROOT_OF_TOLERANCE.dividedBy(width), CLOSE_TO_END) : TOLERANCE;
+  const checks = [
+    { place: nearStart, weight: rule[0].place },
+    { place: new Real(0.4), weight: ONE },
+    { place: ONE.minus(TOLERANCE), weight: rule[0].place },
+  ];
+  const samples: (Real | null)[] = [];
+  for (const { place } of [...rule, ...checks]) {
+    const u = panel.from.plus(width.times(place));
+    samples.push((yield* sampleAt(integrand, xAt(panel, u)))?.times(u) ?? null);
+  }
+  // A drop to exactly 0 right beside an end is the mark of terms that cancelled in all their digits.
+  const noughts = samples.filter((sample) => sample?.isZero()).length;
+  if (!integrand.formula && panel.to.lt(CLOSE_TO_END) && noughts % samples.length > 0) failToIntegrate();
+
+  const values = samples.map((sample) => sample ?? ZERO);
+  const shares = rule.map(({ weight }, index) => values[index].times(weight));
+  const misses = checks.map(({ place, weight }, index) => {
+    const miss = interpolated(values, place).minus(values[rule.length + index]);
+    return miss.abs().times(weight);
+  });
+  // An underflow counts as 0 only where the values around it show that the whole function has died away.
+  const underflows = samples.includes(null);
+  const isDoubtful = underflows && values.some((value) => !value.isZero() && value.e > DIED_AWAY_EXPONENT);
+  const scale = panel.reach.abs().times(width).times(2);
+  return {
+    panel,
+    value: total(shares).times(scale),
+    mass: total(shares.map((share) => share.abs())).times(scale),
+    error: isDoubtful ? new Real(Infinity) : total(misses).times(scale),
+    underflows,
+  };
 }
 
-class Quadrature {
-  private readonly estimates: Estimate[] = [];
-  private panelCount = 0;
-  private hasUnderflow = false;
-
-  constructor(private readonly integrand: Integrand) {}
-
-  *over(panels: readonly Panel[]): Task<Real> {
-    for (const panel of panels) yield* this.add(panel);
-    for (;;) {
-      const [value, mass, error] = (['value', 'mass', 'error'] as const).map((part) =>
-        total(this.estimates.map((estimate) => estimate[part])),
-      );
-      if (mass.isZero() && this.hasUnderflow) failToIntegrate();
-      if (value.abs().plus(error).lte(mass.times(CANCELLED))) return ZERO;
-      if (error.lte(value.abs().times(TOLERANCE))) return value;
-      this.estimates.sort((a, b) => b.error.comparedTo(a.error));
-      const worst = this.estimates.filter((estimate) => estimate.error.times(16).gte(this.estimates[0].error));
-      for (const { panel } of this.estimates.splice(0, worst.length)) {
-        for (const half of halvesOf(panel)) yield* this.add(half);
-      }
-    }
-  }
-
-  private *add(panel: Panel): Task<void> {
-    if (++this.panelCount > MOST_PANELS) failToIntegrate();
-    yield;
-    const { formula } = this.integrand;
-    if (formula && attempt(() => mayHideFeature(formula, panel)).result) {
-      for (const half of halvesOf(panel)) yield* this.add(half);
-    } else this.estimates.push(yield* this.estimate(panel));
-  }
-
-  /** The error is judged by how far the polynomial through the nodes misses the function elsewhere, up to the very ends. */
-  private *estimate(panel: Panel): Task<Estimate> {
-    const rule = gaussRule();
-    const width = panel.to.minus(panel.from);
-    const nearStart = panel.from.isZero() ? Real.min(TOLERANCE.sqrt().dividedBy(width), '1e-4') : TOLERANCE;
-    const checks = [
-      { place: nearStart, weight: rule[0].place },
-      { place: new Real(0.4), weight: ONE },
-      { place: ONE.minus(TOLERANCE), weight: rule[0].place },
-    ];
-    const samples: (Real | null)[] = [];
-    for (const { place } of [...rule, ...checks]) {
-      const u = panel.from.plus(width.times(place));
-      samples.push((yield* this.integrand.valueAt(xAt(panel, u)))?.times(u) ?? null);
-    }
-    const values = samples.map((sample) => sample ?? ZERO);
-    const shares = rule.map(({ weight }, index) => values[index].times(weight));
-    const misses = checks.map(({ place, weight }, index) =>
-      interpolated(values, place)
-        .minus(values[rule.length + index])
-        .abs()
-        .times(weight),
-    );
-    // An underflow counts as 0 only where the values around it show that the whole function has died away.
-    const underflows = samples.includes(null);
-    const isDoubtful = underflows && values.some((value) => !value.isZero() && value.e > NEGLIGIBLE_EXPONENT);
-    this.hasUnderflow ||= underflows;
-    const scale = panel.reach.abs().times(width).times(2);
-    return {
-      panel,
-      value: total(shares).times(scale),
-      mass: total(shares.map((share) => share.abs())).times(scale),
-      error: isDoubtful ? new Real(Infinity) : total(misses).times(scale),
-    };
-  }
+function worstOf(estimates: readonly Estimate[]): Estimate[] {
+  const largest = Real.max(...estimates.map(({ error }) => error));
+  return estimates.filter(({ error }) => error.times(16).gte(largest));
 }
 
 /** The mean value between two different points, by adaptive Gauss–Legendre quadrature. */
 export function* meanValue(integrand: Integrand, from: Real, to: Real): Task<Real> {
-  const ends = from.times(to).lt(0) ? [from, ZERO, to] : [from, to];
-  const panels = ends.slice(1).flatMap((end, index) => {
-    const reach = end.minus(ends[index]).dividedBy(2);
-    return [
-      { end: ends[index], reach, from: ZERO, to: ONE },
-      { end, reach: reach.negated(), from: ZERO, to: ONE },
-    ];
-  });
-  return (yield* new Quadrature(integrand).over(panels)).dividedBy(to.minus(from).abs());
+  const { formula } = integrand;
+  const inspected = new Set<Panel>();
+  function mayHide(panel: Panel, negligible: Real): boolean {
+    if (!formula || inspected.has(panel)) return false;
+    inspected.add(panel);
+    return attempt(() => mayHideFeature(formula, panel, negligible)).result ?? false;
+  }
+
+  let estimates: Estimate[] = [];
+  for (let panels = panelsBetween(from, to), count = 0; (count += panels.length) <= MOST_PANELS;) {
+    for (const panel of panels) estimates.push(yield* estimateOver(panel, integrand));
+    const [value, mass, error] = (['value', 'mass', 'error'] as const).map((part) =>
+      total(estimates.map((estimate) => estimate[part])),
+    );
+    const cancels = value.abs().plus(error).lte(mass.times(CANCELLED));
+    const isSettled = cancels || error.lte(value.abs().times(TOLERANCE));
+    const doubted = isSettled
+      ? estimates.filter(({ panel }) => mayHide(panel, mass.times(TOLERANCE)))
+      : worstOf(estimates);
+    if (doubted.length === 0) {
+      if (mass.isZero() && estimates.some(({ underflows }) => underflows)) break;
+      return cancels ? ZERO : value.dividedBy(to.minus(from).abs());
+    }
+    estimates = estimates.filter((estimate) => !doubted.includes(estimate));
+    panels = doubted.flatMap(({ panel }) => halvesOf(panel));
+  }
+  failToIntegrate();
 }

@@ -2,8 +2,8 @@ import { attempt } from '../../errors';
 import type { Expr } from '../../expr';
 import type { Machine } from '../../rpl/machine';
 import type { Value } from '../../value';
-import { rational, type Formula } from '../interval/formula';
-import * as Q from '../rational';
+import type { Formula } from '../interval/formula';
+import { fromReal } from '../interval/real';
 import { leftLessRight } from '../solve/equation';
 import { Unknown } from '../solve/unknown';
 
@@ -20,7 +20,7 @@ export function plainFormula(f: Value, name: string, machine: Machine): Formula 
   const unknown = new Unknown(name, machine.settings.angle);
   let recalls = 0;
   function formulaOf(value: Value | undefined): Formula {
-    if (value?.kind === 'real') return rational(Q.parse(value.magnitude.toString()));
+    if (value?.kind === 'real') return fromReal(value.magnitude);
     if (value?.kind !== 'algebraic' || hasQuantity(value.expr) || ++recalls > MOST_RECALLS)
       return unknown.failToIsolate();
     return unknown.formulaOfExpr(leftLessRight(value.expr), (parameter) =>

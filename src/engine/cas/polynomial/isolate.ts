@@ -1,6 +1,6 @@
 import type { Job } from '../../job';
 import { bitLength } from '../integers';
-import { degreeOf, leadOf, type Polynomial } from './polynomial';
+import { degreeOf, leadOf, shiftedBy, type Polynomial } from './polynomial';
 
 /** The numbers between `low/denominator` and `high/denominator`, among which lies exactly one root. */
 export interface Bracket {
@@ -41,13 +41,10 @@ function rootBoundBits(polynomial: Polynomial): number {
 }
 
 /** Puts t + 1 in place of t. */
-function shifted({ polynomial, map: [a, b, c, d] }: Region): Region {
-  const result = polynomial.slice();
-  for (let done = 0; done < result.length; done++) {
-    for (let power = result.length - 2; power >= done; power--) result[power] += result[power + 1];
-  }
-  return { polynomial: result, map: [a, a + b, c, c + d] };
-}
+const shifted = ({ polynomial, map: [a, b, c, d] }: Region): Region => ({
+  polynomial: shiftedBy(polynomial, 1n),
+  map: [a, a + b, c, c + d],
+});
 
 /** Puts 1/t in place of t. */
 const inverted = ({ polynomial, map: [a, b, c, d] }: Region): Region => ({

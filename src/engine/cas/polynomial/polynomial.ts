@@ -74,3 +74,15 @@ export function scaledValueAt(polynomial: Polynomial, numerator: bigint, denomin
   }
   return value;
 }
+
+/** Puts x + offset in place of x. */
+export function shiftedBy(polynomial: Polynomial, offset: bigint): Polynomial {
+  const result = polynomial.slice();
+  const isUnit = offset === 1n;
+  for (let done = 0; done < result.length; done++) {
+    for (let power = result.length - 2; power >= done; power--) {
+      result[power] += isUnit ? result[power + 1] : offset * result[power + 1];
+    }
+  }
+  return result;
+}

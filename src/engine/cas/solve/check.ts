@@ -10,6 +10,7 @@ import { sampleFor } from './samples';
 import type { Root, Sample, Unknown } from './unknown';
 
 const TRIALS = 160;
+const MOST_SETBACKS = 2;
 const BORDERS_TO_FOLLOW = 4;
 const HALVINGS = 24;
 
@@ -45,22 +46,28 @@ function halfway(a: Sample, b: Sample): Sample {
   };
 }
 
+const isVerdict = (finding: Finding | undefined): finding is Root[] | 'excluded' =>
+  finding === 'excluded' || Array.isArray(finding);
+
 /** Looks for values of the parameters at which a branch is a solution. */
 function* examineBranch(root: Root, equation: Expr, unknown: Unknown): Job<Finding> {
-  function* tried(sample: Sample): Job<Finding> {
+  let setbacks = 0;
+  /** Wild values can put a sample out of reach, which says nothing about the branch. */
+  function* tried(sample: Sample): Job<Finding | undefined> {
     const { result, problem } = yield* tryMethod(findingAt(sample, root, equation, unknown));
-    // Wild values can put a sample out of reach, which says nothing about the branch.
-    if (problem?.hint && problem.hint.code !== 'rootsUncertain' && problem.kind === 'noResult')
-      throw new CalcError(problem);
-    return result ?? 'notReal';
+    if (problem?.kind === 'noResult' && problem.hint?.code !== 'rootsUncertain') throw new CalcError(problem);
+    if (problem) setbacks++;
+    return result;
   }
 
   const failing: Sample[] = [];
   const unreal: Sample[] = [];
   for (let trial = 0; trial < TRIALS; trial++) {
-    const finding = yield* tried(sampleFor(trial));
-    if (finding !== 'false' && finding !== 'notReal') return finding;
-    (finding === 'false' ? failing : unreal).push(sampleFor(trial));
+    const sample = trial % 2 === 1 && setbacks < MOST_SETBACKS ? sampleFor(trial, trial / 2) : sampleFor(trial);
+    const finding = yield* tried(sample);
+    if (isVerdict(finding)) return finding;
+    if (setbacks > 2 * MOST_SETBACKS) failUncertain();
+    if (finding) (finding === 'false' ? failing : unreal).push(sample);
   }
   // A branch often holds only in a narrow band, beside the values at which it parts from its twin.
   for (let border = 0; border < Math.min(BORDERS_TO_FOLLOW, failing.length, unreal.length); border++) {
@@ -68,7 +75,8 @@ function* examineBranch(root: Root, equation: Expr, unknown: Unknown): Job<Findi
     for (let left = HALVINGS; left > 0; left--) {
       const middle = halfway(ends.false, ends.notReal);
       const finding = yield* tried(middle);
-      if (finding !== 'false' && finding !== 'notReal') return finding;
+      if (isVerdict(finding)) return finding;
+      if (!finding) break;
       ends[finding] = middle;
     }
   }

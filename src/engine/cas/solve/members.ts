@@ -18,12 +18,14 @@ export function wholeNumbers(from: number, count: number): number[] {
   return Array.from({ length: count }, (_, place) => from + place);
 }
 
-/** After how many steps of this length all the waves of the equation are back where they were. */
+/** After how many members the pattern repeats. With no edge, nothing can have made some false and others true. */
 function cycleLength(equation: Formula, step: Formula): number {
+  const edges = edgesOf(equation);
+  if (edges.length === 0) return 1;
   const turnsIn = (formula: Formula): (Q.Rational | undefined)[] =>
     frequenciesIn(formula).map((frequency) => asFraction(product([frequency, step])));
   // A wave that never comes back is harmless as a factor, but not where it decides whether the equation is defined.
-  if (edgesOf(equation).flatMap(turnsIn).includes(undefined)) failUncertain();
+  if (edges.flatMap(turnsIn).includes(undefined)) failUncertain();
   return Number(turnsIn(equation).reduce((length, turns) => lcm(length, turns?.denominator ?? 1n), 1n));
 }
 

@@ -1,7 +1,8 @@
 import { abs } from '../../numbers/integers';
+import { squareRoot } from '../form/power';
 import { constant, PI as PI_SUM, scale, type Sum } from '../form/sum';
 import * as F from '../interval/float';
-import { divide, PI, rational, subtract, type Formula } from '../interval/formula';
+import { divide, PI, power, rational, subtract, type Formula } from '../interval/formula';
 import * as I from '../interval/interval';
 import { signOf, valueOf } from '../interval/value';
 import * as Q from '../rational';
@@ -59,10 +60,16 @@ function asQuadraticSurd(number: Formula, unknown: Unknown): Sum | undefined {
   return undefined;
 }
 
-/** A constant as a fraction, a fraction of π or a simple quadratic surd, if it is one of those in disguise. */
+function asBiquadraticSurd(number: Formula, unknown: Unknown): Sum | undefined {
+  const square = asQuadraticSurd(power(number, Q.TWO), unknown);
+  return square && scale(squareRoot(square), Q.of(BigInt(signOf(number))));
+}
+
+/** A constant as a fraction, a fraction of π or a simple surd, if it is one of those in disguise. */
 export function closedForm(number: Formula, unknown: Unknown): Sum | undefined {
   const fraction = asFraction(number);
   if (fraction) return constant(fraction);
   const halfTurns = asFraction(divide(number, PI));
-  return halfTurns ? scale(PI_SUM, halfTurns) : asQuadraticSurd(number, unknown);
+  if (halfTurns) return scale(PI_SUM, halfTurns);
+  return asQuadraticSurd(number, unknown) ?? asBiquadraticSurd(number, unknown);
 }

@@ -17,16 +17,16 @@ function scatter(text: string, seed: number): number {
   return (state >>> 1) / MODULUS;
 }
 
-function valueFor(parameter: string, trial: number): Rational {
+function valueFor(parameter: string, trial: number, spread: number): Rational {
   const [digits, size, sign] = [0, 1, 2].map((draw) => scatter(parameter, 3 * trial + draw));
-  const spread = trial % 2 === 0 ? 2 : trial / 2;
+
   const magnitude = Q.power(Q.TWO, BigInt(Math.round((2 * size - 1) * spread) - 20));
   const isNegative = trial >= POSITIVE_SAMPLES && trial % 3 !== 0 && sign < 0.5;
   return Q.multiply(magnitude, Q.of(BigInt(Math.floor((1 + digits) * 2 ** 20) * (isNegative ? -1 : 1))));
 }
 
-/** Arbitrary values for the parameters. Early trials are positive and modest, and later ones of any sign and size. */
+/** Arbitrary values for the parameters, up to `spread` doublings away from 1. In early trials all are positive. */
 export const sampleFor =
-  (trial: number): Sample =>
+  (trial: number, spread: number = 2): Sample =>
   (parameter) =>
-    rational(valueFor(exprSource(parameter), trial));
+    rational(valueFor(exprSource(parameter), trial, spread));

@@ -56,6 +56,7 @@ function* solutionsOf(typed: Expr, unknown: Unknown): Job<Root[]> {
   const candidates = yield* candidatesFor(sum, typed, unknown);
   const needsNoCheck = isPolynomial(typed, unknown.name);
   if (unknown.hasParameters(sum)) {
+    if (!namesIn(typed).has(unknown.name)) fail('badArgumentValue', { code: 'unknownAbsent', name: unknown.name });
     const branches = withoutRepeats(candidates);
     return needsNoCheck ? branches : yield* confirmedBranches(branches, typed, unknown);
   }
@@ -71,7 +72,7 @@ function* solutionsOf(typed: Expr, unknown: Unknown): Job<Root[]> {
 /** Every real solution, each as `name=value`, in ascending order. A bare expression is set to 0. */
 export function* solve(equation: Expr, name: string, angle: AngleMode): Job<Expr[]> {
   const names = namesIn(equation);
-  if (!names.has(name)) fail('badArgumentValue', { code: 'unknownAbsent', name });
+
   let counter = 1;
   while (names.has(`n${counter}`)) counter++;
   const notation = { style: styleOf(equation), counter: `n${counter}` };

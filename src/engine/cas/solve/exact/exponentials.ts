@@ -5,13 +5,14 @@ import { exponential, raise } from '../../form/power';
 import { divide, multiply, product, wholePower } from '../../form/product';
 import { replaceAtoms } from '../../form/replace';
 import { isNegative, isPositive, isPositiveFactor } from '../../form/sign';
-import { add, addAll, contentOf, E, isCallTo, negate, partsOf, scale } from '../../form/sum';
+import { add, addAll, callAtom, contentOf, E, isCallTo, negate, partsOf, scale } from '../../form/sum';
 import { subtract, termOf, ZERO, type Atom, type Factor, type Sum, type Term } from '../../form/sum';
 import { surdFactors } from '../../form/surds';
 import { keeping, normalTerm } from '../../form/term';
 import * as Q from '../../rational';
-import { gather, realValues } from '../attempts';
+import { gather } from '../attempts';
 import { hasUnits, type Unknown } from '../unknown';
+import { kernelEquals } from './kernel';
 import { commonUnit, type Method } from './method';
 import { byDegree, polynomialRoots } from './polynomial';
 
@@ -74,9 +75,8 @@ export const byCommonBase: Method = function* (sum, solver) {
   const common = commonUnit(growths.map((growth) => subtract(growth, simplest)));
   if (!common) return undefined;
   const powers = yield* polynomialRoots(byDegree(coefficients, common.multiples), unknown);
-  const targets = powers.flatMap((power) => realValues(() => [logarithm('LN', power)]));
-  const exponent = withLogarithmsJoined(common.unit, unknown);
-  return yield* gather(targets, (target) => solver.zerosOf(subtract(exponent, target)));
+  const kernel = callAtom('EXP', [withLogarithmsJoined(common.unit, unknown)]);
+  return yield* gather(powers, (power) => kernelEquals(kernel, power, solver));
 };
 
 function inExponentials(atom: Atom): Sum | undefined {

@@ -1,7 +1,8 @@
 import type { Job } from '../../../job';
+import { expand } from '../../form/expand';
 import { power, realRoot } from '../../form/power';
 import { product, square } from '../../form/product';
-import { isNegative } from '../../form/sign';
+import { isNegative, isPositive } from '../../form/sign';
 import { callAtom, constant, fromAtom, isZero, negate, ONE, subtract, ZERO } from '../../form/sum';
 import type { Atom, CallAtom, Sum } from '../../form/sum';
 import { keeping } from '../../form/term';
@@ -22,6 +23,13 @@ function hasNoLogarithm(base: Sum, unknown: Unknown): boolean {
   return signOf(unknown.formulaOf(product([size, square(subtract(size, ONE))]))) !== 1;
 }
 
+/** Whether it is `p-√(q)` with q sure to exceed p², and so negative for any values of its names. */
+function* isOutweighedByRoot(value: Sum): Job<boolean> {
+  const terms = yield* expand(value);
+  const roots = terms.filter(({ factors }) => factors.some(({ exponent }) => !Q.isWhole(exponent)));
+  return isNegative(roots) && isPositive(yield* expand(subtract(square(roots), square(subtract(terms, roots)))));
+}
+
 function* callEquals({ name, args }: CallAtom, target: Sum, solver: Solver): Job<Root[]> {
   const { unknown } = solver;
   const place = args.findIndex((arg) => unknown.isIn(arg));
@@ -29,6 +37,8 @@ function* callEquals({ name, args }: CallAtom, target: Sum, solver: Solver): Job
   const inverse = INVERSES.get(name)?.[place];
   if (!inverse || unknown.isIn(other)) return unknown.failToIsolate();
   if (name === (place === 0 ? 'XROOT' : '^') && hasNoLogarithm(other, unknown)) unknown.failToIsolate();
+
+  if (name === 'EXP' && (yield* isOutweighedByRoot(target))) return [];
 
   const reachesTarget = (value: Sum): boolean => {
     const miss = subtract(fromAtom(callAtom(name, args.toSpliced(place, 1, value))), target);

@@ -56,10 +56,10 @@ function powerOfTen(term: Term): Sum {
 /** A sum of logarithms as the logarithm of a product: `LN(x)+LN(x-1)=LN(6)`. */
 export const byJoiningLogarithms: Method = function* (sum, solver) {
   const { unknown } = solver;
-  const kernels = unknown.kernelsOf(sum);
+  const kernels = unknown.kernelsOf(sum).filter(isLogarithm);
   const name = ['LN', 'LOG'].find((candidate) => kernels.every((kernel) => isCallTo(kernel, candidate)));
   if (!name) return undefined;
-  const rest = sum.filter((term) => !unknown.isIn([term]));
+  const rest = sum.filter((term) => !unknown.kernelsOf([term]).some(isLogarithm));
   const weights = kernels.map((kernel) =>
     sum
       .filter((term) => Q.isOne(exponentIn(term, kernel)))

@@ -4,9 +4,9 @@ import { LIMITS } from '../../../limits';
 import { expand } from '../../form/expand';
 import { leadsWithMinus } from '../../form/order';
 import { squareRoot } from '../../form/power';
-import { divide, product, square } from '../../form/product';
+import { divide, multiply, product, square } from '../../form/product';
 import { add, asRational, contentOf, factorOf, isZero, negate, scale, subtract, ZERO, type Sum } from '../../form/sum';
-import { divideTerms, fromTerm, normalTerm } from '../../form/term';
+import { divideTerms, fromTerm, normalTerm, termPower } from '../../form/term';
 import * as Q from '../../rational';
 import { combine } from '../../simplify/combine';
 import { shortest } from '../../simplify/shortest';
@@ -46,6 +46,22 @@ function* quadraticFormula(coefficients: readonly Sum[], unknown: Unknown): Job<
   return roots.map((root) => divide(subtract(root, b), scale(a, Q.TWO)));
 }
 
+/** The roots of x³−a²·x−a³ are those of t³−t−1, times a. A unit comes out in the same way. */
+function* rootsOfHomogeneous(coefficients: readonly Sum[], unknown: Unknown): Job<Sum[]> {
+  const [[first], [last]] = [coefficients[0], coefficients[coefficients.length - 1]];
+  const share = Q.of(1n, BigInt(coefficients.length - 1));
+  const factors = divideTerms(first, last).factors.map(({ atom, exponent }) =>
+    factorOf(atom, Q.multiply(exponent, share)),
+  );
+  if (!factors.every(({ exponent }) => Q.isWhole(exponent))) unknown.failToIsolate();
+  const measure = normalTerm(Q.ONE, factors);
+  const numbers = coefficients.map((sum, power) =>
+    multiply(sum, [divideTerms(termPower(measure, BigInt(power)), first)]),
+  );
+  if (!numbers.every(asRational)) unknown.failToIsolate();
+  return (yield* polynomialRoots(numbers, unknown)).map((root) => product([root, [measure]]));
+}
+
 /** The real roots of a polynomial whose coefficients, lowest power first, are free of the unknown. */
 export function* polynomialRoots(given: readonly Sum[], unknown: Unknown): Job<Sum[]> {
   const vetted = given.map((coefficient) => unknown.vetted(coefficient));
@@ -63,7 +79,7 @@ export function* polynomialRoots(given: readonly Sum[], unknown: Unknown): Job<S
   }
   if (coefficients.length === 1) return [];
   if (isZero(coefficients[0])) return [ZERO, ...(yield* polynomialRoots(coefficients.slice(1), unknown))];
-  if (coefficients.length > 3) unknown.failToIsolate();
+  if (coefficients.length > 3) return yield* rootsOfHomogeneous(coefficients, unknown);
   const roots =
     coefficients.length === 2
       ? [divide(negate(coefficients[0]), coefficients[1])]

@@ -1,5 +1,5 @@
 import type { Job } from '../../../job';
-import { abs, gcd } from '../../../numbers/integers';
+import { abs } from '../../../numbers/integers';
 import { realRoot, squareRoot } from '../../form/power';
 import { divide } from '../../form/product';
 import { add, constant, negate, scale, whole, type Sum } from '../../form/sum';
@@ -8,7 +8,7 @@ import type { Constant } from '../../interval/formula';
 import * as I from '../../interval/interval';
 import { factorPolynomial } from '../../polynomial/factor';
 import { isolateRoots, type Bracket } from '../../polynomial/isolate';
-import { degreeOf, type Polynomial } from '../../polynomial/polynomial';
+import { degreeOf, shiftedBy, type Polynomial } from '../../polynomial/polynomial';
 import { refineRoot } from '../../polynomial/refine';
 import * as Q from '../../rational';
 import { gather } from '../attempts';
@@ -16,6 +16,7 @@ import type { Unknown } from '../unknown';
 
 /** Where b² is this many times 4ac, the usual formula would lose five digits of the smaller root when it is evaluated. */
 const HEAVY_CANCELLING = 100_000n;
+const HIGHEST_CENTRED_DEGREE = 12;
 
 /** Ascending, for a positive leading coefficient. */
 export function quadraticRoots([c, b, a]: Polynomial): Sum[] {
@@ -42,19 +43,34 @@ function numericRoot(polynomial: Polynomial, isolated: Bracket): Constant {
   };
 }
 
-/** Exact where the polynomial is linear or quadratic in some power of its variable. */
-function* rootsOfIrreducible(polynomial: Polynomial, unknown: Unknown): Job<Sum[]> {
-  const step = Number(polynomial.reduce((shared, n, power) => (n === 0n ? shared : gcd(shared, BigInt(power))), 0n));
-  if (degreeOf(polynomial) > 2 * step) {
-    return (yield* isolateRoots(polynomial)).map((bracket) => unknown.standIn(numericRoot(polynomial, bracket)));
-  }
+/** For a polynomial that is linear or quadratic in some power of its variable. */
+function rootsInRadicals(polynomial: Polynomial): Sum[] | undefined {
+  const degree = degreeOf(polynomial);
+  const step = [degree, degree / 2].find((size) => polynomial.every((n, power) => n === 0n || power % size === 0));
+  if (!step) return undefined;
   const inPower = polynomial.filter((_, power) => power % step === 0);
   const [c, b] = inPower;
-  const powers = degreeOf(inPower) === 1 ? [constant(Q.of(-c, b))] : quadraticRoots(inPower);
+  const powers = step === degree ? [constant(Q.of(-c, b))] : quadraticRoots(inPower);
   if (step === 1) return powers;
   if (step % 2 === 1) return powers.map((power) => realRoot(power, whole(step)));
   const positive = c < 0n ? powers.slice(-1) : b < 0n ? powers : [];
   return positive.map((power) => realRoot(power, whole(step))).flatMap((root) => [negate(root), root]);
+}
+
+/** The same, for a power of the distance from the mean of the roots: x³−3x²+3x−6 is (x−1)³−5. */
+function rootsAboutMean(polynomial: Polynomial): Sum[] | undefined {
+  const degree = degreeOf(polynomial);
+  if (degree > HIGHEST_CENTRED_DEGREE) return undefined;
+  const mean = Q.of(-polynomial[degree - 1], BigInt(degree) * polynomial[degree]);
+  const centred = polynomial.map((n, power) => n * mean.denominator ** BigInt(degree - power));
+  return rootsInRadicals(shiftedBy(centred, mean.numerator))?.map((root) =>
+    add(constant(mean), scale(root, Q.of(1n, mean.denominator))),
+  );
+}
+
+function* rootsOfIrreducible(polynomial: Polynomial, unknown: Unknown): Job<Sum[]> {
+  const exact = rootsInRadicals(polynomial) ?? rootsAboutMean(polynomial);
+  return exact ?? (yield* isolateRoots(polynomial)).map((bracket) => unknown.standIn(numericRoot(polynomial, bracket)));
 }
 
 /** The distinct real roots. */

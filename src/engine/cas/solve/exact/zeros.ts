@@ -67,8 +67,14 @@ export class ExactSolver implements Solver {
   private *zerosOfProduct(term: Term): Job<Root[]> {
     yield* this.zerosOfConstant([keeping(term, ({ atom }) => !this.unknown.isInAtom(atom))]);
     return yield* gather(vanishingKernels(term, this.unknown), (kernel) =>
-      isCallTo(kernel, '^') ? this.zerosOf(kernel.args[0]) : kernelEquals(kernel, ZERO, this),
+      isCallTo(kernel, '^') ? this.zerosOf(kernel.args[0]) : this.zerosOfKernel(kernel),
     );
+  }
+
+  private *zerosOfKernel(kernel: Atom): Job<Root[]> {
+    if (kernel.type !== 'call') return yield* kernelEquals(kernel, ZERO, this);
+    const { result, problem } = yield* tryMethod(kernelEquals(kernel, ZERO, this));
+    return result ?? (yield* this.zerosByMethods(opened(kernel), problem));
   }
 
   private *zerosByMethods(sum: Sum, earlier: Problem | undefined): Job<Root[]> {

@@ -32,7 +32,7 @@ export function simpleRoot(formula: Formula, order: number, box: Interval, slope
       slope = I.overlap(slope, coefficientOver(formula, known, order + 1, bits));
       const step = I.divide(value, I.multiply(slope, I.whole(order + 1), bits), bits);
       known = I.overlap(known, I.subtract(probe, step, bits));
-      if (I.agreedBits(value) < 4) extraBits = 2 * extraBits + 32;
+      if (I.signOf(value) === 0) extraBits = 2 * extraBits + 32;
     }
     return known;
   };

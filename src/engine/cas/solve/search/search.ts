@@ -14,6 +14,7 @@ import { pinpoint, simpleRoot, workingBits } from './pinpoint';
 const TAYLOR_ORDER = 4;
 /** In operations of the curve on one box, at the lowest precision. */
 const MOST_WORK = 40_000;
+const MOST_PROBING = 8_000;
 const BOXES_PER_APPROACH = 10;
 /** An approach that may hold roots is searched this far, to learn whether they go on and on. */
 const PROBED_BITS = 64;
@@ -33,7 +34,7 @@ class Search {
     for (let box = this.boxes.pop(); box; box = this.boxes.pop()) {
       const bits = workingBits(I.agreedBits(box) + 16);
       this.work += this.curve.cost * Math.max(1, bits / 128) ** 1.5;
-      if (this.work > MOST_WORK) failUncertain();
+      if (this.work > (this.isComplete ? MOST_WORK : MOST_PROBING)) failUncertain();
       yield* this.examine(box, bits);
       if (!this.isComplete && this.roots.length >= ROOTS_THAT_SHOW_NO_END) fail('noResult', { code: 'endlessRoots' });
       yield;
