@@ -1,15 +1,37 @@
-import type { NameExpr } from '../expr';
+import type { Expr, NameExpr } from '../expr';
 import { finish } from '../job';
 import { ONE } from '../numbers/real';
-import { isName, listValue, nameValue } from '../rpl/objects';
+import { withinLimits } from '../rpl/extent';
+import { withItem } from '../rpl/lists';
+import { algebraicValue, isName, listValue, nameValue } from '../rpl/objects';
 import { realValue, type Value } from '../value';
 import { contentsOf } from './contents';
-import { defineCommand, type Command, type Machine } from './declare';
-import { anything, name, quantity, reference } from './readers';
+import { defineCommand, type Command, type Machine, type Task } from './declare';
+import { anything, indexIn, listObject, name, quantity, reference } from './readers';
 
 type Example = Command['example'];
 
 const names = (value: Value): string[] => (value.kind === 'list' ? value.items.map(name) : [name(value)]);
+
+interface ListItem {
+  readonly variable: NameExpr;
+  readonly position: Expr;
+}
+
+/** As on the HP 48, `STO` also takes an item of a stored list: `'L(2)'`. */
+function listItemIn(place: Value, machine: Machine): ListItem | undefined {
+  if (place.kind !== 'algebraic' || place.expr.type !== 'call') return undefined;
+  const { args, ...named } = place.expr;
+  const variable: NameExpr = { ...named, type: 'name' };
+  return args.length === 1 && machine.recall(variable)?.kind === 'list' ? { variable, position: args[0] } : undefined;
+}
+
+function* storeItem(value: Value, { variable, position }: ListItem, machine: Machine): Task<void> {
+  const number = yield* machine.toNumber(algebraicValue(position));
+  const list = listObject(contentsOf(variable, machine));
+  machine.store(variable, withinLimits(withItem(list, indexIn(list, number), value)));
+  machine.stack.take(2);
+}
 
 function storeResult(variable: NameExpr, operator: string, operands: readonly Value[], machine: Machine): Value {
   const result = finish(machine.apply(operator, operands));
@@ -49,9 +71,15 @@ const inPlace = (operator: string, example: Example): Command =>
 export const STORE_COMMANDS: readonly Command[] = [
   defineCommand({
     name: 'STO',
-    takes: [anything, reference],
+    takes: [anything, anything],
     example: ["5 'A' STO A A *", ['25']],
-    run: (value, variable, machine) => machine.store(variable, value),
+    run(value, place, machine) {
+      const item = listItemIn(place, machine);
+      if (!item) return machine.store(reference(place), value);
+      // The arguments wait on the stack, where a handler finds them if the position is bad.
+      machine.stack.pushAll([value, place]);
+      machine.startTask(storeItem(value, item, machine));
+    },
   }),
   defineCommand({
     name: 'RCL',

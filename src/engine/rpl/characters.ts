@@ -1,43 +1,63 @@
 import type { StringValue } from '../value';
 import { stringValue } from './objects';
+import { stringSource } from './strings';
 
-const SURROGATE = /[\ud800-\udfff]/;
+interface Makeup {
+  /** No character takes two UTF-16 units. */
+  readonly isNarrow: boolean;
+  /** How many characters its escapes add to its source. */
+  readonly escapes: number;
+}
 
 /** A shorter string is quicker to look through than to look up. */
 const SHORT = 32;
 
-/** Known to have one UTF-16 unit to each character, so that a loop over a long string never looks through it again. */
-class NarrowString implements StringValue {
+/** Made from strings that were known, so that a loop over a long string never looks through it again. */
+class KnownString implements StringValue {
   readonly kind = 'string';
 
-  constructor(readonly text: string) {}
+  constructor(
+    readonly text: string,
+    readonly makeup: Makeup,
+  ) {}
 }
 
-const known = new WeakMap<StringValue, string | string[]>();
+const makeups = new WeakMap<StringValue, Makeup>();
+const wideCharacters = new WeakMap<StringValue, readonly string[]>();
 
-const split = (text: string): string | string[] => (SURROGATE.test(text) ? [...text] : text);
-
-/** Something to index by code point: the text itself, where it has no surrogates. */
-export function charactersOf(value: StringValue): string | readonly string[] {
+export function makeupOf(value: StringValue): Makeup {
+  const known = value instanceof KnownString ? value.makeup : makeups.get(value);
+  if (known) return known;
   const { text } = value;
-  if (text.length <= SHORT) return split(text);
-  if (value instanceof NarrowString) return text;
-  const characters = known.get(value) ?? split(text);
-  known.set(value, characters);
+  const makeup = { isNarrow: !/[\ud800-\udfff]/.test(text), escapes: stringSource(text).length - `"${text}"`.length };
+  if (text.length > SHORT) makeups.set(value, makeup);
+  return makeup;
+}
+
+/** Something to index by code point. */
+export function charactersOf(value: StringValue): string | readonly string[] {
+  if (makeupOf(value).isNarrow) return value.text;
+  const characters = wideCharacters.get(value) ?? [...value.text];
+  if (characters.length > SHORT) wideCharacters.set(value, characters);
   return characters;
 }
 
-const isKnownNarrow = (value: StringValue): boolean =>
-  value.text.length <= SHORT ? !SURROGATE.test(value.text) : value instanceof NarrowString;
-
 export function joinedStrings(left: StringValue, right: StringValue): StringValue {
   const text = left.text + right.text;
-  return isKnownNarrow(left) && isKnownNarrow(right) ? new NarrowString(text) : stringValue(text);
+  if (text.length <= SHORT) return stringValue(text);
+  const first = makeupOf(left);
+  const second = makeupOf(right);
+  return new KnownString(text, {
+    isNarrow: first.isNarrow && second.isNarrow,
+    escapes: first.escapes + second.escapes,
+  });
 }
 
 export function slicedString(value: StringValue, start: number, end: number): StringValue {
   const part = charactersOf(value).slice(start, end);
-  return typeof part === 'string' ? new NarrowString(part) : stringValue(part.join(''));
+  if (typeof part !== 'string') return stringValue(part.join(''));
+  const makeup = makeupOf(value);
+  return part.length > SHORT && makeup.escapes === 0 ? new KnownString(part, makeup) : stringValue(part);
 }
 
 /** By code point, where `<` goes by UTF-16 unit. */

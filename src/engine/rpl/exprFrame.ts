@@ -11,7 +11,7 @@ import type { Frame } from './frame';
 import { applyAtOnce, areQuantities } from './functions';
 import type { Interpreter } from './interpreter';
 import { itemAt } from './lists';
-import { asWritten, enclosed, findLocal, scopeOf, type Scope } from './locals';
+import { asWritten, enclosed, findLocal, localOf, scopeOf, type Scope } from './locals';
 import { algebraicValue, exprOf, unlabelled } from './objects';
 import { standingFor, formOf, plainValue, resultOf, type Operand } from './operands';
 import { asTest, isConstant } from './operators';
@@ -85,8 +85,8 @@ export class ExprFrame implements Frame {
     else this.operands.push(enclosed(algebraicValue(step.expr), this.scope));
   }
 
-  private contentsOf(name: NameExpr | string): Value | undefined {
-    return findLocal(this.scope, typeof name === 'string' ? name : name.name)?.value ?? this.machine.recall(name);
+  private contentsOf(named: NameExpr | CallExpr): Value | undefined {
+    return (findLocal(this.scope, named.name) ?? localOf(named))?.value ?? this.machine.recall(named.name);
   }
 
   private lookUp(name: NameExpr): void {
@@ -112,7 +112,7 @@ export class ExprFrame implements Frame {
   private apply({ call, command, count }: Application): void {
     const operands = this.operands.splice(this.operands.length - count);
     if (command?.shape === 'function') return this.applyFunction(command, operands);
-    if (!command) return this.applyStored(call.name, operands);
+    if (!command) return this.applyStored(call, operands);
     const quoted = command.inAlgebraic?.quoted;
     if (call.name === '=') this.equate(operands);
     else if (operands.some(({ kind }, place) => kind === 'algebraic' && !quoted?.includes(place)))
@@ -139,8 +139,9 @@ export class ExprFrame implements Frame {
     else this.run(command, args);
   }
 
-  private applyStored(name: string, operands: readonly Operand[]): void {
-    const stored = this.contentsOf(name);
+  private applyStored(call: CallExpr, operands: readonly Operand[]): void {
+    const { name } = call;
+    const stored = this.contentsOf(call);
     if (!stored) return this.leaveUndefined(callExpr(name, operands.map(formOf)));
     const count = stored.kind === 'program' ? namedInputs(stored).length : Number(stored.kind === 'list');
     if (count === 0) fail('badArgumentType', { code: 'notAFunction', name });

@@ -1,7 +1,8 @@
 import { failPastLimit } from '../errors';
 import type { CallExpr, Expr } from '../expr';
 import { LIMITS } from '../limits';
-import type { ListValue, Quantity, Value } from '../value';
+import { isQuantity, type ListValue, type Quantity, type Value } from '../value';
+import { makeupOf } from './characters';
 import { foldExpr } from './foldExpr';
 import { hasOwnBrackets, layOut, needsBrackets, shedsBrackets } from './layout';
 import { partsOf } from './program';
@@ -26,6 +27,8 @@ const measured = new WeakMap<object, Extent>();
 
 /** A shorter object is quicker to measure again than to remember. */
 const SHORT = 40;
+
+const SMALL = { nodes: 2_000, depth: 100, leafLength: 100 };
 
 const EMPTY_BRACKETS: Extent = { length: '{ }'.length, depth: 1, deepest: 0 };
 
@@ -82,7 +85,7 @@ function quantityLength(quantity: Quantity): number {
 function extentOf(value: Value): Extent {
   switch (value.kind) {
     case 'string':
-      return flat(value.text.length + '""'.length);
+      return flat(value.text.length + makeupOf(value).escapes + '""'.length);
     case 'algebraic': {
       const { length, depth } = exprExtent(value.expr);
       return { length: length + "''".length, depth, deepest: 0 };
@@ -103,8 +106,20 @@ function check({ length, depth }: Extent): void {
   if (depth > LIMITS.nesting) failPastLimit('nesting');
 }
 
+/** Tells at a glance that an expression is nowhere near a limit, as nearly all are. */
+function isSmall(root: Expr): boolean {
+  let nodes = 0;
+  const fits = (expr: Expr, depth: number): boolean => {
+    if (++nodes > SMALL.nodes || depth > SMALL.depth) return false;
+    if (expr.type === 'call') return expr.args.every((arg) => fits(arg, depth + 1));
+    return leafSource(expr).length <= SMALL.leafLength;
+  };
+  return !(root instanceof MeasuredCall) && fits(root, 0);
+}
+
 export function withinLimits<Kind extends Value>(value: Kind): Kind {
-  if (value.kind !== 'real' && value.kind !== 'unit') check(extentOf(value));
+  if (isQuantity(value) || (value.kind === 'algebraic' && isSmall(value.expr))) return value;
+  check(extentOf(value));
   return value;
 }
 

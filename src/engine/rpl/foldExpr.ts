@@ -1,4 +1,4 @@
-import { callExpr, type CallExpr, type Expr, type NameExpr } from '../expr';
+import type { CallExpr, Expr } from '../expr';
 
 interface Folder<Result> {
   leaf(expr: Exclude<Expr, CallExpr>): Result;
@@ -27,11 +27,3 @@ export function foldExpr<Result>(root: Expr, folder: Folder<Result>): Result {
     expr = inner.call.args[results.length - inner.first];
   }
 }
-
-/** Replaces names, and shares every part in which none changed. */
-export const mapNames = (root: Expr, replace: (name: NameExpr) => Expr): Expr =>
-  foldExpr<Expr>(root, {
-    leaf: (expr) => (expr.type === 'name' ? replace(expr) : expr),
-    call: (expr, args) => (args.every((arg, place) => arg === expr.args[place]) ? expr : callExpr(expr.name, args)),
-    known: (expr) => (expr.name === 'CONST' ? expr : undefined),
-  });

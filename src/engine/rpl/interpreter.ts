@@ -152,7 +152,7 @@ export class Interpreter extends Environment implements Machine {
   }
 
   *toNumber(value: Value, given?: Given): Task<Quantity> {
-    const result = value.kind === 'program' ? yield* this.evaluate(value, given) : value;
+    const result = value.kind === 'program' || value.kind === 'list' ? yield* this.evaluate(value, given) : value;
     if (result.kind !== 'algebraic') return quantity(result);
     return quantity(yield* this.evaluate(result, given, true));
   }

@@ -21,9 +21,10 @@ const endsInUnit = (expr: Expr): boolean => (isCall(expr, 'NEG') ? expr.args[0] 
 /** Whether an operand needs parentheses to read back in the same place. */
 export function needsBrackets(call: CallExpr, place: number): boolean {
   const operand = call.args[place];
+  if (operand.type === 'name' || operand.type === 'number') return false;
   const outer = bindingOf(call);
-  const inner = bindingOf(operand);
   if (outer === BINDING.atom) return false;
+  const inner = bindingOf(operand);
   if (outer === BINDING.sign) return inner <= outer;
   // Otherwise the unit would swallow the factor or exponent after it.
   if (endsInUnit(operand)) return outer >= BINDING.product;
@@ -37,13 +38,25 @@ export function shedsBrackets(call: CallExpr, place: number): boolean {
   return call.name === '+' && place > 0 && isCall(term, 'NEG') && bindingOf(term.args[0]) === BINDING.product;
 }
 
+/** Parentheses aside. */
+function endsInFactorial(expr: Expr): boolean {
+  for (
+    let last = expr;
+    last.type === 'call' && bindingOf(last) !== BINDING.atom;
+    last = last.args[last.args.length - 1]
+  ) {
+    if (last.name === '!') return true;
+  }
+  return false;
+}
+
 function withOperator(call: CallExpr, left: string, right: string, place: number): string {
   const { name } = call;
   if (shedsBrackets(call, place)) return `${left}-${right.slice(2, -1)}`;
   if (name === '+' && isCall(call.args[place], 'NEG')) return left + right;
   if (WORDS.has(name)) return `${left} ${name} ${right}`;
   // With no space, `!=` would read as `≠`.
-  return left + (name === '=' && left.endsWith('!') ? ' =' : name) + right;
+  return left + (name === '=' && endsInFactorial(call.args[0]) ? ' =' : name) + right;
 }
 
 /** A call's text, from the texts of its arguments. */

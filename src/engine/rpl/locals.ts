@@ -1,6 +1,6 @@
-import type { Expr, NameExpr } from '../expr';
+import { callExpr, type CallExpr, type Expr, type NameExpr } from '../expr';
 import type { AlgebraicValue, ListValue, Value } from '../value';
-import { mapNames } from './foldExpr';
+import { foldExpr } from './foldExpr';
 import { algebraicValue, listValue } from './objects';
 
 export interface Local {
@@ -14,9 +14,7 @@ export interface Local {
 export type Scope = Local | undefined;
 
 /** A name that goes on meaning its local wherever it is passed. */
-interface LocalName extends NameExpr {
-  readonly local?: Local;
-}
+type LocalName = (NameExpr | CallExpr) & { readonly local?: Local };
 
 export function findLocal(scope: Scope, name: string): Local | undefined {
   let local = scope;
@@ -27,9 +25,13 @@ export function findLocal(scope: Scope, name: string): Local | undefined {
 export const localOf = ({ name, local }: LocalName): Local | undefined => findLocal(local, name);
 
 function tiedTo(expr: Expr, localFor: (name: string) => Local | undefined): Expr {
-  return mapNames(expr, (name): LocalName => {
-    const local = localFor(name.name);
-    return local ? { type: 'name', name: name.name, local } : name;
+  const tied = (named: LocalName, before: LocalName): LocalName => {
+    const local = localFor(named.name) ?? before.local;
+    return local ? { ...named, local } : named;
+  };
+  return foldExpr<Expr>(expr, {
+    leaf: (leaf) => (leaf.type === 'name' ? tied(leaf, leaf) : leaf),
+    call: (call, args) => tied(callExpr(call.name, args), call),
   });
 }
 
@@ -77,14 +79,12 @@ export function enclosed(value: Value, scope: Scope): Value {
 export function withLocalsOf(result: Value, args: readonly Value[]): Value {
   if (result.kind !== 'algebraic' && result.kind !== 'list') return result;
   const locals = new Map<string, Local>();
-  for (const arg of args) {
-    if (arg.kind !== 'algebraic') continue;
-    mapNames(arg.expr, (name) => {
-      const local = localOf(name);
-      if (local) locals.set(name.name, local);
-      return name;
-    });
-  }
+  const note = (expr: Expr): null => {
+    const local = 'name' in expr && localOf(expr);
+    if (local) locals.set(local.name, local);
+    return null;
+  };
+  for (const arg of args) if (arg.kind === 'algebraic') foldExpr(arg.expr, { leaf: note, call: note });
   const tied = (value: Value): Value => {
     if (value.kind === 'list') return listValue(value.items.map(tied));
     return value.kind === 'algebraic' ? algebraicValue(tiedTo(value.expr, (name) => locals.get(name))) : value;

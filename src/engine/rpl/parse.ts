@@ -34,8 +34,9 @@ class Parser {
   private readonly origin = Symbol();
   private readonly tokens: readonly Token[];
   private position = 0;
-  /** The names of each `→` and `FOR` that stands open. */
-  private readonly locals: (readonly string[])[] = [];
+  /** The names that each open `→` and loop has added to `locals`. */
+  private readonly scopes: (readonly string[])[] = [];
+  private readonly locals = new Set<string>();
 
   constructor(
     line: string,
@@ -81,15 +82,20 @@ class Parser {
     return token.type === closer ? undefined : token;
   }
 
-  private isLocal(name: string): boolean {
-    return this.locals.some((names) => names.includes(name));
+  private openScope(names: readonly string[]): void {
+    this.scopes.push(names.filter((name) => !this.locals.has(name)));
+    for (const name of names) this.locals.add(name);
+  }
+
+  private closeScope(): void {
+    for (const name of this.scopes.pop() ?? []) this.locals.delete(name);
   }
 
   private word(token: Token): Instruction {
     const { text, start, end } = token;
     const value = quantityIn(token);
     if (value) return { op: 'push', start, end, value };
-    const command = text === 'e' && this.isLocal(text) ? undefined : findCommand(text);
+    const command = text === 'e' && this.locals.has(text) ? undefined : findCommand(text);
     return command
       ? { op: 'command', start, end, command }
       : { op: 'name', start, end, word: nameIn(token), target: 0 };
@@ -97,12 +103,12 @@ class Parser {
 
   /** Keeps track of loop counters, and reads the one that follows `FOR`. */
   private counter(word: Token): Word | undefined {
-    if (word.text === 'NEXT' || word.text === 'STEP') this.locals.pop();
-    if (word.text === 'START') this.locals.push([]);
+    if (word.text === 'NEXT' || word.text === 'STEP') this.closeScope();
+    if (word.text === 'START') this.openScope([]);
     if (word.text !== 'FOR') return undefined;
     const token = this.nextIn();
     if (token?.type !== 'word' || QUANTITY.test(token.text)) failSyntax({ code: 'counterForm' }, word);
-    this.locals.push([nameIn(token)]);
+    this.openScope([nameIn(token)]);
     return { op: 'counter', start: token.start, end: token.end, word: token.text, target: 0 };
   }
 
@@ -114,9 +120,9 @@ class Parser {
       failSyntax({ code: 'localsForm' }, arrow);
     }
     const names = words.map(nameIn);
-    this.locals.push(names);
+    this.openScope(names);
     const value = withinLimits(token.type === '«' ? this.program(token, depth) : this.algebraic(token, depth));
-    this.locals.pop();
+    this.closeScope();
     return {
       op: 'bind',
       start: arrow.start,
@@ -139,7 +145,7 @@ class Parser {
   }
 
   private algebraic({ text, start }: Token, depth: number): AlgebraicValue {
-    const isVariable = (name: string): boolean => this.isLocal(name) || this.isStored(name);
+    const isVariable = (name: string): boolean => this.locals.has(name) || this.isStored(name);
     return algebraicValue(parseExpr(text, { offset: start + 1, depth, isVariable }));
   }
 
