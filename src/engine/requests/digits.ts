@@ -23,6 +23,9 @@ function askDecimalOrThousands(cursor: Cursor, token: Token): never {
 export function takeDigits(cursor: Cursor): string {
   const token = cursor.take();
   const { text } = token;
+  if (cursor.peek().text === ':' && cursor.peek(1).type === 'digits') {
+    cursor.refuse({ code: 'clockTime' }, { start: token.start, end: cursor.peek(1).end });
+  }
   if (WHOLE.test(text)) return text;
   if (COULD_BE_THOUSANDS.test(text)) {
     const { typed, settings } = cursor.options;

@@ -53,10 +53,14 @@ function nearestWord(written: string, preferred: Locale): string | undefined {
   return nearest;
 }
 
+function suggest(cursor: Cursor, token: Token, word: string): never {
+  return cursor.refuse({ code: 'misspeltWord', word }, token, [cursor.reading(token, word)]);
+}
+
 function refuseUnknown(cursor: Cursor, token: Token, suggests: boolean): never {
   const written = fold(shortened(token.text));
   const word = suggests && (SOUNDALIKES.get(written) ?? nearestWord(written, cursor.options.settings.locale));
-  if (word) cursor.refuse({ code: 'misspeltWord', word }, token, [cursor.reading(token, word)]);
+  if (word) suggest(cursor, token, word);
   return cursor.refuse({ code: 'unknownWord', word: shortened(token.text) }, token);
 }
 
@@ -83,11 +87,11 @@ export function refuseHere(cursor: Cursor): never {
   const [before, token, after] = [cursor.peek(-1), cursor.peek(), cursor.peek(1)];
   if (cursor.done) cursor.refuse({ code: 'numberMissing' }, before);
   if (cursor.has('close') && !cursor.has('open', -1)) cursor.refuse({ code: 'unpairedBracket' }, token);
-  if (token.text === ':' && startsNumber(before) && startsNumber(after)) {
-    cursor.refuse({ code: 'clockTime' }, { start: before.start, end: after.end });
-  }
+
   // A phone turns two hyphens into one long dash, and `5--3` is 8.
   if (token.text === '—') cursor.ask({ code: 'twoValues' }, token, ['-', '- -']);
+  const misheard = after.meaning.unit && SOUNDALIKES.get(token.key);
+  if (misheard) suggest(cursor, token, misheard);
   if (startsNumber(token) && startsNumber(before)) refuseSecondNumber(cursor, before, token);
   if (token.meaning.unit && !before.meaning.unit && !startsNumber(before))
     cursor.refuse({ code: 'numberMissing' }, token);

@@ -7,9 +7,9 @@ import { quantityOf } from '../units/quantity';
 import { forEachPair, parseUnit, type Unit } from '../units/unit';
 import { realValue, type Quantity } from '../value';
 import type { Cursor } from './cursor';
-import { fractionText, isProper } from './fractions';
+import { fractionText, isProper, type Fraction } from './fractions';
 import type { RequestHint } from './hints';
-import { loneFraction, METRE, readPart, readUnsaidOne, type Part } from './part';
+import { loneFraction, METRE, readPart, readRestOfInch, readUnsaidOne, type Part } from './part';
 import { ROLE_WORDS } from './words/roles';
 
 /** A number, or a quantity in one part or several: `5 ft 3 1/4 in`. */
@@ -79,6 +79,20 @@ function askAfterMetres(cursor: Cursor, last: UnitPart, part: Part, digits: stri
   return cursor.ask({ code: 'unitMissing' }, across(last, part), choices);
 }
 
+/** However they are joined to feet, eighths are likely of an inch, and a surveyor's tenths of a foot. */
+function askIfOtherUnit(cursor: Cursor, last: UnitPart, part: Part, fraction: Fraction, afterAnd: boolean): void {
+  const denominator = Number(fraction.denominator);
+  const doubtful = afterAnd ? denominator % 8 === 0 : denominator % 10 === 0;
+  if (!doubtful || !cursor.options.typed) return;
+  const choices = ['″', ' ft'].map((unit) => `${cursor.quote(last)} + ${fractionText(fraction)}${unit}`);
+  const span = across(last, part);
+  cursor.ask(
+    { code: 'twoUnits' },
+    span,
+    choices.map((choice) => cursor.reading(span, `(${choice})`, choice)),
+  );
+}
+
 /** Dictation can turn "three sixteenths" into `316`, so more than a foot's worth must name its unit. */
 function asInches(cursor: Cursor, part: Part): UnitPart {
   if (cursor.options.typed && part.amount.value.greaterThan(INCHES_IN_A_FOOT)) {
@@ -95,12 +109,8 @@ function withImpliedUnit(cursor: Cursor, last: UnitPart, part: Part, afterAnd: b
   if (fraction && !isProper(fraction)) cursor.refuse({ code: 'improperPart' }, part);
 
   if (last.unit === FOOT) {
+    if (fraction) askIfOtherUnit(cursor, last, part, fraction, afterAnd);
     if (!fraction || !afterAnd) return asInches(cursor, part);
-    // Feet come in halves and quarters, but eighths and finer are nearly always of an inch.
-    if (last.amount.whole && !last.amount.fraction && Number(fraction.denominator) % 8 === 0) {
-      const [feet, rest] = [last.amount.whole, fractionText(fraction)];
-      cursor.ask({ code: 'twoUnits' }, across(last, part), [`${feet}′ 0 ${rest}″`, `${feet} ${rest} ft`]);
-    }
   }
   if (last.amount.whole === undefined || last.amount.fraction) cursor.refuse({ code: 'unitMissing' }, part);
   if (fraction) return { ...part, unit: last.unit };
@@ -125,10 +135,11 @@ function readNextPart(cursor: Cursor, last: UnitPart): UnitPart | null {
   if (text === '-' || (last.marked && cursor.hasTight('—'))) return readDashedPart(cursor, last);
   cursor.skip('with');
   const afterAnd = cursor.skip('and');
+  if (cursor.has('point')) return null;
   const centimetres = last.unit === METRE ? cursor.tryTo(readZeroAndDigit) : null;
   if (centimetres) return centimetres;
 
-  const part = readPart(cursor, last.unit);
+  const part = (last.unit === INCH && cursor.tryTo(readRestOfInch)) || readPart(cursor, last.unit);
   if (!part) return null;
   if (!hasUnit(part)) return withImpliedUnit(cursor, last, part, afterAnd);
   const hint = misfit(last.unit, part.unit);

@@ -63,7 +63,8 @@ function readPrimary(cursor: Cursor, nesting: Nesting): Operand {
   if (cursor.has('open')) return readBracket(cursor, nesting);
   if (first.meaning.constant) return { value: first.meaning.constant, start: first.start, end: cursor.take().end };
   const apply = first.type === 'digits' ? undefined : PREFIXES.find(([role]) => first.meaning.roles[role])?.[1];
-  if (!apply) return readMeasure(cursor) ?? refuseHere(cursor);
+  // "Subtract 3 inches" is an order that lacks its other half, and no negative length.
+  if (!apply || cursor.has('subtractVerb')) return readMeasure(cursor) ?? refuseHere(cursor);
 
   cursor.take();
   const isSign = apply === negate;

@@ -2,9 +2,9 @@ import type { Span } from '../errors';
 import { ONE } from '../numbers/real';
 import { FOOT, INCH } from '../tape/marks';
 import { parseUnit, type Unit } from '../units/unit';
-import { readAmount, startsNumber, type Amount } from './amount';
+import { amountOf, readAmount, startsNumber, type Amount } from './amount';
 import type { Cursor } from './cursor';
-import { fractionOf, fractionText, isTapeFraction, type Fraction } from './fractions';
+import { fractionOf, fractionText, isTapeFraction, readSpokenFraction, type Fraction } from './fractions';
 import { isMark, readUnit, takesArticle } from './unitPhrase';
 
 /** One number of a measure, with its unit if it was given one. */
@@ -65,6 +65,15 @@ export function readPart(cursor: Cursor, after?: Unit): Part | null {
   if (unit && after?.angle === 1 && (marked || unit.dims[0] === 0)) unit = IN_AN_ANGLE.get(unit) ?? unit;
   if (unit === INCH) askIfRunTogether(cursor, amount, { start, end });
   return { amount, unit, marked, start, end: cursor.peek(-1).end };
+}
+
+/** After inches, "y treinta y tres sesenta y cuatroavos" is 33/64, since no whole number could stand there. */
+export function readRestOfInch(cursor: Cursor): Part | null {
+  const first = cursor.peek();
+  const fraction = readSpokenFraction(cursor);
+  return fraction && !cursor.tryTo(readLinkedUnit)
+    ? { amount: amountOf(fraction), unit: null, marked: false, ...cursor.spanFrom(first) }
+    : null;
 }
 
 /** One of a unit goes unsaid in "inch and a half" and "metro ochenta". */

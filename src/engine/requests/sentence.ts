@@ -4,8 +4,9 @@ import type { Unit } from '../units/unit';
 import { startsNumber } from './amount';
 import type { Cursor } from './cursor';
 import { refuseHere } from './faults';
-import { tokenize, type Token } from './tokens';
-import { isLengthWord, readUnit, takesArticle } from './unitPhrase';
+import { plays, type Token } from './tokens';
+import { isArticle, isLengthWord, readUnit } from './unitPhrase';
+import { withoutVerb } from './verbs';
 import type { Role } from './words/roles';
 
 /** The unit that an answer is wanted in. */
@@ -21,12 +22,9 @@ export interface Sentence {
   readonly target?: Target;
 }
 
-const plays = (token: Token | undefined, role: Role): boolean => token?.meaning.roles[role] ?? false;
-
-const SIGNS: readonly Role[] = ['plus', 'minus', 'times', 'cross', 'by', 'divide'];
 const AFTER_A_PAUSE: readonly Role[] = ['plus', 'minus', 'convert', 'howMany'];
 
-/** Dictation puts a comma where the speaker draws breath. Before "times" it may stand for a bracket, so there it stays. */
+/** Dictation puts a comma at a pause. Before "times" it may stand for a bracket, so there it stays. */
 const isPause = (token: Token, at: number, tokens: readonly Token[]): boolean =>
   token.text === '¿' ||
   (token.text === ',' && AFTER_A_PAUSE.some((role) => plays(tokens[at + 1], role) || tokens[at + 1]?.text === '¿'));
@@ -68,10 +66,7 @@ function splitQuestion(cursor: Cursor, howMany: number): Sentence {
 
 const isTime = ({ meaning: { unit } }: Token): boolean => unit !== undefined && sameDims(unit[0].named.dims, TIME);
 
-const isArticle = (tokens: readonly Token[], at: number): boolean =>
-  plays(tokens[at], 'article') && at + 1 < tokens.length && takesArticle(tokens[at + 1]);
-
-/** Whether a word that can convert does so here. Not so the `a` of "half a foot" or "gallons a minute", nor the `in` of `20 in-lb`. */
+/** The `a` of "half a foot" or "gallons a minute" does not convert, nor does the `in` of `20 in-lb`. */
 function converts(tokens: readonly Token[], at: number): boolean {
   if (at === 0 || at + 1 === tokens.length) return false;
   const [before, word, after] = tokens.slice(at - 1, at + 2);
@@ -91,35 +86,6 @@ function splitConversion(cursor: Cursor): Sentence {
     if (target && cursor.done) return { sum: tokens.slice(0, at), target };
   }
   return { sum: tokens };
-}
-
-const VERBS: readonly { verb: Role; links: readonly Role[]; sign: string; backwards?: true }[] = [
-  { verb: 'addVerb', links: ['and', 'to'], sign: '+' },
-  { verb: 'subtractVerb', links: ['from'], sign: '-', backwards: true },
-  { verb: 'multiplyVerb', links: ['by', 'cross'], sign: '*' },
-  { verb: 'divideVerb', links: ['by', 'cross'], sign: '÷' },
-];
-
-/** Turns "subtract 3 inches from 8 feet" into `(8 feet) - (3 inches)`. */
-function withoutVerb(tokens: readonly Token[]): readonly Token[] {
-  const form = tokens[0]?.type === 'word' && VERBS.find(({ verb }) => plays(tokens[0], verb));
-  if (!form) return tokens;
-  const rest = tokens.slice(1);
-  const links = form.links
-    .map((role) => rest.filter((token, at) => plays(token, role) && !isArticle(rest, at)))
-    .findLast((found) => found.length === 1);
-  if (!links)
-    return rest.some((token) => token.type === 'word' && SIGNS.some((role) => plays(token, role))) ? rest : tokens;
-
-  const [link] = links;
-  const sides = [rest.slice(0, rest.indexOf(link)), rest.slice(rest.indexOf(link) + 1)];
-  const [left, right] = form.backwards ? sides.reverse() : sides;
-  const [open, close, sign] = tokenize(`( ) ${form.sign}`, false).map((token) => ({
-    ...token,
-    start: link.start,
-    end: link.end,
-  }));
-  return [open, ...left, close, sign, open, ...right, close];
 }
 
 export function readSentence(cursor: Cursor): Sentence {

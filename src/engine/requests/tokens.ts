@@ -1,15 +1,19 @@
 import { findNamedUnit, namedUnit } from '../units/catalog';
 import { findConstant } from '../units/constants';
 import { sameDims, TEMPERATURE } from '../units/dims';
+import type { NamedUnit } from '../units/factors';
 import { parseUnit } from '../units/unit';
 import { scan, type Piece } from './scan';
 import { isEveryday, NO_MEANING, phraseAt, type Meaning, type Phrase } from './vocabulary';
+import type { Role } from './words/roles';
 import { DOUBTFUL_SYMBOLS, TYPED_SYMBOLS } from './words/units';
 
 /** A number, a sign, or a word or phrase with all that it can mean. */
 export interface Token extends Piece {
   readonly meaning: Meaning;
 }
+
+export const plays = (token: Token | undefined, role: Role): boolean => token?.meaning.roles[role] ?? false;
 
 const tokenOf = ({ type, text, key, start, end, spaced }: Piece, meaning: Meaning): Token => ({
   type,
@@ -24,14 +28,20 @@ const tokenOf = ({ type, text, key, start, end, spaced }: Piece, meaning: Meanin
 export const endToken = (at: number): Token =>
   tokenOf({ type: 'end', text: '', key: '', start: at, end: at, spaced: true }, NO_MEANING);
 
-/** A symbol in its exact case is that unit, unless it is more likely an everyday one in capitals: `PT`, `Mm`. */
+/** `EV` is an exavolt by the book, and more likely an electronvolt in capitals. */
+function doubtsAbout(word: string, exact: NamedUnit, anyCase: Meaning): NamedUnit[] | undefined {
+  const everyday = anyCase.unit?.[0].named;
+  if (everyday && everyday !== exact && !isEveryday(exact) && /^[A-Z]/.test(word)) return [everyday, exact];
+  return DOUBTFUL_SYMBOLS.get(word)?.map(namedUnit);
+}
+
+/** A symbol in its exact case is that unit, whatever its letters mean in another. */
 function withExactCase(word: string, meaning: Meaning, typed: boolean): Meaning {
   const meant = typed && TYPED_SYMBOLS.get(word);
   if (meant) return { ...meaning, unit: parseUnit(meant).factors, doubts: undefined };
   const named = findNamedUnit(word);
   if (!named) return withConstantNamed(word, meaning);
-  if (typed && meaning.unit && !isEveryday(named) && /^[A-Z]/.test(word)) return meaning;
-  const doubts = typed ? DOUBTFUL_SYMBOLS.get(word)?.map(namedUnit) : undefined;
+  const doubts = typed ? doubtsAbout(word, named, meaning) : undefined;
   const unchanged = meaning.unit?.length === 1 && meaning.unit[0].named === named && doubts === meaning.doubts;
   return unchanged ? meaning : { ...meaning, unit: [{ named, power: 1 }], doubts };
 }
@@ -85,18 +95,17 @@ function lookUp(text: string, typed: boolean): Token[] {
   return tokens;
 }
 
+const isMeasureWord = ({ meaning: { unit, cardinal, scale, denominator, roles } }: Token): boolean =>
+  Boolean(unit ?? cardinal ?? scale ?? denominator) || roles.and || roles.article || roles.of || roles.squareBefore;
+
 /** The hyphens of "two-and-a-half" and "16-ft" are spelling, and say nothing. */
 function isSpellingHyphen(hyphen: Token, at: number, tokens: readonly Token[]): boolean {
   if (hyphen.text !== '-' || hyphen.spaced || at === 0) return false;
   const [before, after] = [tokens[at - 1], tokens[at + 1]];
   if (after?.type !== 'word' || after.spaced) return false;
-  const { unit, cardinal, scale, denominator, singular, roles } = after.meaning;
-  if (before.type !== 'word')
-    return before.type !== 'symbol' && Boolean(unit || (denominator && !singular) || roles.and);
-  return (
-    !before.meaning.constant &&
-    Boolean(unit || cardinal || scale || denominator || roles.and || roles.article || roles.of)
-  );
+  if (before.type === 'word') return isMeasureWord(before) && isMeasureWord(after);
+  const { unit, denominator, singular, roles } = after.meaning;
+  return before.type !== 'symbol' && Boolean(unit || (denominator && !singular) || roles.and);
 }
 
 /** `mil` is a thousand among Spanish numbers or before a unit, and otherwise a thousandth of an inch. */

@@ -5,7 +5,7 @@ import { raisedFactors, type Factor } from '../units/factors';
 import { parseUnit, unitOf, type Unit } from '../units/unit';
 import type { Cursor } from './cursor';
 import { isWholeDigits } from './digits';
-import type { Token } from './tokens';
+import { plays, type Token } from './tokens';
 
 type Factors = readonly Factor[];
 
@@ -22,6 +22,9 @@ export const isMark = ({ type, meaning }: Token): boolean => type === 'symbol' &
 /** The `a` of "a foot" is an article, and that of "a pies" is Spanish for "to". */
 export const takesArticle = ({ meaning: { singular, locale, roles } }: Token): boolean =>
   (singular === true && locale === 'en') || roles.squareBefore || roles.cubicBefore;
+
+export const isArticle = (tokens: readonly Token[], at: number): boolean =>
+  plays(tokens[at], 'article') && at + 1 < tokens.length && takesArticle(tokens[at + 1]);
 
 const raised = (factors: Factors, exponent: number): Factors =>
   exponent === 1 ? factors : raisedFactors(factors, exponent);

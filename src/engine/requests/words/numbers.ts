@@ -88,6 +88,7 @@ export const DENOMINATOR_WORDS: Translated<readonly (readonly [value: number, si
 /** What dictation writes for a number that it has misheard. These are offered, and never taken unasked. */
 export const SOUNDALIKES: ReadonlyMap<string, string> = new Map([
   ['won', 'one'],
+  ['to', 'two'],
   ['too', 'two'],
   ['tree', 'three'],
   ['for', 'four'],

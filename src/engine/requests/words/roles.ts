@@ -77,7 +77,7 @@ export const ROLE_WORDS = {
   to: { en: 'to', es: 'a' },
   from: { en: 'from', es: 'de|a' },
   addVerb: { en: 'add', es: 'suma|sumar|súmale|añade|agrega' },
-  subtractVerb: { en: 'subtract|take', es: 'resta|restar|réstale|quita|quítale' },
+  subtractVerb: { en: 'subtract|take|take away|take off', es: 'resta|restar|réstale|quita|quítale' },
   multiplyVerb: { en: 'multiply', es: 'multiplica|multiplicar' },
   divideVerb: { en: 'divide', es: 'divide|dividir' },
   swap: { es: 'intercambia|intercambiar' },

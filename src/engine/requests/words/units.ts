@@ -39,6 +39,9 @@ export const UNIT_SHORTHAND: Readonly<Record<string, string>> = {
 export const TYPED_SYMBOLS: ReadonlyMap<string, string> = new Map([
   ['Mm', 'mm'],
   ['Nm', 'N*m'],
+  ['PA', 'Pa'],
+  ['PT', 'pt'],
+  ['QT', 'qt'],
 ]);
 
 /** SI symbols that are also an everyday unit in capitals. */
