@@ -1,3 +1,4 @@
+import { raiseDouble } from '../numbers/powers';
 import { Real } from '../numbers/real';
 import { join } from '../rpl/join';
 import {
@@ -30,8 +31,11 @@ function inPercent(part: Quantity, total: Quantity): Quantity {
   return multiply(divide(part, total), HUNDRED);
 }
 
-const doubleRoot = (x: number, n: number): number =>
-  x < 0 && Math.abs(n % 2) === 1 ? -((-x) ** (1 / n)) : x ** (1 / n);
+function doubleRoot(x: number, n: number): number {
+  if (n === 0) return NaN;
+  if (x >= 0) return x ** (1 / n);
+  return Math.abs(n % 2) === 1 ? -((-x) ** (1 / n)) : NaN;
+}
 
 export const MATH_COMMANDS: readonly Command[] = [
   defineFunction({
@@ -68,7 +72,7 @@ export const MATH_COMMANDS: readonly Command[] = [
     takes: [quantity, quantity],
     example: ['2_yd 3 ^', ['8_yd^3']],
     run: power,
-    double: (x, y) => x ** y,
+    double: raiseDouble,
   }),
   defineFunction({
     name: '√',
