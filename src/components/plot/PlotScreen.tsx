@@ -30,7 +30,7 @@ export function PlotScreen({ route }: ScreenProps<'Plot'>): ReactElement {
   const strings = useStrings(plotStrings);
   const common = useStrings(commonStrings);
   const window = useWindowDimensions();
-  const sideBySide = window.width > window.height;
+  const sideBySide = window.width > Math.max(window.height, 2 * SIDE_FORM_WIDTH);
   const [request, change] = usePlotRequest(route.params);
   const { plot: setup, settings } = request.memory;
   const { plot: sampled, problem, slow, cancel } = useSampling(request);
@@ -99,7 +99,7 @@ const styles = StyleSheet.create({
   angleSwitch: { width: 3 * size.touch },
   page: { flexGrow: 1, gap: space.md },
   row: { flexDirection: 'row' },
-  sideForm: { width: SIDE_FORM_WIDTH },
+  sideForm: { width: '33%', minWidth: SIDE_FORM_WIDTH },
   fill: { flex: 1 },
   card: { flexGrow: 1, gap: space.xs, padding: space.md },
   progress: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },

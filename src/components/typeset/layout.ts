@@ -47,7 +47,7 @@ function boxesOfPart(part: Part, previous: Box, style: Style): Box[] {
       const body = boxesOf(part.body, style).map((box) =>
         box.breakCost === undefined ? box : { ...box, breakCost: box.breakCost + BRACKET_COST },
       );
-      const [open, close] = shapes[part.type](beside(body), style);
+      const [open, close] = (part.type === 'bars' ? shapes.bars : shapes.brackets)(beside(body), style);
       return [open, ...body, close];
     }
     case 'power':

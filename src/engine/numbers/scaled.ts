@@ -1,7 +1,7 @@
 import { realOf, type Real } from './real';
 
 /** A real as `coefficient × 10^exponent`, for exact work in BigInts. */
-export interface Scaled {
+interface Scaled {
   readonly coefficient: bigint;
   readonly exponent: number;
 }

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { checkPrimeSync } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { finish } from '../../../src/engine/job';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { formatReal, realSource } from '../../../src/engine/numbers/format';
 import { compareReals, minus, negated, over, parseReal, plus, times } from '../../../src/engine/numbers/real';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { frameOf, labelWidth } from '../../../src/components/plot/frame';
 import { attempt } from '../../../src/engine/errors';
