@@ -1,5 +1,6 @@
-import { fail } from '../../errors';
+import { fail, failPastLimit } from '../../errors';
 import { callExpr, type CallExpr, type Expr } from '../../expr';
+import { LIMITS } from '../../limits';
 import type { AngleMode } from '../../settings';
 import { ANGLE_UNITS } from '../../units/angle';
 import { fromExpr } from '../form/fromExpr';
@@ -25,6 +26,9 @@ import { fromUnit } from '../form/units';
 import * as Q from '../rational';
 import { binderExpr, binderOf, substitute, type Binder } from '../substitute';
 import { PARTIALS } from './partials';
+
+/** In characters of keys, which are about twice as long as text. */
+const LONGEST_PRODUCT_RULE = 2 * LIMITS.textLength;
 
 const TAKES_AN_ANGLE = new Set(['SIN', 'COS', 'TAN']);
 const RADIAN = fromUnit(ANGLE_UNITS.rad);
@@ -55,10 +59,13 @@ class Differentiation {
   ofSum(sum: Sum): Sum {
     const parts: Sum[] = [];
     for (const { coefficient, factors } of sum) {
+      let length = 0;
       for (const { atom, exponent } of factors) {
         const slope = this.ofAtom(atom);
         if (isZero(slope)) continue;
         const lowered = normalTerm(Q.multiply(coefficient, exponent), [...factors, factorOf(atom, Q.MINUS_ONE)]);
+        length += lowered.key.length;
+        if (length > LONGEST_PRODUCT_RULE) failPastLimit('textLength');
         parts.push(product([[lowered], slope]));
       }
     }

@@ -1,6 +1,6 @@
 import { log10 } from '../integers';
 import * as Q from '../rational';
-import { atomsOf, type Sum, type Term } from './sum';
+import { atomsOf, type Atom, type Sum, type Term } from './sum';
 
 /** A sum of several terms, to a whole power. */
 export interface SumPower {
@@ -11,6 +11,14 @@ export interface SumPower {
 /** Multinomial coefficients have on average about this share of the digits of the largest. */
 const AVERAGE_SHARE = 0.7;
 const NEGLIGIBLE = 1e-9;
+/** Atoms past this many exponents in all are not counted, which can only make a forecast lower. */
+const MOST_CELLS = 20_000;
+
+const ROOTS_AND_SIGNS = new Set(['ABS', 'SIGN', 'XROOT']);
+
+/** The powers of any other atom come back to earlier terms as they rise. */
+const isFree = (atom: Atom): boolean =>
+  atom.type === 'name' || (atom.type === 'call' && !ROOTS_AND_SIGNS.has(atom.name));
 
 const digitsOf = ({ coefficient }: Term): number => log10(coefficient.numerator) + log10(coefficient.denominator);
 
@@ -33,8 +41,9 @@ export function combinations(n: number, k: number): number {
 /** Each atom's exponent in each term of each sum, less its exponent in that sum's first term. */
 function exponentColumns(powers: readonly SumPower[]): Q.Rational[][][] {
   const terms = powers.flatMap(({ sum }) => sum);
-  // Surds, roots and sizes come back to earlier terms as their powers rise.
-  const free = atomsOf(terms).filter(({ type, key }) => type === 'name' || /^(?!ABS|XROOT|SIGN)\p{L}/u.test(key));
+  const free = atomsOf(terms)
+    .filter(isFree)
+    .slice(0, MOST_CELLS / terms.length);
   return free.map(({ key }) =>
     powers.map(({ sum }) => {
       const exponents = sum.map(({ factors }) => factors.find(({ atom }) => atom.key === key)?.exponent ?? Q.ZERO);

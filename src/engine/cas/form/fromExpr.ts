@@ -7,10 +7,18 @@ import type { AngleMode } from '../../settings';
 import * as Q from '../rational';
 import { freeNames } from '../substitute';
 import { applyFunction, SHORTHANDS } from './functions';
-import { constant, containsAtom, E, fromAtom, symbol, type Sum } from './sum';
+import { hasMinus } from './order';
+import { constant, containsAtom, E, fromAtom, keyOf, negate, scale, symbol, type Sum } from './sum';
 import { fromQuantity } from './units';
 
 const SEALED = new Set(['Σ', '∫', 'IFTE', 'CONST']);
+
+const PARITIES = new Map([
+  ...['SIN', 'TAN', 'CSC', 'COT', 'ASIN', 'ATAN', 'SINH', 'TANH', 'ASINH', 'ATANH'].map(
+    (odd) => [odd, Q.MINUS_ONE] as const,
+  ),
+  ...['COS', 'SEC', 'COSH'].map((even) => [even, Q.ONE] as const),
+]);
 
 function leafOf(expr: Exclude<Expr, CallExpr>): Sum {
   if (expr.type === 'number') return constant(Q.parse(expr.text));
@@ -24,8 +32,19 @@ function sealed(expr: CallExpr): Sum | undefined {
   return fromAtom({ type: 'sealed', expr, names: freeNames(expr), key: exprSource(expr) });
 }
 
-const read = (expr: Expr, apply: (name: string, args: readonly Sum[]) => Sum): Sum =>
-  foldExpr(expr, { leaf: leafOf, known: sealed, call: ({ name }, args) => apply(name, args) });
+/** So that SIN(x−y) and SIN(y−x) are like terms, the later one is turned to match the earlier. */
+function read(expr: Expr, apply: (name: string, args: readonly Sum[]) => Sum): Sum {
+  const differences = new Set<string>();
+  const call = ({ name }: CallExpr, args: readonly Sum[]): Sum => {
+    const parity = args[0]?.length > 1 ? PARITIES.get(name) : undefined;
+    if (!parity || !args[0].some(hasMinus)) return apply(name, args);
+    const turned = negate(args[0]);
+    if (differences.has(keyOf(turned))) return scale(apply(name, [turned]), parity);
+    differences.add(keyOf(args[0]));
+    return apply(name, args);
+  };
+  return foldExpr(expr, { leaf: leafOf, known: sealed, call });
+}
 
 /**
  * The normal form of an expression that is no equation. It has the same value wherever the expression has one, and

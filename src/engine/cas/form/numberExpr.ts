@@ -12,11 +12,12 @@ const MOST_PLACES = 4000;
 
 /** A person who writes decimals, or units, gets decimals back. */
 export function styleOf(expr: Expr): NumberStyle {
-  const isMeasured = (part: Expr): boolean => {
-    if (part.type === 'quantity') return true;
-    return part.type === 'call' ? part.args.some(isMeasured) : part.type === 'number' && part.text.includes('.');
-  };
-  return isMeasured(expr) ? 'decimals' : 'fractions';
+  const pending = [expr];
+  for (let part = pending.pop(); part; part = pending.pop()) {
+    if (part.type === 'quantity' || (part.type === 'number' && part.text.includes('.'))) return 'decimals';
+    if (part.type === 'call') for (const arg of part.args) pending.push(arg);
+  }
+  return 'fractions';
 }
 
 /** The text of `whole / 10^places`. */

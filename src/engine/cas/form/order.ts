@@ -45,9 +45,17 @@ function ranked(term: Term): Ranked {
   return { term, degrees, powers: inOrder ? powers : powers.sort((a, b) => a.tier - b.tier) };
 }
 
+const stemOf = (name: string): string => name.replace(/\d+$/, '');
+
+/** By the alphabet, but with R2 before R10. */
+function byName(a: string, b: string): number {
+  if (a.length !== b.length && stemOf(a) === stemOf(b)) return a.length - b.length;
+  return a === b ? 0 : a < b ? -1 : 1;
+}
+
 function precedes(a: Power, b: Power): boolean {
   if (a.tier !== b.tier) return a.tier < b.tier;
-  return a.tier === TIERS.compound && a.key.length !== b.key.length ? a.key.length < b.key.length : a.key < b.key;
+  return ((a.tier === TIERS.compound && a.key.length - b.key.length) || byName(a.key, b.key)) < 0;
 }
 
 function byFallingPowers(a: Ranked, b: Ranked): number {
@@ -57,9 +65,10 @@ function byFallingPowers(a: Ranked, b: Ranked): number {
   for (let i = 0; i < a.powers.length || i < b.powers.length; i++) {
     const left = a.powers[i];
     const right = b.powers[i];
-    if (!left || !right) return left ? -left.degree : right.degree;
-    if (left.key !== right.key) return precedes(left, right) ? -left.degree : right.degree;
-    if (left.degree !== right.degree) return right.degree - left.degree;
+    const first = !right || (left && precedes(left, right)) ? left : right;
+    const excess = (left?.key === first.key ? left.degree : 0) - (right?.key === first.key ? right.degree : 0);
+    // Below the line too, the alphabet runs forwards: 1/x+1/y.
+    if (excess) return a.degrees[first.tier] < 0 ? excess : -excess;
   }
   return a.term.factors.length - b.term.factors.length || (a.term.key < b.term.key ? -1 : 1);
 }
@@ -98,7 +107,9 @@ function placeInProduct({ atom, exponent }: Factor): number {
 /** Of two brackets or functions in the same place, the simpler comes first. */
 export const byPlaceInProduct = (a: Factor, b: Factor): number =>
   placeInProduct(a) - placeInProduct(b) ||
-  (a.atom.type === 'name' ? 0 : bulkOf(a.atom) - bulkOf(b.atom) || heightOf(a.atom) - heightOf(b.atom));
+  (a.atom.type === 'name'
+    ? byName(a.atom.key, b.atom.key)
+    : bulkOf(a.atom) - bulkOf(b.atom) || heightOf(a.atom) - heightOf(b.atom));
 
 const heightOf = (atom: Atom): number =>
   partsOf(atom)

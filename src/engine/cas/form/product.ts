@@ -1,6 +1,6 @@
 import * as Q from '../rational';
 import { constant, isZero, Total, ZERO, type Sum } from './sum';
-import { asTerm, fromTerm, multiplyTerms, termPower } from './term';
+import { asTerm, fromTerm, multiplyTerms, productOfTerms, termPower } from './term';
 
 /** Multiplies each term by each. A bracket inside a term stays closed: `expand` opens those. */
 export function multiply(a: Sum, b: Sum): Sum {
@@ -12,7 +12,7 @@ export function multiply(a: Sum, b: Sum): Sum {
 
 /** The product of one sum or more, each kept in its brackets. */
 export const product = (sums: readonly Sum[]): Sum =>
-  sums.some(isZero) ? ZERO : fromTerm(sums.map(asTerm).reduce(multiplyTerms));
+  sums.some(isZero) ? ZERO : fromTerm(productOfTerms(sums.map(asTerm)));
 
 export const wholePower = (base: Sum, count: bigint): Sum =>
   isZero(base) ? constant(Q.power(Q.ZERO, count)) : fromTerm(termPower(asTerm(base), count));

@@ -15,7 +15,6 @@ import {
   isCallTo,
   partsOf,
   scale,
-  termOf,
   type Factor,
 } from './sum';
 import { asTerm, multiplyTerms, termPower, type Product } from './term';
@@ -96,7 +95,7 @@ function joinRoots(product: Product): Product {
   if (!host || guests.length === 0) return { coefficient, factors };
   const radicand = [host, ...guests]
     .map(({ atom, exponent }) => termPower(asTerm(opened(atom)), Q.divide(exponent, host.exponent).numerator))
-    .reduce(multiplyTerms, termOf(Q.ONE, []));
+    .reduce(multiplyTerms);
   const others = factors.filter((factor) => factor !== host && !guests.includes(factor));
   return { coefficient, factors: [...others, factorOf(bracketAtom([radicand]), host.exponent)] };
 }

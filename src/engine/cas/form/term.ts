@@ -155,11 +155,20 @@ function rewritten(coefficient: Rational, factors: readonly Factor[]): Term {
   return termOf(coefficient, factors);
 }
 
+function inOrder(factors: readonly Factor[], from: number, to: number): readonly Factor[] {
+  if (to - from < 2) return from === to || Q.isZero(factors[from].exponent) ? [] : [factors[from]];
+  const middle = (from + to) >> 1;
+  return merged(inOrder(factors, from, middle), inOrder(factors, middle, to));
+}
+
 /** The product of any factors, in any order. */
-export function normalTerm(coefficient: Rational, factors: readonly Factor[]): Term {
-  let ordered: readonly Factor[] = [];
-  for (const factor of factors) if (!Q.isZero(factor.exponent)) ordered = merged(ordered, [factor]);
-  return rewritten(coefficient, ordered);
+export const normalTerm = (coefficient: Rational, factors: readonly Factor[]): Term =>
+  rewritten(coefficient, inOrder(factors, 0, factors.length));
+
+export function productOfTerms(terms: readonly Term[], from: number = 0, to: number = terms.length): Term {
+  if (to - from === 1) return terms[from];
+  const middle = (from + to) >> 1;
+  return multiplyTerms(productOfTerms(terms, from, middle), productOfTerms(terms, middle, to));
 }
 
 export function multiplyTerms(a: Term, b: Term): Term {
