@@ -7,13 +7,16 @@ import type { Unit } from '../engine/units/unit';
 import { buildNotes } from './build';
 import { lessonOf, lessons } from './narration/lessons';
 import { commandSentences, stepSentences } from './narration/sentences';
-import type { Narration, Told } from './narration/told';
+import { OPERATOR_SIGNS, type Narration, type Told } from './narration/told';
 import { labelText, valueText } from './narration/values';
 import { describeProblem } from './problems';
 import { buildLabel } from './values';
 
 /** Their sentences say where the values went, so no result follows. */
 const SELF_EXPLAINING: ReadonlySet<string> = new Set(['DUP', 'SWAP']);
+
+/** A request with words in it, as opposed to the keypad's figures and symbols. */
+const SPELT_OUT = /^[^_]*\p{L}{4}/u;
 
 /** A step with its values put into words. */
 interface Telling {
@@ -43,7 +46,11 @@ const isEveryday = (name: string): name is keyof typeof commandSentences.en => O
 
 function commandSentence(name: string, telling: Telling): string {
   const { step, took, locale } = telling;
-  const { ran, list } = stepSentences[locale];
+  const { laidOut, ran, list } = stepSentences[locale];
+  const inputs = inputsOf(name, []).map(
+    (input, place) => `${buildLabel(input.name, locale).toLowerCase()} ${took[place]}`,
+  );
+  if (inputs.length > 0) return withResult(laidOut(name, list(inputs)), telling);
   if (name === 'CONVERT') return conversionSentence(telling);
   if (!isEveryday(name)) return withResult(ran(name, list(took)), telling);
   const sentence = commandSentences[locale][name](took, step.angle);
@@ -53,9 +60,10 @@ function commandSentence(name: string, telling: Telling): string {
 
 function conversionSentence(telling: Telling): string {
   const { step, took, locale } = telling;
-  const { converted, ran, list } = stepSentences[locale];
+  const { converted, gaveUnit, ran, list } = stepSentences[locale];
   const [result] = step.gave;
   if (result.kind !== 'unit') return withResult(ran('CONVERT', list(took)), telling);
+  if (step.took[0].kind === 'real') return withResult(gaveUnit(took[0], result.unit.label), telling);
   return withResult(converted(took[0], pluralOf(result.unit, locale) ?? result.unit.label), telling);
 }
 
@@ -70,8 +78,8 @@ function sentenceOf(telling: Telling): string {
       const text = action.text.trim();
       if (!onlyGave) return withResult(say.ran(say.quoted(text), say.list(took)), telling);
       if (action.type === 'workedOut') return withResult(say.workedOut(say.quoted(text)), telling);
-      const wasInterpreted = step.gave[0].kind === 'unit' && !text.includes('_') && text !== gave[0];
-      return wasInterpreted ? say.read(text, gave[0]) : say.put(gave[0]);
+      const wasInWords = step.gave[0].kind === 'unit' && SPELT_OUT.test(text) && text !== gave[0];
+      return wasInWords ? say.read(text, gave[0]) : say.put(gave[0]);
     }
     case 'command':
       return commandSentence(action.name, telling);
@@ -93,46 +101,47 @@ function failureSentence(problem: Problem, { step: { action }, took, locale }: T
   if ('text' in action) return `${tried(quoted(action.text.trim()), '')}. ${describeProblem(problem, locale)}`;
   if (!('name' in action)) return describeProblem(problem, locale);
   const command = problem.command === action.name ? undefined : problem.command;
-  return `${tried(action.name, list(took))}. ${describeProblem({ ...problem, command }, locale)}`;
+  const name = OPERATOR_SIGNS.get(action.name) ?? action.name;
+  return `${tried(name, list(took))}. ${describeProblem({ ...problem, command }, locale)}`;
 }
 
-/** A BUILD command names each input and each result, and says what its figures leave out. */
-function buildNarration(name: string, telling: Telling): Narration | undefined {
-  const { step, took, gave, locale } = telling;
-  const inputs = inputsOf(name, []).map(
-    (input, place) => `${buildLabel(input.name, locale).toLowerCase()} ${took[place]}`,
-  );
-  if (inputs.length === 0) return undefined;
-  const { laidOut, list } = stepSentences[locale];
-  const results = step.gave.flatMap((value, place) => {
-    const label = labelText(value, locale);
-    return label === undefined ? [] : { label, text: gave[place] };
-  });
-  const opening = laidOut(name, list(inputs));
-  const sentence = results.length > 0 ? `${opening}:` : closed(withResult(opening, telling));
-  const note = buildNotes[locale][name];
-  return { sentence, results, notes: note ? [note] : notesOf(step, locale), failed: false };
+/** What the figures of each BUILD command in the step leave out. */
+function cautionsOf({ action, problem }: Told, locale: Locale): string[] {
+  if (problem || (action.type !== 'command' && action.type !== 'workedOut')) return [];
+  const words = action.type === 'command' ? [action.name] : action.text.split(/\s+/);
+  return Object.entries(buildNotes[locale]).flatMap(([name, note]) => (note && words.includes(name) ? note : []));
 }
 
 function notesOf(step: Told, locale: Locale): string[] {
   const { action, messages, problem } = step;
   const { message, nothingChanged } = stepSentences[locale];
+  const cautions = cautionsOf(step, locale);
   const lesson = lessonOf(step);
-  const needsHelp = action.type === 'command' && !isEveryday(action.name);
+  const needsHelp = action.type === 'command' && !isEveryday(action.name) && cautions.length === 0;
   const explanation = lesson ? lessons[locale][lesson] : needsHelp && helpFor(action.name)?.[locale];
   const remark = [problem && nothingChanged, explanation].filter(Boolean).join(' ');
-  return messages.map(message).concat(remark || []);
+  return messages.map(message).concat(cautions, remark || []);
+}
+
+/** Several results that all have labels stand under the sentence, and not in it. */
+function labelledResults({ step, gave, locale }: Telling): Narration['results'] {
+  const results = step.gave.flatMap((value, place) => {
+    const label = labelText(value, locale);
+    return label === undefined ? [] : { label, text: gave[place] };
+  });
+  return results.length > 1 && results.length === gave.length ? results : [];
 }
 
 /** Tells a step in plain words, and why it came out as it did. */
 export function narrate(step: Told, settings: Settings): Narration {
   const { locale } = settings;
-  const { action, problem } = step;
+  const { problem } = step;
   const notes = notesOf(step, locale);
   const [took, gave] = [step.took, step.gave].map((values) => values.map((value) => valueText(value, settings)));
   const telling: Telling = { step, took, gave, locale };
   if (problem) return { sentence: closed(failureSentence(problem, telling)), results: [], notes, failed: true };
 
-  const built = action.type === 'command' ? buildNarration(action.name, telling) : undefined;
-  return built ?? { sentence: closed(sentenceOf(telling)), results: [], notes, failed: false };
+  const results = labelledResults(telling);
+  const sentence = results.length > 0 ? `${sentenceOf({ ...telling, gave: [] })}:` : closed(sentenceOf(telling));
+  return { sentence, results, notes, failed: false };
 }

@@ -20,7 +20,7 @@ header { padding-bottom: 8pt; border-bottom: 4pt solid #ffc91f }
 h1 { margin: 0; font-size: 20pt }
 p, ol { margin: 0; padding: 0; list-style: none }
 li { padding: 6pt 0 6pt 40pt; border-bottom: 0.5pt solid #dad7cf; break-inside: avoid }
-.number { float: left; width: 36pt; margin-left: -40pt; white-space: nowrap }
+.number { display: inline-block; width: 40pt; margin-left: -40pt; white-space: nowrap }
 .number, .aside, th { color: #5b6068 }
 .aside { font-size: 10pt }
 .failed { color: #b51f16 }
@@ -30,15 +30,14 @@ td { padding: 0; font-weight: bold; white-space: pre-line }`;
 
 const escaped = (text: string): string => text.replace(/[&<>"]/g, (character) => `&#${character.charCodeAt(0)};`);
 
-const paragraph = (text: string, look: string): string => `<p class="${look}">${escaped(text)}</p>`;
+const aside = (text: string): string => `<p class="aside">${escaped(text)}</p>`;
 
 function stepHtml({ sentence, results, notes, failed }: Narration, index: number): string {
   const rows = results.map(({ label, text }) => `<tr><th>${escaped(label)}</th><td>${escaped(text)}</td></tr>`);
   return [
-    `<li><span class="number">${index + 1}.</span>`,
-    paragraph(sentence, failed ? 'failed' : ''),
+    `<li><p class="${failed ? 'failed' : ''}"><span class="number">${index + 1}.</span>${escaped(sentence)}</p>`,
     rows.length > 0 ? `<table>${rows.join('')}</table>` : '',
-    ...notes.map((note) => paragraph(note, 'aside')),
+    ...notes.map(aside),
     '</li>',
   ].join('');
 }
@@ -54,7 +53,7 @@ export function sessionHtml({ locale, title, subtitle, steps }: SessionPage): st
 <style>${STYLE}</style>
 </head>
 <body>
-<header><h1>${escaped(title)}</h1>${paragraph(subtitle, 'aside')}</header>
+<header><h1>${escaped(title)}</h1>${aside(subtitle)}</header>
 <ol>
 ${steps.map(stepHtml).join('\n')}
 </ol>

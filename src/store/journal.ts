@@ -8,6 +8,7 @@ import type { Settings } from '../engine/settings';
 import type { CalcState } from '../engine/state';
 import { topLevels } from '../engine/turn';
 import type { Value } from '../engine/value';
+import { OPERATOR_SIGNS } from '../i18n/narration/told';
 import { mentionOf, payloadOf, summaryOf } from './payloads';
 import type { HelpLine } from './slices/feed';
 import type { HistoryEntry } from './slices/history';
@@ -15,13 +16,6 @@ import type { HistoryEntry } from './slices/history';
 const LONGEST_TEXT = 240;
 const MOST_MESSAGES = 20;
 
-const OPERATOR_SIGNS: ReadonlyMap<string, string> = new Map([
-  ['+', '+'],
-  ['-', '−'],
-  ['*', '×'],
-  ['/', '÷'],
-  ['^', '^'],
-]);
 const STACK_MOVES: ReadonlySet<string> = new Set(STACK_COMMANDS.map(({ name }) => name));
 
 /** Cuts at a space where there is one, so that no number loses its last digits. */

@@ -1,29 +1,38 @@
 import { fromPayload, toPayload } from '../engine/payload';
-import type { Value } from '../engine/value';
-import type { Summary } from '../i18n/narration/told';
+import { isQuantity, type Value } from '../engine/value';
+import type { Mentioned, Summary } from '../i18n/narration/told';
 
-/** Past this a value is costly to write out or read back, and too long to be read in a row or a sentence. */
-const LONG_PAYLOAD = 5_000;
+/** A longer payload is stored apart from its page, and once, so that it is not rewritten when its neighbours change. */
+export const LONGEST_INLINE_TEXT = 600;
+/** A value with a longer payload is too long for a row or a sentence. */
+const LONGEST_SHOWN = 5_000;
 
 const longPayloads = new WeakMap<Value, string>();
 
 /** A long value is written out once, however many stack levels, history entries and help lines hold it. */
 export function payloadOf(value: Value): string {
   const payload = longPayloads.get(value) ?? toPayload(value);
-  if (payload.length > LONG_PAYLOAD) longPayloads.set(value, payload);
+  if (payload.length > LONGEST_INLINE_TEXT) longPayloads.set(value, payload);
   return payload;
 }
 
 /** What stands for a long value in a row or a sentence. A short one needs none. */
 export function summaryOf(value: Value): Summary | undefined {
-  if (payloadOf(value).length <= LONG_PAYLOAD) return undefined;
+  if (isQuantity(value) || payloadOf(value).length <= LONGEST_SHOWN) return undefined;
   return { kind: 'summary', of: value.kind, count: value.kind === 'list' ? value.items.length : 1, label: value.label };
 }
 
 /** A value as a help line keeps it: its payload, or a summary. */
 export type Mention = string | Summary;
 
-export const mentionOf = (value: Value): Mention => summaryOf(value) ?? payloadOf(value);
+/** A labelled list holds marks to cut to, so the feed and its PDF keep every one. */
+export const mentionOf = (value: Value): Mention => (value.label ? undefined : summaryOf(value)) ?? payloadOf(value);
 
-export const readMention = (mention: Mention): Value | Summary =>
-  typeof mention === 'string' ? fromPayload(mention) : mention;
+/** Start-up does not read the payloads of old entries and lines, so a damaged one first shows here. */
+export function readMention(mention: Mention): Mentioned {
+  try {
+    return typeof mention === 'string' ? fromPayload(mention) : mention;
+  } catch {
+    return { kind: 'summary', of: 'damaged', count: 1 };
+  }
+}

@@ -20,8 +20,8 @@ export const HelpLineRow = memo(function HelpLineRow({ line, number }: HelpLineR
       </Text>
       <View style={styles.words}>
         <Text color={failed ? 'mark' : 'ink'}>{sentence}</Text>
-        {results.map(({ label, text }) => (
-          <View key={label} style={styles.result}>
+        {results.map(({ label, text }, place) => (
+          <View key={place} style={styles.result}>
             <Text color="dim">{label}</Text>
             <Text variant="heading" align="right" style={styles.figure}>
               {text}

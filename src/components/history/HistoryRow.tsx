@@ -2,12 +2,12 @@ import Trash from 'lucide-react-native/icons/trash';
 import { memo, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
-import { fromPayload } from '../../engine/payload';
 import { formatMoment } from '../../i18n/dates';
 import { labelText, spokenText, valueText } from '../../i18n/narration/values';
 import { historyStrings } from '../../i18n/screens/history';
 import { deleteHistoryEntry, restoreHistoryEntry } from '../../store/actions';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { readMention } from '../../store/payloads';
 import { selectSettings } from '../../store/selectors';
 import type { HistoryEntry } from '../../store/slices/history';
 import { useSubmitAtHome } from '../navigation/useSubmitAtHome';
@@ -30,9 +30,14 @@ export const HistoryRow = memo(function HistoryRow({ entry, older }: HistoryRowP
   const { colors } = useTheme();
   // A swipe also ends in a press on the row.
   const swiping = useRef(false);
-  const shown = entry.summary ?? fromPayload(entry.result);
+  const shown = readMention(entry.summary ?? entry.result);
   const label = labelText(shown, settings.locale);
   const expression = label ? `${label} · ${entry.expression}` : entry.expression;
+
+  function push(): void {
+    const exact = readMention(entry.result);
+    if (!swiping.current && exact.kind !== 'summary') submitAtHome({ push: exact });
+  }
 
   function remove(): void {
     dispatch(deleteHistoryEntry(entry.id));
@@ -57,7 +62,7 @@ export const HistoryRow = memo(function HistoryRow({ entry, older }: HistoryRowP
       <View testID="history-entry" style={[styles.row, { backgroundColor: colors.panel }]}>
         <Touchable
           aria-label={strings.use(expression, spokenText(shown, settings))}
-          onPress={() => !swiping.current && submitAtHome({ push: fromPayload(entry.result) })}
+          onPress={push}
           style={styles.entry}
         >
           <Text color="dim">{expression}</Text>

@@ -1,11 +1,16 @@
 import type { Step } from '../../engine/outcome';
 import type { AngleMode } from '../../engine/settings';
-import type { Value } from '../../engine/value';
+import type { Quantity, Value } from '../../engine/value';
 
-/** Stands for a value that is too long to spell out. */
+/** The arithmetic commands, as they are written between two values. */
+export const OPERATOR_SIGNS: ReadonlyMap<string, string> = new Map(
+  Object.entries({ '+': '+', '-': '−', '*': '×', '/': '÷', '^': '^' }),
+);
+
+/** Stands for a value that is too long to spell out, or cannot be read. */
 export interface Summary {
   readonly kind: 'summary';
-  readonly of: Value['kind'];
+  readonly of: Exclude<Value, Quantity>['kind'] | 'damaged';
   /** The items of a list. */
   readonly count: number;
   readonly label?: string;

@@ -6,20 +6,30 @@ import type { Mentioned, Summary } from './told';
 const LONGEST_OBJECT = 240;
 
 const summaries = defineStrings(
-  ({ of, count }: Summary): string => {
-    if (of === 'list') return count === 1 ? 'a long list' : `a list of ${count} items`;
-    return of === 'program' ? 'a long program' : `a long ${of === 'string' ? 'text' : 'expression'}`;
+  {
+    items: (count: number): string => `a list of ${count} items`,
+    list: 'a long list',
+    program: 'a long program',
+    string: 'a long text',
+    algebraic: 'a long expression',
+    damaged: '(a damaged value)',
   },
-  ({ of, count }) => {
-    if (of === 'list') return count === 1 ? 'una lista larga' : `una lista de ${count} elementos`;
-    if (of === 'program') return 'un programa largo';
-    return of === 'string' ? 'un texto largo' : 'una expresión larga';
+  {
+    items: (count) => `una lista de ${count} elementos`,
+    list: 'una lista larga',
+    program: 'un programa largo',
+    string: 'un texto largo',
+    algebraic: 'una expresión larga',
+    damaged: '(un valor dañado)',
   },
 );
 
+const summaryText = ({ of, count }: Summary, locale: Locale): string =>
+  count > 1 ? summaries[locale].items(count) : summaries[locale][of];
+
 /** A value as the stack shows it, but with every mark of a labelled list written out. */
 export function valueText(value: Mentioned, settings: Settings): string {
-  if (value.kind === 'summary') return summaries[settings.locale](value);
+  if (value.kind === 'summary') return summaryText(value, settings.locale);
   const marks = value.kind === 'list' && value.label ? value.items : [];
   return marks.map((mark) => markText(mark, settings)).join('; ') || shownText(value, settings, LONGEST_OBJECT);
 }

@@ -30,10 +30,11 @@ const text = v.union([v.string(), v.number()]);
 const time = v.number();
 const wholeNumber = (least: number, most: number = Infinity): v.GenericSchema<number> =>
   v.pipe(v.number(), v.integer(), v.minValue(least), v.maxValue(most));
-const valueKind = v.picklist(['real', 'unit', 'list', 'program', 'algebraic', 'string']);
+const objectKind = v.picklist(['list', 'program', 'algebraic', 'string']);
+const valueKind = v.picklist(['real', 'unit', ...objectKind.options]);
 const summary = v.object({
   kind: v.literal('summary'),
-  of: valueKind,
+  of: objectKind,
   count: v.number(),
   label: v.optional(v.string()),
 });

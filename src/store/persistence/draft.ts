@@ -1,11 +1,9 @@
 import { shallowEqual } from 'react-redux';
 import type { Paged } from '../../engine/paged';
+import { LONGEST_INLINE_TEXT } from '../payloads';
 import type { Codec, StoredText } from './codecs';
 import type { PageAddress } from './storageIndex';
 import { chunkKey, splitIntoChunks, type TextAddress } from './texts';
-
-/** A longer text is stored apart from its page, and once, so that it is not rewritten when its neighbours change. */
-const LONGEST_INLINE_TEXT = 600;
 
 export interface SavedPage {
   readonly items: readonly unknown[];
