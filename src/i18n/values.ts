@@ -23,13 +23,10 @@ export function markText(value: Value, settings: Settings): string {
 }
 
 function firstItems({ items }: ListValue, settings: Settings, length: number): string {
-  let text = '{';
-  for (const item of items) {
-    const next = `${text} ${displayOf(item, settings)}`;
-    if (next.length > length) return `${text} … }`;
-    text = next;
-  }
-  return displayOf({ kind: 'list', items }, settings);
+  let used = 0;
+  const cut = items.findIndex((item) => (used += displayOf(item, settings).length + 1) > length);
+  const text = displayOf({ kind: 'list', items: cut < 0 ? items : items.slice(0, cut) }, settings);
+  return cut < 0 ? text : text.replace(/\}$/, '… }');
 }
 
 /** An object in about `length` characters. It is cut between items or words, and a quantity is never cut. */

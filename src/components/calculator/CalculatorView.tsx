@@ -37,7 +37,7 @@ export function CalculatorView({ state, status, primeKeys, unitOrders, layout }:
           whole={layout.wholeMenu}
           width={layout.keypadWidth}
           height={layout.barHeight}
-          grid={layout.keys}
+          scale={layout.keys.scale}
         />
         <Keypad mode={mode} primeKeys={primeKeys[mode]} grid={layout.keys} />
         {layout.sideBySide && <View style={[styles.seam, { backgroundColor: colors.line }]} />}

@@ -27,12 +27,24 @@ export interface Layout {
   /** The height of the entry line, the readout, the blade and the soft menu. */
   readonly barHeight: number;
   readonly keypadWidth: number;
-  /** There is room over the keypad for the whole soft menu. */
-  readonly wholeMenu: boolean;
+  /** Where there is room over the keypad for a whole soft menu, the grid of its keys. */
+  readonly wholeMenu: KeyGrid | undefined;
   readonly keys: KeyGrid;
 }
 
 const clamp = (value: number, least: number, most: number): number => Math.min(most, Math.max(least, value));
+
+function menuGrid(keys: KeyGrid, width: number, height: number): KeyGrid {
+  const [columns, rows] = height > width ? [3, 8] : [5, 5];
+  const share = (room: number, count: number): number =>
+    Math.floor((room - 2 * keys.margin + keys.gap) / count - keys.gap);
+  return {
+    ...keys,
+    keyWidth: share(width, columns),
+    keyHeight: Math.max(size.touch, share(height - 1, rows)),
+    scale: 1.25,
+  };
+}
 
 /** Every size on the calculator follows from the room that it has, so nothing is measured and nothing jumps. */
 export function layoutFor(width: number, height: number): Layout {
@@ -48,8 +60,10 @@ export function layoutFor(width: number, height: number): Layout {
   const gaps = (KEY_ROWS - 1) * gap + 2 * margin;
   const keyWidth = (keypadWidth - gaps) / KEY_COLUMNS;
   const fairHeight = sideBySide ? (height - barHeight - gaps) / KEY_ROWS : height * 0.067;
-  const keyHeight = Math.floor(clamp(fairHeight, 40, Math.max(keyWidth, 48)));
+  const keyHeight = Math.floor(clamp(fairHeight, 40, clamp(height * 0.085, 56, 80)));
   const keypadHeight = barHeight + KEY_ROWS * keyHeight + gaps;
+  const keys = { keyWidth, keyHeight, gap, margin, scale: clamp(Math.min(keyWidth / 57, keyHeight / 44), 1, 1.25) };
+  const menuHeight = height - size.touch - (keypadHeight - barHeight);
 
   return {
     width,
@@ -60,7 +74,7 @@ export function layoutFor(width: number, height: number): Layout {
     columnWidth: Math.round(displayWidth * 0.355),
     barHeight,
     keypadWidth,
-    wholeMenu: sideBySide && height - keypadHeight > 3 * size.touch,
-    keys: { keyWidth, keyHeight, gap, margin, scale: clamp(Math.min(keyWidth / 57, keyHeight / 44), 1, 1.25) },
+    wholeMenu: sideBySide && menuHeight > 3 * size.touch ? menuGrid(keys, keypadWidth, menuHeight) : undefined,
+    keys,
   };
 }

@@ -38,22 +38,17 @@ function Row({ row, children }: { row: ColumnRow; children: ReactNode }): ReactE
       testID="converter-row"
       style={[styles.row, { backgroundColor: row.current ? colors.highlight : colors.panel, borderColor: colors.line }]}
     >
+      <Text variant="caption" color="dim" style={styles.words}>
+        {words}
+      </Text>
       <FittedText
-        text={`${row.value} `}
+        text={`${row.value}${row.label === '°' ? '' : ' '}${row.label}`}
         variant={row.current ? 'title' : 'value'}
         align="right"
-        scale={1.15}
+        scale={1.2}
         minimumFontScale={0.7}
         style={styles.value}
       />
-      <View style={styles.unit}>
-        <Text variant="heading">{row.label}</Text>
-        {words !== undefined && (
-          <Text variant="caption" color="dim">
-            {words}
-          </Text>
-        )}
-      </View>
       {children}
     </View>
   );
@@ -136,12 +131,13 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.xs,
-    paddingHorizontal: space.sm,
+    paddingLeft: space.md,
+    paddingRight: space.sm,
     paddingVertical: space.xs,
     borderWidth: 1,
     borderRadius: radius.md,
   },
-  value: { flex: 3 },
-  unit: { flex: 2 },
+  words: { maxWidth: '35%' },
+  value: { flex: 1, marginHorizontal: space.xs },
   hint: { padding: space.md },
 });

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { FittedText } from './FittedText';
 import { Icon } from './Icon';
 import { KeySurface, type KeySurfaceProps } from './KeySurface';
-import { radius, size, useTheme, type ColorName, type TextVariant } from './theme';
+import { fonts, radius, size, useTheme, type ColorName, type TextVariant } from './theme';
 
 interface Look {
   fill?: ColorName;
@@ -15,7 +15,7 @@ interface Look {
 
 const LOOKS = {
   digit: { fill: 'digitKey', ink: 'ink', variant: 'digit' },
-  function: { fill: 'functionKey', ink: 'ink', variant: 'item' },
+  function: { fill: 'functionKey', ink: 'ink', variant: 'value' },
   word: { fill: 'functionKey', ink: 'ink', variant: 'tag' },
   operator: { fill: 'operatorKey', ink: 'onOperator', variant: 'digit' },
   unit: { fill: 'highlight', ink: 'ink', variant: 'heading' },
@@ -36,10 +36,12 @@ export interface KeyCapProps extends KeySurfaceProps {
   /** The room for the label, where it is known before layout. */
   width?: number;
   scale?: number;
+  /** For a variable, so that x is not taken for a times sign. */
+  italic?: boolean;
 }
 
 export function KeyCap(props: KeyCapProps): ReactElement {
-  const { label, name = label, tone, icon, width, scale = 1, style, children, ...surface } = props;
+  const { label, name = label, tone, icon, width, scale = 1, italic, style, children, ...surface } = props;
   const { colors } = useTheme();
   const { fill, edge, ink, variant }: Look = LOOKS[tone];
   return (
@@ -66,7 +68,7 @@ export function KeyCap(props: KeyCapProps): ReactElement {
           scale={scale}
           minimumFontScale={0.66}
           maxFontSizeMultiplier={1.3}
-          style={width === undefined && styles.stretched}
+          style={[styles.label, italic && styles.italic]}
         />
       )}
       {children}
@@ -76,5 +78,6 @@ export function KeyCap(props: KeyCapProps): ReactElement {
 
 const styles = StyleSheet.create({
   key: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.md },
-  stretched: { alignSelf: 'stretch' },
+  label: { alignSelf: 'stretch', maxWidth: '100%' },
+  italic: { fontFamily: fonts.italic },
 });

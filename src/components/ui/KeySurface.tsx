@@ -1,6 +1,6 @@
 import { selectionAsync } from 'expo-haptics';
 import { useMemo, type ReactElement } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet, View, type GestureResponderEvent, type ViewProps } from 'react-native';
 import { Gesture, GestureDetector, type ComposedGesture, type GestureType } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { useTheme } from './theme';
@@ -57,6 +57,11 @@ function keyGesture(
   return Gesture.Simultaneous(tap, hold);
 }
 
+/** A browser follows a touch with a click, which would land on whatever the key has just opened. */
+function stopLateClick(event: GestureResponderEvent): void {
+  if (event.cancelable) event.preventDefault();
+}
+
 export interface KeySurfaceProps extends ViewProps {
   /** Without it the surface is only drawn. */
   onPress?: () => void;
@@ -83,6 +88,7 @@ function LiveSurface(props: KeySurfaceProps & { onPress: () => void }): ReactEle
       <View
         accessible
         role="button"
+        onTouchEnd={stopLateClick}
         accessibilityActions={[{ name: 'activate' }, ...(onHold ? [{ name: 'hold', label: holdName }] : [])]}
         onAccessibilityAction={({ nativeEvent }) => (nativeEvent.actionName === 'hold' ? onHold?.() : onPress())}
         {...view}

@@ -1,13 +1,13 @@
 const HAIRLINE = /[ .,:;'′·|!iIjl]/;
 const NARROW = /[/″"°()[\]{}ftr²³⁴⁻₀-₉]/;
-const CAPITAL = /[A-Z]/;
+const WIDE = /[ACDGHKNOQUVXY]/;
 const BROAD = /[mwMW%→@]/;
 
 function emsOf(character: string): number {
   if (HAIRLINE.test(character)) return 0.29;
   if (NARROW.test(character)) return 0.45;
   if (BROAD.test(character)) return 0.98;
-  return CAPITAL.test(character) ? 0.71 : 0.65;
+  return WIDE.test(character) ? 0.77 : 0.66;
 }
 
 /** A slightly generous width of a text in Inter, in ems. It is known before layout, so that nothing is drawn twice. */

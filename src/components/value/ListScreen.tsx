@@ -43,7 +43,7 @@ export function ListScreen({ title, list, settings }: ListScreenProps): ReactEle
   const toast = useToast();
   const [ticked, setTicked] = useState<readonly number[]>([]);
   const [sharing, setSharing] = useState(false);
-  const textOf = (item: Value): string => (list.label ? markText : displayOf)(item, settings);
+  const textOf = (item: Value): string => (list.label || settings.mode === 'ft' ? markText : displayOf)(item, settings);
 
   async function share(): Promise<void> {
     const lines = list.items.map((item, index) => `${index + 1})  ${textOf(item)}`);

@@ -35,10 +35,10 @@ function Workspace(): ReactElement {
         place={state.menus.rpl}
         variables={state.variables}
         choosing={state.choosingMenu}
-        whole={false}
+
         width={width}
         height={barHeight}
-        grid={keys}
+        scale={keys.scale}
       />
       <View style={styles.keys}>
         {KEYS.map((id) => (

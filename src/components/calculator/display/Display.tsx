@@ -54,6 +54,8 @@ export function Display({ state, status, unitOrders, layout, bare = false }: Dis
   const showsStack = !form && !choosingMenu;
   const showsColumn = showsStack && (keepsPlaces || column !== null);
   const showsStrip = keepsPlaces ? !choosingMenu : showsStack && inches !== null;
+  const showsReadout = showsStack && (keepsPlaces || readout !== null);
+  const panesHeight = displayHeight - 1 - (showsStrip ? barHeight : 0);
   const pane = { settings, scale, width: displayWidth - (showsColumn ? columnWidth : 0) };
 
   return (
@@ -61,31 +63,26 @@ export function Display({ state, status, unitOrders, layout, bare = false }: Dis
       <View style={styles.panes}>
         <View style={{ width: pane.width }}>
           {controls && showsStack && <StorageNotice />}
-          {showsStack && <Stack stack={stack} {...pane} />}
+          {showsStack && <Stack stack={stack} height={panesHeight - (showsReadout ? 2 : 1) * barHeight} {...pane} />}
           {choosingMenu && (
             <MenuList mode={settings.mode} current={state.menus[settings.mode].id} width={pane.width} scale={scale} />
           )}
           {form && !choosingMenu && (
             <InputFormView form={form} variables={state.variables} draft={entry.text} {...pane} />
           )}
-          <EntryLine
-            entry={entry}
-            status={status}
-            placeholder={form ? strings.formPlaceholder : undefined}
-            startTyping={bare}
-            height={barHeight}
-            {...pane}
-          />
-          {showsStack && (keepsPlaces || readout) && <Readout readout={readout} height={barHeight} {...pane} />}
+          <View style={choosingMenu && !entry.text && styles.folded}>
+            <EntryLine
+              entry={entry}
+              status={status}
+              placeholder={form ? strings.formPlaceholder : undefined}
+              startTyping={bare}
+              height={barHeight}
+              {...pane}
+            />
+          </View>
+          {showsReadout && <Readout readout={readout} height={barHeight} {...pane} />}
         </View>
-        {showsColumn && (
-          <UnitColumnView
-            column={column}
-            width={columnWidth}
-            height={displayHeight - 1 - (showsStrip ? barHeight : 0)}
-            scale={scale}
-          />
-        )}
+        {showsColumn && <UnitColumnView column={column} width={columnWidth} height={panesHeight} scale={scale} />}
       </View>
       {status?.problem?.readings?.length ? (
         <Readings problem={status.problem} height={barHeight} />
@@ -99,4 +96,5 @@ export function Display({ state, status, unitOrders, layout, bare = false }: Dis
 const styles = StyleSheet.create({
   display: { flex: 1, borderTopWidth: 1 },
   panes: { flex: 1, flexDirection: 'row' },
+  folded: { height: 0, overflow: 'hidden' },
 });

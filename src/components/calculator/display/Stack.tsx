@@ -8,23 +8,28 @@ import { space, Text, useStrings } from '../../ui';
 import { useControls } from '../controls';
 import { StackRow } from './StackRow';
 
-const LEVELS_ALWAYS_SHOWN = 4;
+const LEAST_ROW_HEIGHT = 29;
+const MORE_FOR_LEVEL_1 = 12;
 
-const rowCount = (stack: Paged<Value>): number => Math.max(LEVELS_ALWAYS_SHOWN, countOf(stack));
 const levelAt = (_: unknown, index: number): number => index + 1;
 
 interface StackProps {
   stack: Paged<Value>;
   settings: Settings;
   width: number;
+  /** While the entry line is at rest. A whole number of rows is spread over it. */
+  height: number;
   scale: number;
 }
 
-export const Stack = memo(function Stack({ stack, ...row }: StackProps): ReactElement {
+export const Stack = memo(function Stack({ stack, height, ...row }: StackProps): ReactElement {
   const controls = useControls();
   const strings = useStrings(calculatorStrings);
   const list = useRef<VirtualizedList<number>>(null);
   const scrolled = useRef(false);
+  const more = MORE_FOR_LEVEL_1 * row.scale;
+  const rowsInSight = Math.max(1, Math.floor((height - more) / (LEAST_ROW_HEIGHT * row.scale)));
+  const rowHeight = (height - more) / rowsInSight;
 
   useEffect(() => {
     if (scrolled.current) list.current?.scrollToOffset({ offset: 0, animated: false });
@@ -36,10 +41,18 @@ export const Stack = memo(function Stack({ stack, ...row }: StackProps): ReactEl
         ref={list}
         inverted
         data={stack}
-        getItemCount={rowCount}
+        getItemCount={(pages: Paged<Value>) => Math.max(rowsInSight, countOf(pages))}
+        initialNumToRender={rowsInSight + 1}
         getItem={levelAt}
         keyExtractor={String}
-        renderItem={({ item: level }) => <StackRow level={level} value={fromEnd(stack, level)} {...row} />}
+        renderItem={({ item: level }) => (
+          <StackRow
+            level={level}
+            value={fromEnd(stack, level)}
+            minHeight={rowHeight + (level === 1 ? more : 0)}
+            {...row}
+          />
+        )}
         windowSize={3}
         keyboardShouldPersistTaps="handled"
         onScroll={({ nativeEvent }) => {

@@ -9,18 +9,19 @@ import { FittedText, Icon, KeySurface, size, space, typography, useStrings, widt
 import { useControls } from '../controls';
 import { ValueText } from './ValueText';
 
-const ROW_HEIGHT = 30;
-const TOP_ROW_HEIGHT = 42;
+const SMALL_TYPE = 0.9;
 
 interface StackRowProps {
   level: number;
   value: Value | undefined;
   settings: Settings;
   width: number;
+  minHeight: number;
   scale: number;
 }
 
-export const StackRow = memo(function StackRow({ level, value, settings, width, scale }: StackRowProps): ReactElement {
+export const StackRow = memo(function StackRow(props: StackRowProps): ReactElement {
+  const { level, value, settings, width, minHeight, scale } = props;
   const controls = useControls();
   const strings = useStrings(calculatorStrings);
   const gestures = useMemo(
@@ -31,18 +32,19 @@ export const StackRow = memo(function StackRow({ level, value, settings, width, 
   const isTop = level === 1;
   const label = value?.label ? buildLabel(value.label, settings.locale) : '';
   const isMarks = label !== '' && value?.kind === 'list';
-  const smallWidth = (text: string): number => Math.ceil(widthInEms(text) * typography.caption.fontSize * scale);
+  const smallWidth = (text: string): number =>
+    Math.ceil(widthInEms(text) * typography.caption.fontSize * scale * SMALL_TYPE);
   const levelWidth = smallWidth(String(level));
   const labelWidth = Math.min(smallWidth(label), width * 0.34);
   const taken = levelWidth + (label ? labelWidth + space.sm : 0) + (isMarks ? size.smallIcon : 0);
-  const small = { color: 'dim', scale, maxFontSizeMultiplier: 1, minimumFontScale: 0.85 } as const;
+  const small = { color: 'dim', scale: scale * SMALL_TYPE, maxFontSizeMultiplier: 1, minimumFontScale: 0.9 } as const;
 
   return (
     <KeySurface
       {...(value && gestures)}
       aria-label={value && controls && `${strings.level(level)}: ${spokenValue(value, settings)}`}
       holdName={value && isQuantity(value) ? strings.edit : strings.open}
-      style={[styles.row, { minHeight: (isTop ? TOP_ROW_HEIGHT : ROW_HEIGHT) * scale }]}
+      style={[styles.row, { minHeight }]}
     >
       <FittedText {...small} text={String(level)} variant={isTop ? 'tag' : 'caption'} width={levelWidth} />
       {label !== '' && <FittedText {...small} text={label} variant="caption" width={labelWidth} />}

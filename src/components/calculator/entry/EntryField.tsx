@@ -16,6 +16,7 @@ interface EntryFieldProps {
   typing: boolean;
   visible: boolean;
   font: TextStyle;
+  placeholder: string;
   onBlur: () => void;
 }
 
@@ -27,6 +28,7 @@ export function EntryField({
   typing,
   visible,
   font,
+  placeholder,
   onBlur,
 }: EntryFieldProps): ReactElement {
   const { send, attachField } = controls;
@@ -54,6 +56,8 @@ export function EntryField({
       ref={attachField}
       aria-label={strings.entryLine[mode]}
       value={entry.text}
+      placeholder={placeholder}
+      placeholderTextColor={colors.dim}
       selection={entry.text === ownText ? undefined : { start: entry.cursor, end: entry.cursor }}
       autoFocus={typing}
       inputMode={typing ? undefined : 'none'}

@@ -55,7 +55,13 @@ function Running(): ReactElement {
       <Text variant="caption" color="dim" style={styles.runningText}>
         {strings.running}
       </Text>
-      <Button kind="danger" label={useStrings(commonStrings).cancel} onPress={useKeyPress('cancel')} />
+      <Button
+        kind="danger"
+        label={useStrings(commonStrings).cancel}
+        onPress={useKeyPress('cancel')}
+        hitSlop={space.xs}
+        style={styles.cancel}
+      />
     </View>
   );
 }
@@ -73,18 +79,19 @@ interface EntryLineProps {
 }
 
 export function EntryLine(props: EntryLineProps): ReactElement {
-  const { entry, settings, status, placeholder, startTyping = false, width, height, scale } = props;
+  const { entry, settings, status, startTyping = false, width, height, scale } = props;
   const { mode, angle } = settings;
   const { colors } = useTheme();
   const controls = useControls();
   const strings = useStrings(calculatorStrings);
   const [typing, setTyping] = useState(startTyping);
   const running = status?.running ?? false;
+  const placeholder = props.placeholder ?? strings.placeholder[mode];
   const fault = status?.problem?.span;
   const note = status?.errorText ?? status?.messages.slice(-3).join('\n');
   const showsField = typing && !fault && !running;
   const room = width - TOGGLE_WIDTH - size.touch - space.md;
-  const { fontFamily, fontSize } = typography[mode === 'rpl' ? 'mono' : 'body'];
+  const { fontFamily, fontSize } = entry.text ? typography[mode === 'rpl' ? 'mono' : 'value'] : typography.caption;
 
   function beginTyping(): void {
     if (fault) controls?.send({ edit: entry.text, cursor: fault.end });
@@ -113,7 +120,7 @@ export function EntryLine(props: EntryLineProps): ReactElement {
               <EntryText entry={entry} fault={fault} mono={mode === 'rpl'} width={room} scale={scale} />
             ) : (
               <FittedText
-                text={placeholder ?? strings.placeholder[mode]}
+                text={placeholder}
                 variant="caption"
                 color="dim"
                 align="right"
@@ -134,6 +141,7 @@ export function EntryLine(props: EntryLineProps): ReactElement {
             running={running}
             typing={typing}
             visible={showsField}
+            placeholder={placeholder}
             font={{ fontFamily, fontSize: fontSize * scale }}
             onBlur={() => setTyping(false)}
           />
@@ -156,7 +164,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: space.sm,
     paddingLeft: space.md,
-    paddingVertical: space.xs,
   },
   runningText: { flex: 1 },
+  cancel: { minHeight: size.touch - space.sm },
 });

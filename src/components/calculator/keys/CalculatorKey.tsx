@@ -1,5 +1,4 @@
 import Delete from 'lucide-react-native/icons/delete';
-import Space from 'lucide-react-native/icons/space';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 import { keyFor, type Key } from '../../../engine/keys/keys';
@@ -11,7 +10,6 @@ import { KeyRing } from '../Ring';
 const ICONS = new Map([
   ['undo', Undo2],
   ['⌫', Delete],
-  ['SPC', Space],
 ]);
 
 const TONES: Record<Key['tone'], KeyTone> = {
@@ -44,6 +42,7 @@ export function CalculatorKey({ id, width, height, tone, flush, ...cap }: Calcul
       name={keyName(id, useLocale())}
       tone={tone ?? toneOf(key)}
       icon={ICONS.get(id)}
+      italic={key.action.type === 'name'}
       onPress={useKeyPress(id)}
       width={width - space.xs}
       style={[{ width, height }, flush && { borderRadius: 0 }]}

@@ -48,7 +48,9 @@ export function KeyHelpDialog({ keyId, onClose }: { keyId: string; onClose: () =
       onClose={onClose}
     >
       {fact(strings.takesAndGives, command && helpFor(command.name)?.stack)}
-      {fact(strings.example, command?.example[0])}
+      {settings.mode === 'rpl' &&
+        command &&
+        fact(strings.example, strings.gives(command.example[0], command.example[1].join('  ')))}
       {fact(strings.value, value && shownText(value, settings, LONGEST_VALUE))}
     </Dialog>
   );

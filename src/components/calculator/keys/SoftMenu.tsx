@@ -14,10 +14,11 @@ import type { KeyGrid } from '../layout';
 import { KeyRing } from '../Ring';
 import { CalculatorKey } from './CalculatorKey';
 
-const PICKER_WIDTH = 80;
+const PICKER_WIDTH = 78;
 const NEXT_WIDTH = 34;
-const WHOLE_MENU_COLUMNS = 5;
 const CHEVRON = 14;
+const LEAST_KEY_EMS = 2.8;
+const LEAST_PAGE_EMS = 17;
 
 function SoftKey(props: ComponentProps<typeof CalculatorKey>): ReactElement {
   const controls = useControls();
@@ -35,8 +36,11 @@ function Page({ page, width, height, scale }: Bar & { page: MenuPage; scale: num
   const turnPage = useKeyPress('next');
   const hasMore = page.pageCount > 1;
   const room = width - (hasMore ? NEXT_WIDTH * scale : 0);
-  const shares = page.keys.map((id) => Math.max(2.8, widthInEms(keyFor(id).label)) + 1);
-  const whole = shares.reduce((sum, share) => sum + share, 0);
+  const shares = page.keys.map((id) => Math.max(LEAST_KEY_EMS, widthInEms(keyFor(id).label)) + 1);
+  const whole = Math.max(
+    LEAST_PAGE_EMS,
+    shares.reduce((sum, share) => sum + share, 0),
+  );
   const place = `${page.page + 1}/${page.pageCount}`;
   return (
     <>
@@ -74,23 +78,21 @@ interface SoftMenuProps extends Bar {
   variables: readonly Variable[];
   choosing: boolean;
   /** Shows every key at once, in place of a page. */
-  whole: boolean;
-  grid: KeyGrid;
+  whole?: KeyGrid;
+  scale: number;
 }
 
 export const SoftMenu = memo(function SoftMenu(props: SoftMenuProps): ReactElement {
-  const { place, variables, choosing, whole, width, height, grid } = props;
-  const { gap, margin, scale } = grid;
+  const { place, variables, choosing, whole, width, height, scale } = props;
   const { colors } = useTheme();
   const locale = useLocale();
   const strings = useStrings(calculatorStrings);
   const page = menuPage(place, variables);
   const name = menuName(page.id, locale);
   const pickerWidth = PICKER_WIDTH * scale * (whole ? 2 : 1);
-  const keyWidth = Math.floor((width - 2 * margin + gap) / WHOLE_MENU_COLUMNS - gap);
 
   return (
-    <View style={whole && styles.whole}>
+    <View style={whole && [styles.whole, { borderColor: colors.line }]}>
       <View style={[styles.row, { height: whole ? size.touch : height, borderColor: colors.line }]}>
         <KeySurface
           testID="menus"
@@ -125,11 +127,21 @@ export const SoftMenu = memo(function SoftMenu(props: SoftMenuProps): ReactEleme
         {!whole && <Page page={page} width={width - pickerWidth - 1} height={height - 1} scale={scale} />}
       </View>
       {whole && (
-        <ScrollView keyboardShouldPersistTaps="always" contentContainerStyle={[styles.keys, { gap, padding: margin }]}>
+        <ScrollView
+          keyboardShouldPersistTaps="always"
+          contentContainerStyle={[styles.keys, { gap: whole.gap, padding: whole.margin }]}
+        >
           {menuPages(page.id, variables)
             .flat()
             .map((id) => (
-              <SoftKey key={id} id={id} tone="word" width={keyWidth} height={size.touch * scale} scale={scale} />
+              <SoftKey
+                key={id}
+                id={id}
+                tone="word"
+                width={whole.keyWidth}
+                height={whole.keyHeight}
+                scale={whole.scale}
+              />
             ))}
         </ScrollView>
       )}
@@ -138,7 +150,7 @@ export const SoftMenu = memo(function SoftMenu(props: SoftMenuProps): ReactEleme
 });
 
 const styles = StyleSheet.create({
-  whole: { flex: 1 },
+  whole: { flex: 1, borderBottomWidth: 1 },
   row: { flexDirection: 'row', borderBottomWidth: 1 },
   picker: { flexDirection: 'row', alignItems: 'center', gap: space.xxs, paddingLeft: space.sm },
   divider: { width: 1, marginVertical: space.sm },

@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import Svg, { Path, Text } from 'react-native-svg';
-import { fonts, useTheme } from '../../ui';
+import { fonts, useTheme, widthInEms } from '../../ui';
 
 /** The blade is drawn 44 high, and scaled to its row. */
 const HEIGHT = 44;
@@ -24,6 +24,10 @@ export const Blade = memo(function Blade({ inches, width, height }: BladeProps):
   const wholeInches = Array.from({ length: 2 * reach + 2 }, (_, index) => Math.floor(marked) - reach + index)
     .filter((inch) => inch >= 0)
     .map((inch) => ({ inch, x: middle + (inch - marked) * INCH_WIDTH }));
+  // Half of 296 at the edge would read as 29.
+  const numerals = wholeInches.filter(
+    ({ inch, x }) => Math.abs(x - middle) + (widthInEms(String(inch)) * NUMERAL.size) / 2 < middle,
+  );
   const ticks = (lengths: readonly number[]): string =>
     wholeInches
       .flatMap(({ x }) =>
@@ -35,7 +39,7 @@ export const Blade = memo(function Blade({ inches, width, height }: BladeProps):
     <Svg width={width} height={height} viewBox={`0 0 ${2 * middle} ${HEIGHT}`}>
       <Path d={ticks(SIXTEENTHS)} stroke={colors.onTape} />
       <Path d={ticks(SIXTEENTHS.slice(0, 1))} stroke={colors.onTape} strokeWidth={2} />
-      {wholeInches.map(({ inch, x }, place) => (
+      {numerals.map(({ inch, x }, place) => (
         <Text
           key={place}
           x={x}

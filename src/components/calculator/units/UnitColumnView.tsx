@@ -1,12 +1,13 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { UnitColumn, ColumnRow } from '../../../engine/units/column';
+import { COLUMN_ROWS } from '../../../engine/units/dimensions';
 import { FittedText, fonts, space, typography, useTheme, widthInEms } from '../../ui';
 import { useControls } from '../controls';
 import { KeyRing } from '../Ring';
 import { SortableRows } from './SortableRows';
 
-const ROW_COUNT = 9;
+const TALLEST_ROW = 80;
 
 interface UnitColumnViewProps {
   column: UnitColumn | null;
@@ -21,11 +22,13 @@ export const UnitColumnView = memo(function UnitColumnView(props: UnitColumnView
   const controls = useControls();
   const longestLabel = Math.max(0, ...(column?.rows.map(({ label }) => widthInEms(label)) ?? []));
   const labelWidth = Math.ceil(Math.min(longestLabel * typography.tag.fontSize * scale, width * 0.36));
-  const valueWidth = width - 1 - labelWidth - 3 * space.xs;
+  const gap = space.xs * scale ** 2;
+  const valueWidth = width - 1 - labelWidth - 3 * gap;
+  const rowStyle = { height: Math.min(TALLEST_ROW, height / COLUMN_ROWS), gap, paddingHorizontal: gap };
   const small = { variant: 'caption', scale, maxFontSizeMultiplier: 1.3 } as const;
 
   const renderRow = (row?: ColumnRow): ReactElement => (
-    <View style={[styles.row, { height: height / ROW_COUNT }, row?.current && { backgroundColor: colors.highlight }]}>
+    <View style={[styles.row, rowStyle, row?.current && { backgroundColor: colors.highlight }]}>
       {row && (
         <>
           <FittedText
@@ -62,8 +65,8 @@ export const UnitColumnView = memo(function UnitColumnView(props: UnitColumnView
 });
 
 const styles = StyleSheet.create({
-  column: { borderLeftWidth: 1, overflow: 'hidden' },
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.xs, paddingHorizontal: space.xs },
+  column: { justifyContent: 'flex-end', borderLeftWidth: 1, overflow: 'hidden' },
+  row: { flexDirection: 'row', alignItems: 'center' },
   value: { flex: 1 },
   current: { fontFamily: fonts.bold },
   label: { fontFamily: fonts.medium },
