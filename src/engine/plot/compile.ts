@@ -24,16 +24,38 @@ type Part = Compiled | number;
 const valuesOf = (part: Part, xs: readonly number[]): number[] =>
   typeof part === 'number' ? xs.slice().fill(part) : part(xs);
 
+// These two write over an operand, since a new array costs more than the arithmetic does.
+
+const unary =
+  (double: Double, operand: Part, angle: AngleMode): Compiled =>
+  (xs) => {
+    const ys = valuesOf(operand, xs);
+    for (let place = xs.length; place--;) ys[place] = double(ys[place], angle);
+    return ys;
+  };
+
+const binary =
+  (double: Double, left: Part, right: Part, angle: AngleMode): Compiled =>
+  (xs) => {
+    const ys = valuesOf(typeof left === 'number' ? right : left, xs);
+    if (typeof left === 'number') {
+      for (let place = xs.length; place--;) ys[place] = double(left, ys[place], angle);
+    } else if (typeof right === 'number') {
+      for (let place = xs.length; place--;) ys[place] = double(ys[place], right, angle);
+    } else {
+      const others = right(xs);
+      for (let place = xs.length; place--;) ys[place] = double(ys[place], others[place], angle);
+    }
+    return ys;
+  };
+
 function applied(double: Double, parts: readonly Part[], angle: AngleMode): Part {
   if (parts.every((part) => typeof part === 'number')) return double(...parts, angle);
+  if (parts.length === 1) return unary(double, parts[0], angle);
+  if (parts.length === 2) return binary(double, parts[0], parts[1], angle);
   return (xs) => {
     const columns = parts.map((part) => valuesOf(part, xs));
-    if (columns.length > 2) return xs.map((_, place) => double(...columns.map((column) => column[place]), angle));
-    const [first, second] = columns;
-    for (let place = xs.length - 1; place >= 0; place--) {
-      first[place] = second ? double(first[place], second[place], angle) : double(first[place], angle);
-    }
-    return first;
+    return xs.map((_, place) => double(...columns.map((column) => column[place]), angle));
   };
 }
 
