@@ -70,7 +70,7 @@ function rootSlope([index, x]: readonly Sum[]): Sum {
 
 /** By argument, in written order. `SIN`, `COS` and `TAN` give their rates for each radian. */
 export const PARTIALS: ReadonlyMap<string, readonly (Slope | undefined)[]> = new Map<string, (Slope | undefined)[]>([
-  ['^', [([x, y]) => product([y, raise(x, subtract(y, ONE))]), ([x, y]) => product([raise(x, y), call('LN', x)])]],
+  ['^', [([x, y]) => product([y, raise(x, y), invert(x)]), ([x, y]) => product([raise(x, y), call('LN', x)])]],
   ['XROOT', [([n, x]) => negate(product([realRoot(x, n), call('LN', x), wholePower(n, -2n)])), rootSlope]],
   ['EXP', [([x]) => exponential(x)]],
   ['LN', [([x]) => invert(x)]],

@@ -33,17 +33,18 @@ function logarithmOfNumber(name: Logarithm, number: Rational): Sum {
   return scale(isBase ? ONE : fromAtom(callAtom(name, [constant(root)])), Q.of(index));
 }
 
+export const isPowerOfE = (sum: Sum): boolean =>
+  sum.length === 1 && Q.isOne(sum[0].coefficient) && sum[0].factors.every(({ atom }) => isCallTo(atom, 'EXP'));
+
 /** Never splits a product, since LN(x·y) is defined where LN(x) and LN(y) are not. */
 export function logarithm(name: Logarithm, argument: Sum): Sum {
   if (isZero(argument)) fail('undefinedResult');
   if (isNegative(argument)) fail('notReal');
   const number = asRational(argument);
   if (number) return logarithmOfNumber(name, number);
-  const [{ coefficient, factors }] = argument;
-  const isPowerOfE =
-    argument.length === 1 && Q.isOne(coefficient) && factors.every(({ atom }) => isCallTo(atom, 'EXP'));
-  if (name === 'LN' && isPowerOfE)
-    return addAll(factors.map(({ atom, exponent }) => scale(partsOf(atom)[0], exponent)));
+  if (name === 'LN' && isPowerOfE(argument)) {
+    return addAll(argument[0].factors.map(({ atom, exponent }) => scale(partsOf(atom)[0], exponent)));
+  }
   const factor = asFactor(argument);
   if (factor?.atom.type === 'surd') return scale(logarithmOfNumber(name, Q.of(factor.atom.base)), factor.exponent);
   if (factor && isCallTo(factor.atom, '^') && isPositive(factor.atom.args[0])) {

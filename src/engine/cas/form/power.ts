@@ -1,6 +1,7 @@
 import { fail } from '../../errors';
 import * as Q from '../rational';
 import type { Rational } from '../rational';
+import { isPowerOfE, logarithm } from './logarithm';
 import { leadsWithMinus, showsMinus } from './order';
 import { invert, product, square, wholePower } from './product';
 import { isNegative, isNeverNegative, isNeverNegativeFactor, isPositive, isPositiveFactor } from './sign';
@@ -148,11 +149,12 @@ export function raise(base: Sum, exponent: Sum): Sum {
   const fixedBase = asRational(base);
   if (fixedBase && Q.isOne(fixedBase)) return ONE;
   if (isZero(base) && isPositive(exponent)) return ZERO;
-  const logarithm = atomOf(exponent);
-  if (fixedBase && Q.equals(fixedBase, Q.of(10n)) && isCallTo(logarithm, 'LOG')) return logarithm.args[0];
-  const factor = asFactor(base);
-  if (factor && isCallTo(factor.atom, 'EXP')) {
-    return exponential(product([constant(factor.exponent), factor.atom.args[0], exponent]));
+  const inner = atomOf(exponent);
+  if (fixedBase && Q.equals(fixedBase, Q.of(10n)) && isCallTo(inner, 'LOG')) return inner.args[0];
+  if (isPowerOfE(base)) return exponential(product([logarithm('LN', base), exponent]));
+  const root = asFactor(base);
+  if (root && root.atom.type === 'name' && !Q.isWhole(root.exponent)) {
+    return raise(fromAtom(root.atom), scale(exponent, root.exponent));
   }
   return atomPower(callAtom('^', [base, exponent]), Q.ONE);
 }

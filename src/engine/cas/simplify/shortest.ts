@@ -9,7 +9,7 @@ import * as Q from '../rational';
 import { isPlain, isWholeBracket, wholeBrackets } from './brackets';
 import { mayCancel } from './cancel';
 import { hasTangent, withoutTangents, withTangents } from './identities';
-import { hasSurdDivisor, rationalised } from './rationalise';
+import { hasSurdDivisor, isHighRoot, rationalised, withWholePowersOut } from './roots';
 import { ifRoom, roomToCombine, roomToExpand } from './room';
 import { singleFraction, withCommonFactorsOut } from './singleFraction';
 import { distinct, sizeOf, smallest } from './size';
@@ -39,6 +39,7 @@ function* termByTerm(sum: Sum): Job<Sum> {
 /** Ways to write a sum, with those that a textbook prefers first. */
 function* formsOf(sum: Sum): Job<Sum[]> {
   const spellings = hasTangent(sum) ? [sum, withoutTangents(sum)] : [sum];
+  if (hasFactor(sum, isHighRoot)) spellings.push(addAll(sum.map(withWholePowersOut)));
   const hasBrackets = hasFactor(sum, isWholeBracket);
   if (sum.length < 2 && !hasBrackets) return spellings.map((spelling) => spelling.map(withTangents));
   if (hasBrackets && hasSurdDivisor(sum)) spellings.push(rationalised(sum));

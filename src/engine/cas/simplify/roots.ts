@@ -1,5 +1,6 @@
+import { atomPower } from '../form/power';
 import { divide, invert, multiply, product, wholePower } from '../form/product';
-import { addAll, atomsOf, isZero, ONE, withCoefficient, type Sum, type Term } from '../form/sum';
+import { addAll, atomsOf, isZero, ONE, withCoefficient, type Factor, type Sum, type Term } from '../form/sum';
 import { keeping } from '../form/term';
 import * as Q from '../rational';
 import { wholeBrackets, type Bracket } from './brackets';
@@ -40,3 +41,18 @@ export const rationalised = (sum: Sum): Sum =>
       return product([[rest], ...powers]);
     }),
   );
+
+/** A power such as (x·y)^(3/2) of a single term. */
+export const isHighRoot = ({ atom, exponent }: Factor): boolean =>
+  atom.type === 'bracket' && atom.sum.length === 1 && exponent.numerator / exponent.denominator !== 0n;
+
+/** (x·y)^(3/2) is x·y·√(x·y), whose x and y may cancel. */
+export function withWholePowersOut(term: Term): Sum {
+  const parts = term.factors
+    .filter(isHighRoot)
+    .flatMap(({ atom, exponent: { numerator, denominator } }) => [
+      atomPower(atom, Q.of(numerator / denominator)),
+      atomPower(atom, Q.of(numerator % denominator, denominator)),
+    ]);
+  return product([[keeping(term, (factor) => !isHighRoot(factor))], ...parts]);
+}
