@@ -3,7 +3,7 @@ import type { Locale } from '../engine/settings';
 import { defineStrings } from './strings';
 
 /** What a Spanish number agrees with. A number with no noun after it is `alone`. */
-export type Gender = 'masculine' | 'feminine' | 'alone';
+type Gender = 'masculine' | 'feminine' | 'alone';
 
 const words = defineStrings(
   { minus: 'minus', point: 'point', exponent: 'times ten to the power of' },

@@ -18,7 +18,7 @@ import { DraftKeys } from './DraftKeys';
 import { DraftPanel } from './DraftPanel';
 import { UnitPicker } from './UnitPicker';
 
-const SHEET = { width: 1000, height: 760, sideBySideHeight: 560 };
+const SHEET_HEIGHT = { stacked: 760, sideBySide: 580 };
 
 interface SheetProps {
   level: number;
@@ -33,8 +33,7 @@ function Sheet({ level, original, onClose }: SheetProps): ReactElement {
   const { cancel } = useStrings(commonStrings);
   const dispatch = useAppDispatch();
   const settings = useAppSelector(selectSettings);
-  const { width: screenWidth, sideBySide, keypadWidth, keys } = useLayout();
-  const width = Math.min(screenWidth, SHEET.width);
+  const { width, sideBySide, keypadWidth, keys } = useLayout();
 
   const [dimension] = useState(() => unitColumn(original, settings)?.dimension);
   const [draft, setDraft] = useState(() => draftOf(textInFull(original), false));
@@ -65,7 +64,7 @@ function Sheet({ level, original, onClose }: SheetProps): ReactElement {
       style={[
         styles.sheet,
         { width, paddingBottom: bottom, backgroundColor: colors.background },
-        { maxHeight: bottom + (sideBySide ? SHEET.sideBySideHeight : SHEET.height) },
+        { maxHeight: bottom + (sideBySide ? SHEET_HEIGHT.sideBySide : SHEET_HEIGHT.stacked) },
       ]}
     >
       <View style={styles.header}>
@@ -88,7 +87,7 @@ function Sheet({ level, original, onClose }: SheetProps): ReactElement {
           />
           <UnitPicker first={dimension} onKey={type} />
         </View>
-        <View style={[styles.keys, { width: keypadWidth }]}>
+        <View style={{ width: keypadWidth }}>
           <DraftKeys grid={keys} onKey={type} onClear={clear} />
         </View>
       </View>
@@ -117,5 +116,4 @@ const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: space.sm, padding: space.sm },
   fill: { flex: 1 },
   beside: { flexDirection: 'row' },
-  keys: { justifyContent: 'flex-end' },
 });

@@ -30,7 +30,7 @@ export const DraftKeys = memo(function DraftKeys({ grid, onKey, onClear }: Draft
   const { keyHeight, gap, margin, scale } = grid;
   const locale = useLocale();
   const strings = useStrings(keyboardStrings);
-  const shape = { scale, style: { flex: 1, height: keyHeight } };
+  const shape = { scale, style: styles.key };
 
   function cap(id: string): ReactElement {
     if (id === CLEAR)
@@ -50,9 +50,9 @@ export const DraftKeys = memo(function DraftKeys({ grid, onKey, onClear }: Draft
   }
 
   return (
-    <View style={{ gap, padding: margin }}>
+    <View style={[styles.elastic, { gap, padding: margin }]}>
       {ROWS.map((ids) => (
-        <View key={ids[0]} style={[styles.row, { gap }]}>
+        <View key={ids[0]} style={[styles.row, styles.elastic, { gap, height: keyHeight }]}>
           {ids.map(cap)}
         </View>
       ))}
@@ -61,5 +61,7 @@ export const DraftKeys = memo(function DraftKeys({ grid, onKey, onClear }: Draft
 });
 
 const styles = StyleSheet.create({
+  elastic: { flexGrow: 1, flexShrink: 1 },
   row: { flexDirection: 'row' },
+  key: { flex: 1 },
 });

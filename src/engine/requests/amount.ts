@@ -35,6 +35,15 @@ export function amountOf(fraction: Fraction, whole?: string): Amount {
 export const startsNumber = ({ type, meaning }: Token): boolean =>
   type === 'digits' || type === 'glyphFraction' || meaning.cardinal !== undefined;
 
+function askMixedOrFraction(cursor: Cursor, span: Span, mixed: string, fraction: Fraction): never {
+  const text = fractionText(fraction);
+  // Without brackets, 23/16 of an inch would be asked about again, as 2 3/16.
+  return cursor.ask({ code: 'twoValues' }, span, [
+    mixed,
+    cursor.reading(span, isProper(fraction) ? text : `(${text})`, text),
+  ]);
+}
+
 /** "Treinta y tres cuartos" is 30 3/4 and "twenty three sixty-fourths" is 23/64, but some words can be either. */
 function splitNumerator(cursor: Cursor, { value, seams }: Cardinal, denominator: number, span: Span): Amount {
   const unsplit = fractionOf(value, denominator);
@@ -44,7 +53,7 @@ function splitNumerator(cursor: Cursor, { value, seams }: Cardinal, denominator:
 
   const rest = fractionOf(value - seam.before, denominator);
   if (seam.joined !== isProper(unsplit)) return seam.joined ? amountOf(rest, String(seam.before)) : amountOf(unsplit);
-  return cursor.ask({ code: 'twoValues' }, span, [`${seam.before} ${fractionText(rest)}`, fractionText(unsplit)]);
+  return askMixedOrFraction(cursor, span, `${seam.before} ${fractionText(rest)}`, unsplit);
 }
 
 /** The fraction whose numerator has just been read, if a denominator follows. */
@@ -56,7 +65,7 @@ function readAsNumerator(cursor: Cursor, cardinal: Cardinal, first: Token): Amou
   const amount = splitNumerator(cursor, cardinal, denominator, span);
   // "Six half" and "seven quarter inches" may have lost an "and a".
   if (singular && amount.whole === undefined && cardinal.value >= denominator) {
-    cursor.ask({ code: 'twoValues' }, span, [`${cardinal.value} 1/${denominator}`, `${cardinal.value}/${denominator}`]);
+    askMixedOrFraction(cursor, span, `${cardinal.value} 1/${denominator}`, fractionOf(cardinal.value, denominator));
   }
   return amount;
 }

@@ -2,7 +2,7 @@ import type { Cursor } from './cursor';
 import { isWholeDigits } from './digits';
 
 /** A place where a spoken number could end, with the rest of its words being a numerator: "thirty | three quarters". */
-export interface Seam {
+interface Seam {
   readonly before: number;
   /** "And" stands there. */
   readonly joined: boolean;

@@ -74,7 +74,7 @@ export function refuseUnknownWords(cursor: Cursor): void {
 
 function refuseSecondNumber(cursor: Cursor, first: Token, second: Token): never {
   const span = { start: first.start, end: second.end };
-  const grouped = /^\d{1,3}\s\d{3}\b/.test(cursor.quote(span));
+  const grouped = /^\d+\s\d{3}\b/.test(cursor.quote(span));
   return cursor.refuse(
     { code: 'twoNumbers' },
     span,

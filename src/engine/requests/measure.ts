@@ -57,8 +57,9 @@ function readDashedPart(cursor: Cursor, last: UnitPart): UnitPart | null {
     if (!hasUnit(part) || part.unit !== INCH || (spaces === 2 && !part.marked)) return null;
     return part.amount.value.isZero() ? part : askJoinOrSubtract(cursor, last, part, ' ');
   }
-  if (!hasUnit(part))
+  if (!hasUnit(part)) {
     return last.unit === FOOT || loneFraction(part) ? withImpliedUnit(cursor, last, part, false) : null;
+  }
   if (part.unit === INCH && last.unit === INCH && loneFraction(part) && !last.amount.fraction) {
     askJoinOrSubtract(cursor, last, part, ' + ');
   }
@@ -66,7 +67,7 @@ function readDashedPart(cursor: Cursor, last: UnitPart): UnitPart | null {
   const asOnDrawings =
     (last.unit === FOOT && part.unit === INCH && part.amount.value.lessThan(INCHES_IN_A_FOOT)) ||
     (last.unit === YARD && part.unit === FOOT) ||
-    last.unit.angle === 1;
+    (last.unit.angle === 1 && part.marked);
   return asOnDrawings ? part : askJoinOrSubtract(cursor, last, part, ' ');
 }
 
@@ -105,7 +106,6 @@ function asInches(cursor: Cursor, part: Part): UnitPart {
 function withImpliedUnit(cursor: Cursor, last: UnitPart, part: Part, afterAnd: boolean): UnitPart {
   const fraction = loneFraction(part);
   const { whole } = part.amount;
-
   if (fraction && !isProper(fraction)) cursor.refuse({ code: 'improperPart' }, part);
 
   if (last.unit === FOOT) {
@@ -119,6 +119,18 @@ function withImpliedUnit(cursor: Cursor, last: UnitPart, part: Part, afterAnd: b
   return part.amount.fraction
     ? cursor.refuse({ code: 'unitMissing' }, part)
     : askAfterMetres(cursor, last, part, whole);
+}
+
+/** Before a metric unit, `'` is no foot mark: Spain writes 2.5 cm as `2'5 cm`, and Switzerland 1250 mm as `1'250 mm`. */
+function askIfApostrophe(cursor: Cursor, last: UnitPart, part: UnitPart): void {
+  const [whole, digits] = [last.amount.whole, part.amount.whole];
+  if (last.unit !== FOOT || part.unit === INCH || !whole || !digits) return;
+  const links = digits.length === 3 ? ['.', ''] : ['.', '′ + '];
+  cursor.ask(
+    { code: 'twoValues' },
+    across(last, part),
+    links.map((link) => whole + link + cursor.quote(part)),
+  );
 }
 
 /** "One metre oh five" */
@@ -142,6 +154,7 @@ function readNextPart(cursor: Cursor, last: UnitPart): UnitPart | null {
   const part = (last.unit === INCH && cursor.tryTo(readRestOfInch)) || readPart(cursor, last.unit);
   if (!part) return null;
   if (!hasUnit(part)) return withImpliedUnit(cursor, last, part, afterAnd);
+  if (last.marked && last.end === part.start) askIfApostrophe(cursor, last, part);
   const hint = misfit(last.unit, part.unit);
   if (!hint) return part;
   const sum = cursor.reading(across(last, part), linked(cursor, last, ' + ', part));
@@ -159,10 +172,10 @@ function total(parts: readonly UnitPart[]): Quantity {
 export function readMeasure(cursor: Cursor): Measure | null {
   const first = readPart(cursor) ?? cursor.tryTo(readUnsaidOne);
   if (!first) return null;
-  if (!hasUnit(first))
-    return { value: realValue(first.amount.value), parts: [first], start: first.start, end: first.end };
+  const { start, end } = first;
+  if (!hasUnit(first)) return { value: realValue(first.amount.value), parts: [first], start, end };
   const parts = [first];
   const readMore = (): UnitPart | null => readNextPart(cursor, parts[parts.length - 1]);
   for (let part = cursor.tryTo(readMore); part; part = cursor.tryTo(readMore)) parts.push(part);
-  return { value: total(parts), parts, start: first.start, end: cursor.peek(-1).end };
+  return { value: total(parts), parts, start, end: cursor.peek(-1).end };
 }

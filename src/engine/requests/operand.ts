@@ -23,7 +23,7 @@ export interface Operand extends Span {
 }
 
 /** How an operand reads the sum inside its brackets. */
-export interface Nesting {
+interface Nesting {
   readonly depth: number;
   readonly readSum: (depth: number) => Quantity;
 }
@@ -55,7 +55,13 @@ function readBracket(cursor: Cursor, { depth, readSum }: Nesting): Operand {
   const value = readSum(depth + 1);
   if (cursor.done) cursor.refuse({ code: 'unpairedBracket' }, open);
   if (!cursor.skip('close')) refuseHere(cursor);
-  return { value, ...cursor.spanFrom(open) };
+  const span = cursor.spanFrom(open);
+  // A spreadsheet may put a negative number in brackets, which alone have no other use.
+  if (cursor.tokens.length === 3 && cursor.tokens[1].type === 'digits') {
+    const { text } = cursor.tokens[1];
+    cursor.ask({ code: 'twoValues' }, span, [text, `-${text}`]);
+  }
+  return { value, ...span };
 }
 
 function readPrimary(cursor: Cursor, nesting: Nesting): Operand {

@@ -4,7 +4,7 @@ import { FOOT, INCH } from '../tape/marks';
 import { parseUnit, type Unit } from '../units/unit';
 import { amountOf, readAmount, startsNumber, type Amount } from './amount';
 import type { Cursor } from './cursor';
-import { fractionOf, fractionText, isTapeFraction, readSpokenFraction, type Fraction } from './fractions';
+import { fractionOf, fractionText, isProper, isTapeFraction, readSpokenFraction, type Fraction } from './fractions';
 import { isMark, readUnit, takesArticle } from './unitPhrase';
 
 /** One number of a measure, with its unit if it was given one. */
@@ -43,7 +43,7 @@ function readLinkedUnit(cursor: Cursor): Unit | null {
 function askIfRunTogether(cursor: Cursor, { whole, fraction }: Amount, span: Span): void {
   if (!fraction || whole !== undefined || !cursor.options.typed) return;
   const { numerator, denominator } = fraction;
-  if (Number(numerator) < 2 * Number(denominator)) return;
+  if (isProper(fraction)) return;
   const mixed = [1, 2]
     .filter((length) => length < numerator.length && numerator.at(-length) !== '0')
     .map((length) => ({ front: numerator.slice(0, -length), rest: fractionOf(numerator.slice(-length), denominator) }))

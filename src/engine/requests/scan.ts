@@ -23,7 +23,7 @@ const plainForm = (character: string): string =>
 
 /** Space, then digits or a word (less any closing point), a fraction glyph, a superscript or a sign. */
 const PIECE =
-  /([\s\p{Cf}]*)(?:((?:\d+|\.\d+)(?:[.,]\d+)*(?:\.?[eE][+-]?\d+)?)(?:\.(?!\d))?|([\p{L}°][\p{L}\p{M}°∞]*(?:'\p{L}+)?)(?:\.(?!\d))?|([¼-¾⅐-⅞]|[⁰¹²³⁴-⁹]+(?:[/⁄][₀-₉]+|⁄\d+|\/\d+(?="|'')))|(⁻?[⁰¹²³⁴-⁹]+)|(''|->|\*\*|[^\s\p{Cf}]))/uy;
+  /([\s\p{Cc}\p{Cf}]*)(?:((?:\d+|\.\d+)(?:[.,]\d+)*(?:\.?[eE][+-]?\d+)?)(?:\.(?!\d))?|([\p{L}°][\p{L}\p{M}°∞]*(?:'\p{L}+)?)(?:\.(?!\d))?|([¼-¾⅐-⅞]|[⁰¹²³⁴-⁹]+(?:[/⁄][₀-₉]+|⁄\d+|\/\d+(?="|'')))|(⁻?[⁰¹²³⁴-⁹]+)|(''|->|\*\*|[^\s\p{Cc}\p{Cf}]))/uy;
 
 const withoutGlyphs = (text: string): string => text.normalize('NFKC').replace('⁄', '/').replace('−', '-');
 

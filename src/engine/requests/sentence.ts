@@ -75,12 +75,15 @@ function converts(tokens: readonly Token[], at: number): boolean {
   return !isLengthWord(word) || (word.spaced && after.spaced && (at > 1 || !startsNumber(before)));
 }
 
+/** More than any real unit takes. It keeps the search for a target linear. */
+const MOST_TARGET_TOKENS = 40;
+
 function splitConversion(cursor: Cursor): Sentence {
   const { tokens } = cursor;
   for (let at = 0; at < tokens.length; at++) {
     const { roles } = tokens[at].meaning;
     if (roles.howMany) return splitQuestion(cursor, at);
-    if (!roles.convert || !converts(tokens, at)) continue;
+    if (!roles.convert || tokens.length - at > MOST_TARGET_TOKENS || !converts(tokens, at)) continue;
     cursor.at = at + 1;
     const target = readTarget(cursor);
     if (target && cursor.done) return { sum: tokens.slice(0, at), target };

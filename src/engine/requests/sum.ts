@@ -124,8 +124,8 @@ function rewritten(cursor: Cursor, edits: readonly (Span & { text: string })[], 
 }
 
 /**
- * Works out all of a cursor's tokens, and hands the result to `finish`. A sum with a doubtful bare number is worked both
- * ways, and the person is asked only if both make sense.
+ * Works out all of a cursor's tokens, and hands the result to `finish`. A sum with a doubtful bare number is worked
+ * both ways, and the person is asked only if both make sense.
  */
 export function workOut(cursor: Cursor, finish: (sum: Operand) => Operand): Operand {
   const run = (pass: Pass): Operand => {

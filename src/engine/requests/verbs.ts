@@ -26,8 +26,8 @@ const canLink = (tokens: readonly Token[], at: number): boolean =>
   !isArticle(tokens, at) && !(plays(tokens[at], 'of') && tokens[at + 1]?.meaning.unit);
 
 /**
- * Turns "subtract 3 inches from 8 feet" into `(8 feet) - (3 inches)`. With a second operator nobody can tell how far the
- * verb reaches, so it stays, to be refused.
+ * Turns "subtract 3 inches from 8 feet" into `(8 feet) - (3 inches)`. With a second operator nobody can tell how far
+ * the verb reaches, so it stays, to be refused.
  */
 export function withoutVerb(tokens: readonly Token[]): readonly Token[] {
   const form = tokens[0]?.type === 'word' && VERBS.find(({ verb }) => plays(tokens[0], verb));

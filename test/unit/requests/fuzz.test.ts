@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { CARDINALS, DENOMINATOR_WORDS, SCALES } from '../../../src/engine/requests/words/numbers';
 import { ROLE_WORDS } from '../../../src/engine/requests/words/roles';

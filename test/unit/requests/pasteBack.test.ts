@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { parseReal, realOf, settled } from '../../../src/engine/numbers/real';
 import { DEFAULT_SETTINGS, LOCALES, NOTATIONS } from '../../../src/engine/settings';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { DEFAULT_SETTINGS, LOCALES, type Locale } from '../../../src/engine/settings';
 import { compare } from '../../../src/engine/units/arithmetic';

@@ -59,7 +59,7 @@ export const ROLE_WORDS = {
   belowZero: { en: 'below zero', es: 'bajo cero' },
   /** Follows a measure and says what was measured. */
   remark: {
-    en: 'long|wide|high|tall|deep|thick|on center|on centre|o.c.|oc|o/c|typ|waste',
+    en: 'long|wide|high|tall|deep|thick|on center|on centre|o.c.|oc|o/c|typ|waste|even|exactly',
     es: 'de largo|de ancho|de alto|de altura|de fondo|de profundidad|de espesor|de grosor|de grueso|lineales|de desperdicio',
   },
 
@@ -86,7 +86,7 @@ export const ROLE_WORDS = {
   opener: {
     signs: '¿|¡|=',
     en: "what's|whats|what is|what are|how much is|how long is|how far is|convert|calculate|work out|tell me|can you|please|ok|okay|hey|so|um|uh",
-    es: 'cuánto es|cuánto son|cuántos son|cuánto da|cuánto mide|cuál es|qué es|a cuánto equivale|a cuánto equivalen|convierte|conviérteme|convertir|pasa|pasar|calcula|calcular|dime|por favor|oye|a ver',
+    es: 'cuánto es|cuánto son|cuántos son|cuánto da|cuánto mide|cuál es|qué es|a cuánto equivale|a cuánto equivalen|convierte|convierte de|conviérteme|convertir|convertir de|pasa|pasar|calcula|calcular|dime|por favor|oye|a ver',
   },
   closer: {
     signs: '.|…|?|!|,|;|=',
