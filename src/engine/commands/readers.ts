@@ -5,7 +5,7 @@ import { itemCount } from '../rpl/lists';
 import { exprOf, isName, unlabelled } from '../rpl/objects';
 import { isConstant } from '../rpl/operators';
 import { plainNumber } from '../units/arithmetic';
-import { isQuantity, type ListValue, type Quantity, type UnitValue, type Value } from '../value';
+import { isQuantity, type ListValue, type Quantity, type Value } from '../value';
 import type { Reader } from './declare';
 
 export const anything: (value: Value) => Value = unlabelled;
@@ -16,9 +16,6 @@ export const quantity = (value: Value): Quantity =>
 /** A plain number, with its guard digits. */
 export const real = (value: Value): Real =>
   (isQuantity(value) && plainNumber(value)) || fail('badArgumentType', { code: 'needsKind', kind: 'real' });
-
-export const unitObject = (value: Value): UnitValue =>
-  value.kind === 'unit' ? value : fail('badArgumentType', { code: 'needsKind', kind: 'unit' });
 
 export const truth = (value: Value): boolean => !real(value).isZero();
 

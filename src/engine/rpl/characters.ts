@@ -22,13 +22,17 @@ class KnownString implements StringValue {
   ) {}
 }
 
+const PLAIN: Makeup = { isNarrow: true, escapes: 0 };
+
 const makeups = new WeakMap<StringValue, Makeup>();
 const wideCharacters = new WeakMap<StringValue, readonly string[]>();
 
 export function makeupOf(value: StringValue): Makeup {
-  const known = value instanceof KnownString ? value.makeup : makeups.get(value);
-  if (known) return known;
+  if (value instanceof KnownString) return value.makeup;
   const { text } = value;
+  if (text.length <= SHORT && /^[\w ,.]*$/.test(text)) return PLAIN;
+  const known = makeups.get(value);
+  if (known) return known;
   const makeup = { isNarrow: !/[\ud800-\udfff]/.test(text), escapes: stringSource(text).length - `"${text}"`.length };
   if (text.length > SHORT) makeups.set(value, makeup);
   return makeup;

@@ -17,6 +17,7 @@ import { standingFor, formOf, plainValue, resultOf, type Operand } from './opera
 import { asTest, isConstant } from './operators';
 import { stepsOf, type Application, type Choice, type Step } from './postfix';
 import { namedInputs } from './program';
+import { takeLast } from './stack';
 import { withValuesPutIn } from './substitution';
 
 export interface Evaluation {
@@ -100,7 +101,7 @@ export class ExprFrame implements Frame {
 
   private choose({ call, ifFalse, end }: Choice): void {
     asTest(call.args[0]);
-    const [test] = this.operands.splice(-1);
+    const test = takeLast(this.operands, 1)[0];
     if (test.kind === 'algebraic') {
       this.leaveUnworked(call);
       this.position = end;
@@ -110,7 +111,7 @@ export class ExprFrame implements Frame {
   }
 
   private apply({ call, command, count }: Application): void {
-    const operands = this.operands.splice(this.operands.length - count);
+    const operands = takeLast(this.operands, count);
     if (command?.shape === 'function') return this.applyFunction(command, operands);
     if (!command) return this.applyStored(call, operands);
     const quoted = command.inAlgebraic?.quoted;
@@ -183,7 +184,7 @@ export class ExprFrame implements Frame {
   private collect(depth: number): void {
     const { stack } = this.machine;
     if (stack.depth !== depth + 1) fail('badArgumentValue', { code: 'oneResult' });
-    const [value] = stack.take(1);
+    const value = stack.take(1)[0];
     stack.keep();
     this.awaitedAt = undefined;
     if (this.evaluation.numeric && value.kind === 'algebraic') this.goInto(value);

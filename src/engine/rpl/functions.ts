@@ -3,7 +3,7 @@ import { fail } from '../errors';
 import { callExpr, isCall, numberExpr, type Expr } from '../expr';
 import type { Job } from '../job';
 import type { Settings } from '../settings';
-import { isQuantity, type Value } from '../value';
+import type { Value } from '../value';
 import { ListBuilder, MeasuredCall, withinLimits } from './extent';
 import { algebraicValue, exprOf, unlabelled } from './objects';
 
@@ -40,9 +40,12 @@ export function appliedExpr(command: Command, args: readonly Expr[]): Expr {
   );
 }
 
-/** A plain loop, because this runs before every addition. */
+/** It makes no calls, because this runs before every addition. */
 export function areQuantities(values: readonly Value[]): boolean {
-  for (let place = 0; place < values.length; place++) if (!isQuantity(values[place])) return false;
+  for (let place = 0; place < values.length; place++) {
+    const { kind } = values[place];
+    if (kind !== 'real' && kind !== 'unit') return false;
+  }
   return true;
 }
 

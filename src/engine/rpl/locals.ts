@@ -69,10 +69,10 @@ function isData(value: Value): boolean {
 
 /** Ties an object to the locals around the place where it is written. */
 export function enclosed(value: Value, scope: Scope): Value {
-  if (!scope || isData(value)) return value;
+  if (!scope) return value;
+  if (value.kind === 'algebraic') return new EnclosedAlgebraic(value.expr, scope);
   if (value.kind === 'program') return { kind: 'program', body: { ...value.body, scope } };
-  if (value.kind === 'list') return listValue(value.items.map((item) => enclosed(item, scope)));
-  return value.kind === 'algebraic' ? new EnclosedAlgebraic(value.expr, scope) : value;
+  return value.kind === 'list' && !isData(value) ? listValue(value.items.map((item) => enclosed(item, scope))) : value;
 }
 
 /** Algebra writes its results afresh, so their names are tied again to the locals that its arguments meant. */

@@ -40,7 +40,7 @@ function standsAsNumber(result: Value, operands: readonly Operand[]): boolean {
 }
 
 function withoutRecipe(operand: Operand): Operand {
-  if (operand.from?.type !== 'recipe') return operand;
+  if (!operand.from || operand.from.type !== 'recipe') return operand;
   const operands = operand.from.operands.map(withoutRecipe);
   if (standsAsNumber(operand, operands)) return plainValue(operand);
   return standingFor(appliedExpr(operand.from.command, operands.map(formOf)), operand.magnitude);

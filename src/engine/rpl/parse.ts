@@ -34,6 +34,7 @@ class Parser {
   private readonly origin = Symbol();
   private readonly tokens: readonly Token[];
   private position = 0;
+  private written: ReadonlySet<string> | undefined = undefined;
   /** The names that each open `→` and loop has added to `locals`. */
   private readonly scopes: (readonly string[])[] = [];
   private readonly locals = new Set<string>();
@@ -80,6 +81,12 @@ class Parser {
     const closer = opener.type === '{' ? '}' : '»';
     if (!token) failSyntax({ code: 'neverClosed', opener: opener.type, closer }, opener);
     return token.type === closer ? undefined : token;
+  }
+
+  /** Whether the name stands on its own, bare or quoted, anywhere in the line. */
+  private isWritten(name: string): boolean {
+    this.written ??= new Set(this.tokens.filter(({ type }) => type !== 'string').map(({ text }) => text));
+    return this.written.has(name);
   }
 
   private openScope(names: readonly string[]): void {
@@ -145,7 +152,7 @@ class Parser {
   }
 
   private algebraic({ text, start }: Token, depth: number): AlgebraicValue {
-    const isVariable = (name: string): boolean => this.locals.has(name) || this.isStored(name);
+    const isVariable = (name: string): boolean => this.isWritten(name) || this.isStored(name);
     return algebraicValue(parseExpr(text, { offset: start + 1, depth, isVariable }));
   }
 

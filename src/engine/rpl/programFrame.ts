@@ -40,7 +40,7 @@ export class ProgramFrame implements Frame {
 
   constructor(
     private readonly machine: Interpreter,
-    private readonly body: ProgramBody,
+    private body: ProgramBody,
     public scope: Scope,
     readonly isCall: boolean,
   ) {
@@ -49,15 +49,15 @@ export class ProgramFrame implements Frame {
 
   advance(): boolean {
     const { machine } = this;
-    const { code } = this.body;
-    this.unbind();
+    if (this.bound) this.unbind();
     if (this.again) this.position--;
     this.again = false;
-    while (this.position < code.length) {
+    while (this.position < this.body.code.length) {
       if (machine.fuel-- <= 0) return false;
-      this.execute(code[this.position++]);
+      this.execute(this.body.code[this.position++]);
       if (machine.frame !== this) return false;
     }
+    machine.closeLocals(this.scope, this.outside);
     return true;
   }
 
@@ -169,13 +169,20 @@ export class ProgramFrame implements Frame {
     for (let index = 0; index < names.length; index++) {
       scope = machine.openLocal(names[index], unlabelled(values[index]), scope);
     }
+    // A body that ends its program needs no frame of its own, which halves the frames of a recursion.
+    if (value.kind === 'program' && this.position === this.body.code.length) {
+      this.body = value.body;
+      this.position = 0;
+      this.scope = scope;
+      return;
+    }
     this.bound = scope;
     if (value.kind === 'program') machine.enter(new ProgramFrame(machine, value.body, scope, false));
     else machine.startExpr(value.expr, scope);
   }
 
   private unbind(): void {
-    if (this.bound) this.machine.closeLocals(this.bound, this.scope);
+    this.machine.closeLocals(this.bound, this.scope);
     this.bound = undefined;
   }
 }

@@ -13,12 +13,20 @@ interface Mark {
   readonly saved: Value[];
 }
 
+export function takeLast<Item>(items: Item[], count: number): Item[] {
+  if (count === 0 || count > 2) return items.splice(items.length - count);
+  // Far quicker than `splice` for the usual counts.
+  const last = items.pop() as Item;
+  return count === 1 ? [last] : [items.pop() as Item, last];
+}
+
 /** The stack while a line runs. Stored levels are copied only as the line reaches them. */
 export class Stack {
   private top: Value[] = [];
   /** How many stored levels lie untouched beneath `top`. */
   private kept: number;
   private readonly storedDepth: number;
+  private readonly ceiling: number;
   private readonly marks: Mark[] = [];
   /** Levels above this depth can change with nothing to fetch or save first. */
   private floor: number;
@@ -29,6 +37,7 @@ export class Stack {
   constructor(private readonly stored: Paged<Value>) {
     this.storedDepth = this.kept = this.floor = this.pageStart = countOf(stored);
     this.page = stored.length;
+    this.ceiling = this.storedDepth + LIMITS.levelsAdded + WORKING_ROOM;
   }
 
   get depth(): number {
@@ -48,8 +57,7 @@ export class Stack {
   }
 
   push(value: Value): void {
-    const depth = this.kept + this.top.push(value);
-    if (depth > this.storedDepth + LIMITS.levelsAdded + WORKING_ROOM) failPastLimit('levelsAdded');
+    if (this.kept + this.top.push(value) > this.ceiling) failPastLimit('levelsAdded');
   }
 
   pushAll(values: readonly Value[]): void {
@@ -58,12 +66,7 @@ export class Stack {
 
   /** Removes levels, and gives them deepest first. */
   take(count: number): Value[] {
-    const top = this.reach(count);
-    if (count > 2) return top.splice(top.length - count);
-    // Far quicker than `splice` for the usual counts.
-    const taken = new Array<Value>(count);
-    for (let index = count - 1; index >= 0; index--) taken[index] = top.pop() as Value;
-    return taken;
+    return takeLast(this.reach(count), count);
   }
 
   drop(): void {

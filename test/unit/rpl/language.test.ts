@@ -61,6 +61,7 @@ describe('algebraics', () =>
     "« → x 'x^2' » 'F' STO 'F(x+1)' EVAL { 1 2 } F": "'(x+1)^2' { 1 4 }",
     "« → x 'IFTE(x>0,x,-x)' » 'F' STO 'F(y)' EVAL": "'IFTE(y>0,y,-y)'",
     "{ 5 6 } 'L' STO 'L(1+1)+1' EVAL 'L*2' EVAL 'ΣLIST(L)' EVAL": '7 { 10 12 } 11',
+    "8_ft 'h' STO '3_ft*h' EVAL '2_kg*a' { a 3 } | '5_N*m' EVAL": '24_ft^2 6_kg 5_N*m',
     "2 9 → a k 'Σ(k=1,n,a*k)'": "'Σ(k=1,n,2*k)'",
     "'NOT 1==2 AND 7 MOD 4<3 OR 2^-1*4==2' EVAL '2^3!' EVAL '10-7 MOD 4' EVAL": '1 64 7',
     "2_s → t '9.8_m/s^2*t^2/2' 8_ft → h '3_ft*h' '2_J/(kg*K)' EVAL": '19.6_m 24_ft^2 2_J/(kg*K)',

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { displayOf } from '../../../src/engine/display';
 import { finish } from '../../../src/engine/job';

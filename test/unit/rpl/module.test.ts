@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { readModule, writeModule } from '../../../src/engine/rpl/module';
 import { stringValue } from '../../../src/engine/rpl/objects';

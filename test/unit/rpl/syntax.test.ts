@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { attempt } from '../../../src/engine/errors';
 import { callExpr, nameExpr, numberExpr, type Expr } from '../../../src/engine/expr';
