@@ -10,7 +10,7 @@ import { Provider } from 'react-redux';
 import { PersistGate } from 'redux-persist/integration/react';
 import { CrashScreen } from './components/navigation/CrashScreen';
 import { Navigator } from './components/navigation/Navigator';
-import { LocaleContext, ServicesContext, ToastProvider, useTheme } from './components/ui';
+import { LocaleContext, ServicesContext, useTheme } from './components/ui';
 import { fontFiles } from './components/ui/fontFiles';
 import { LOCALES, type Locale } from './engine/settings';
 import type { Services } from './services/services';
@@ -25,11 +25,9 @@ const deviceLocale = (): Locale =>
 function Screens(): ReactElement {
   return (
     <LocaleContext value={useAppSelector(selectLocale)}>
-      <ToastProvider>
-        <ErrorBoundary FallbackComponent={CrashScreen}>
-          <Navigator />
-        </ErrorBoundary>
-      </ToastProvider>
+      <ErrorBoundary FallbackComponent={CrashScreen}>
+        <Navigator />
+      </ErrorBoundary>
     </LocaleContext>
   );
 }

@@ -58,7 +58,7 @@ test.describe('a hardware keyboard', () => {
     await app.open('Settings');
     await app.back();
     await page.keyboard.type('5');
-    await app.press('ft');
+    await app.key('ft').click();
     await page.keyboard.type(' 39');
     await page.keyboard.press('Backspace');
     await page.keyboard.press('Enter');

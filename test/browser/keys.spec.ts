@@ -69,3 +69,11 @@ test('a menu is picked and paged, and holding a command explains it without runn
   await app.byId('next').tap();
   await expect(app.key('SIN')).toBeHidden();
 });
+
+test('the touch that opens a screen presses nothing on it', async ({ app, page }) => {
+  await app.type('1+1', '2+2', '3+3', '4+4', '5+5', '6+6', '7+7', '8+8');
+  await app.press('HIST');
+  await expect(page.getByRole('heading', { name: 'History' })).toBeVisible();
+  await app.back();
+  await expect(app.level(1)).toHaveText('16');
+});

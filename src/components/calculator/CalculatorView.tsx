@@ -6,7 +6,6 @@ import { useTheme } from '../ui';
 import type { Status } from './controls';
 import { Display } from './display/Display';
 import { Header } from './Header';
-import { KeepFocus } from './KeepFocus';
 import { Keypad } from './keys/Keypad';
 import { SoftMenu } from './keys/SoftMenu';
 import type { Layout } from './layout';
@@ -25,11 +24,9 @@ export function CalculatorView({ state, status, primeKeys, unitOrders, layout }:
     <View style={[styles.fill, layout.sideBySide && styles.sideBySide]}>
       <View style={styles.fill}>
         <Header mode={mode} />
-        <KeepFocus style={styles.fill}>
-          <Display state={state} status={status} unitOrders={unitOrders} layout={layout} />
-        </KeepFocus>
+        <Display state={state} status={status} unitOrders={unitOrders} layout={layout} />
       </View>
-      <KeepFocus style={[styles.keys, { width: layout.keypadWidth }]}>
+      <View style={[styles.keys, { width: layout.keypadWidth }]}>
         <SoftMenu
           place={state.menus[mode]}
           variables={state.variables}
@@ -41,7 +38,7 @@ export function CalculatorView({ state, status, primeKeys, unitOrders, layout }:
         />
         <Keypad mode={mode} primeKeys={primeKeys[mode]} grid={layout.keys} />
         {layout.sideBySide && <View style={[styles.seam, { backgroundColor: colors.line }]} />}
-      </KeepFocus>
+      </View>
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useStore } from 'react-redux';
 import { plotOpened } from '../../store/actions';
@@ -51,7 +51,10 @@ export function LiveCalculator({ avoidsKeyboard, children }: LiveCalculatorProps
   return (
     <SafeAreaView style={[styles.fill, { backgroundColor: colors.background }]}>
       <KeyboardAvoidingView behavior="padding" enabled={avoidsKeyboard} role="main" style={styles.fill}>
-        <ControlsContext value={controls}>{children}</ControlsContext>
+        {/* A click takes the focus from the entry line, which needs it to hear a hardware keyboard. */}
+        <View onPointerUp={controls.focusField} style={styles.fill}>
+          <ControlsContext value={controls}>{children}</ControlsContext>
+        </View>
         {isFocused && <Announcer />}
       </KeyboardAvoidingView>
       {dialog?.type === 'help' && <KeyHelpDialog keyId={dialog.keyId} onClose={closeDialog} />}

@@ -5,7 +5,7 @@ import { isQuantity } from '../../engine/value';
 import { changeSettings, redo, submit, undo } from '../../store/actions';
 import type { useAppDispatch } from '../../store/hooks';
 import type { RootState } from '../../store/reducer';
-import { selectStack } from '../../store/selectors';
+import { selectRunning, selectStack } from '../../store/selectors';
 import type { Routes } from '../navigation/routes';
 import type { Controls } from './controls';
 
@@ -20,6 +20,11 @@ interface Wiring {
 
 export function createControls({ dispatch, getState, navigation, openDialog }: Wiring): Controls {
   let field: TextInput | null = null;
+
+  function showLevel(route: 'Value' | 'ConstructionKeyboard', level: number): void {
+    // By the end of a run, something else may stand on that level.
+    if (!selectRunning(getState())) navigation.navigate(route, { level });
+  }
 
   const controls: Controls = {
     send(input) {
@@ -41,10 +46,10 @@ export function createControls({ dispatch, getState, navigation, openDialog }: W
     },
     pickDenominator: () => openDialog({ type: 'denominator' }),
     open: (route) => navigation.navigate(route),
-    openLevel: (level) => navigation.navigate('Value', { level }),
+    openLevel: (level) => showLevel('Value', level),
     editLevel(level) {
       const value = fromEnd(selectStack(getState()), level);
-      navigation.navigate(value && isQuantity(value) ? 'ConstructionKeyboard' : 'Value', { level });
+      showLevel(value && isQuantity(value) ? 'ConstructionKeyboard' : 'Value', level);
     },
     attachField(attached) {
       field = attached;

@@ -18,7 +18,7 @@ import { PrimeKeysScreen } from '../settings/PrimeKeysScreen';
 import { ToolsScreen } from '../tools/ToolsScreen';
 import { ValueScreen } from '../value/ValueScreen';
 import { WorkspaceScreen } from '../workspace/WorkspaceScreen';
-import { useTheme } from '../ui';
+import { ToastProvider, useTheme } from '../ui';
 import type { Routes } from './routes';
 
 const Stack = createNativeStackNavigator<Routes>();
@@ -29,7 +29,12 @@ export function Navigator(): ReactElement {
   return (
     <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
       {/* From iOS 26 a swipe back could start anywhere, and would fight every sideways drag. */}
-      <Stack.Navigator screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
+        layout={({ state, children }) => (
+          <ToastProvider screen={state.routes[state.index].key}>{children}</ToastProvider>
+        )}
+      >
         <Stack.Screen name="Home" component={HomeScreen} />
         <Stack.Screen name="Tools" component={ToolsScreen} />
         <Stack.Screen name="Converter" component={ConverterScreen} />

@@ -32,18 +32,9 @@ export function DigitsChoice(): ReactElement {
           disabled={digits <= FEWEST}
           onPress={() => choose(digits - 1)}
         />
-        <View accessible aria-live="polite" style={styles.sample}>
-          <Text variant="heading" align="center">
-            {isStandard ? strings.digitCount(digits) : `${notation.toUpperCase()} ${places}`}
-          </Text>
-          <FittedText
-            text={`π = ${formatReal(PI, settings)}`}
-            variant="caption"
-            color="dim"
-            align="center"
-            minimumFontScale={0.9}
-          />
-        </View>
+        <Text aria-live="polite" variant="heading" align="center" style={styles.count}>
+          {isStandard ? strings.digitCount(digits) : `${notation.toUpperCase()} ${places}`}
+        </Text>
         <IconButton
           icon={Plus}
           fill="track"
@@ -52,11 +43,18 @@ export function DigitsChoice(): ReactElement {
           onPress={() => choose(digits + 1)}
         />
       </View>
+      <FittedText
+        text={`π = ${formatReal(PI, settings)}`}
+        variant="caption"
+        color="dim"
+        align="center"
+        minimumFontScale={0.9}
+      />
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  stepper: { flexDirection: 'row', gap: space.sm },
-  sample: { flex: 1, justifyContent: 'center' },
+  stepper: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  count: { flex: 1 },
 });

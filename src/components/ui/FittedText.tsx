@@ -30,7 +30,11 @@ export function FittedText(props: FittedTextProps): ReactElement {
       variant={variant}
       allowFontScaling={false}
       onLayout={width === undefined ? measure : undefined}
-      style={[{ fontSize, lineHeight: Math.ceil(fontSize * LEADING), maxWidth: width }, rest.style]}
+      style={[
+        { fontSize, lineHeight: Math.ceil(fontSize * LEADING) },
+        width === undefined ? { minWidth: 0 } : { maxWidth: width },
+        rest.style,
+      ]}
     >
       {rest.children ?? text}
     </Text>

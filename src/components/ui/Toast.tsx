@@ -21,9 +21,20 @@ const ToastContext = createContext<ShowToast>(() => {});
 /** Gives a function that shows a short message, with one action such as Undo if need be. */
 export const useToast = (): ShowToast => useContext(ToastContext);
 
-export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
+interface ToastProviderProps {
+  /** Names the screen in front. A toast's button does not follow the person to another, where it could cover a key. */
+  screen: string;
+  children: ReactNode;
+}
+
+export function ToastProvider({ screen, children }: ToastProviderProps): ReactElement {
   const [toast, setToast] = useState<Toast | null>(null);
   const [show] = useState((): ShowToast => (message, action) => setToast({ message, action }));
+  const [lastScreen, setLastScreen] = useState(screen);
+  if (screen !== lastScreen) {
+    setLastScreen(screen);
+    if (toast?.action) setToast(null);
+  }
   useAnnouncement(toast?.message);
 
   useEffect(() => {

@@ -1,4 +1,4 @@
-import { useColorScheme, type TextStyle } from 'react-native';
+import { Platform, useColorScheme, type TextStyle } from 'react-native';
 
 const light = {
   background: '#F3F1EC',
@@ -76,8 +76,10 @@ export const typography = {
 
 export type TextVariant = keyof typeof typography;
 
-/** Figures line up, and what is typed stays as typed: both faces would otherwise draw `->` as an arrow. */
-export const figures: TextStyle = { fontVariant: ['tabular-nums', 'no-contextual'] };
+/** Figures line up. A browser is also kept from drawing `->` as an arrow; a phone's renderer lacks that switch. */
+export const figures: TextStyle = {
+  fontVariant: Platform.select({ web: ['tabular-nums', 'no-contextual'], default: ['tabular-nums'] }),
+};
 
 export interface Theme {
   readonly dark: boolean;

@@ -23,7 +23,6 @@ export function ValueScreen({ route, navigation }: ScreenProps<'Value'>): ReactE
   const strings = useStrings(valueStrings);
   const title = value?.label ? buildLabel(value.label, settings.locale) : calculatorWords.level(level);
 
-  // A program that was still running may have taken the level away.
   if (!value) return <Screen title={title}>{null}</Screen>;
   if (value.kind === 'list') return <ListScreen title={title} list={value} settings={settings} />;
 

@@ -9,7 +9,6 @@ import type { RootState } from '../../store/reducer';
 import { selectCalculator, selectMode } from '../../store/selectors';
 import { useControls } from '../calculator/controls';
 import { Display } from '../calculator/display/Display';
-import { KeepFocus } from '../calculator/KeepFocus';
 import { CalculatorKey } from '../calculator/keys/CalculatorKey';
 import { SoftMenu } from '../calculator/keys/SoftMenu';
 import { LiveCalculator } from '../calculator/LiveCalculator';
@@ -29,7 +28,7 @@ function Workspace(): ReactElement {
   const layout = useMemo(() => ({ ...home, displayWidth: home.width }), [home]);
   const keyWidth = (width - space.xxs) / KEYS.length - space.xxs;
   return (
-    <KeepFocus style={styles.fill}>
+    <>
       <Display bare state={state} status={useStatus()} layout={layout} />
       <SoftMenu
         place={state.menus.rpl}
@@ -51,7 +50,7 @@ function Workspace(): ReactElement {
           />
         ))}
       </View>
-    </KeepFocus>
+    </>
   );
 }
 
@@ -75,6 +74,5 @@ export function WorkspaceScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
   keys: { flexDirection: 'row', gap: space.xxs, paddingHorizontal: space.xxs, paddingVertical: space.xs },
 });

@@ -13,7 +13,7 @@ export const settingsStrings = defineStrings(
     angleModes: { deg: 'Degrees', rad: 'Radians' },
     language: 'Language',
     languageName: 'English',
-    licences: 'Licences',
+    licences: 'Licenses',
     privacy: 'Tapestack works offline and collects nothing. All that you enter stays on this device.',
   },
   {

@@ -68,7 +68,13 @@ export function Display({ state, status, unitOrders, layout, bare = false }: Dis
             <MenuList mode={settings.mode} current={state.menus[settings.mode].id} width={pane.width} scale={scale} />
           )}
           {form && !choosingMenu && (
-            <InputFormView form={form} variables={state.variables} draft={entry.text} {...pane} />
+            <InputFormView
+              form={form}
+              variables={state.variables}
+              draft={entry.text}
+              height={panesHeight - barHeight}
+              {...pane}
+            />
           )}
           <View style={choosingMenu && !entry.text && styles.folded}>
             <EntryLine

@@ -54,6 +54,7 @@ export const Stack = memo(function Stack({ stack, height, ...row }: StackProps):
           />
         )}
         windowSize={3}
+        tabIndex={controls ? 0 : -1}
         keyboardShouldPersistTaps="handled"
         onScroll={({ nativeEvent }) => {
           scrolled.current = nativeEvent.contentOffset.y > 0;

@@ -66,6 +66,7 @@ export function EntryField({
       submitBehavior="submit"
       blurOnSubmit={false}
       disableFullscreenUI
+      disableKeyboardShortcuts={!typing}
       cursorColor={colors.mark}
       maxFontSizeMultiplier={1.3}
       onChangeText={change}

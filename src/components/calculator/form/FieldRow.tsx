@@ -9,7 +9,7 @@ import { spokenValue } from '../../../i18n/values';
 import { ValueText } from '../display/ValueText';
 import { KeyRing } from '../Ring';
 
-const FIELD_HEIGHT = 38;
+const FIELD_HEIGHT = 36;
 const FOCUS_BAR = 4;
 
 interface FieldRowProps {

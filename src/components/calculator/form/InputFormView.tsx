@@ -14,7 +14,8 @@ import { FieldRow } from './FieldRow';
 import { Sketch } from './Sketch';
 import { SKETCHES } from './sketches';
 
-const TITLE_HEIGHT = 34;
+const TITLE_HEIGHT = 32;
+const TALL = 380;
 
 interface InputFormViewProps {
   form: InputForm;
@@ -22,18 +23,21 @@ interface InputFormViewProps {
   draft: string;
   settings: Settings;
   width: number;
+  height: number;
   scale: number;
 }
 
-export function InputFormView({ form, variables, draft, settings, width, scale }: InputFormViewProps): ReactElement {
+export function InputFormView(props: InputFormViewProps): ReactElement {
+  const { form, variables, draft, settings, width, height, scale } = props;
   const { colors } = useTheme();
   const strings = useStrings(calculatorStrings);
   const ringedKey = useContext(RingedKeyContext);
   const scroller = useRef<ScrollView>(null);
   const [fieldsHeight, setFieldsHeight] = useState(0);
   const sketch = SKETCHES.get(form.name);
-  const sketchWidth = sketch ? Math.round(width * 0.34) : 0;
-  const fieldsWidth = width - sketchWidth;
+  const sketchIsUnder = height > TALL * scale;
+  const sketchWidth = Math.round(sketchIsUnder ? Math.min(width * 0.8, height / 2) : width * 0.34);
+  const fieldsWidth = sketch && !sketchIsUnder ? width - sketchWidth : width;
 
   function nameOf({ name, meaning }: FormInput): string {
     if (findCommand(form.name)) return buildLabel(name, settings.locale);
@@ -48,7 +52,7 @@ export function InputFormView({ form, variables, draft, settings, width, scale }
   useEffect(() => scroller.current?.scrollTo({ y: offset, animated: false }), [offset]);
 
   return (
-    <View style={styles.form}>
+    <View style={[styles.form, !(sketch && sketchIsUnder) && styles.row]}>
       <View style={{ width: fieldsWidth }}>
         <View style={[styles.title, { height: TITLE_HEIGHT * scale }]}>
           <FittedText
@@ -77,13 +81,16 @@ export function InputFormView({ form, variables, draft, settings, width, scale }
               draft={index === form.focus ? draft : ''}
               settings={settings}
               width={fieldsWidth}
-              scale={scale * (form.fields.length < 4 ? 1.15 : 1)}
+              scale={scale * (form.fields.length < 4 ? 1.22 : 1)}
             />
           ))}
         </ScrollView>
       </View>
       {sketch && (
-        <View aria-hidden style={[styles.sketch, { borderColor: colors.line }]}>
+        <View
+          aria-hidden
+          style={[styles.sketch, sketchIsUnder ? styles.under : styles.beside, { borderColor: colors.line }]}
+        >
           <Sketch paths={sketch} focus={form.focus} width={sketchWidth - space.md} />
         </View>
       )}
@@ -103,8 +110,11 @@ export function InputFormView({ form, variables, draft, settings, width, scale }
 }
 
 const styles = StyleSheet.create({
-  form: { flex: 1, flexDirection: 'row', overflow: 'hidden' },
+  form: { flex: 1, overflow: 'hidden' },
+  row: { flexDirection: 'row' },
   title: { justifyContent: 'center', paddingLeft: space.md },
-  sketch: { flex: 1, alignItems: 'center', justifyContent: 'center', paddingTop: space.lg, borderLeftWidth: 1 },
+  sketch: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  beside: { paddingTop: space.lg, borderLeftWidth: 1 },
+  under: { borderTopWidth: 1 },
   close: { position: 'absolute', top: 0, right: space.xs },
 });

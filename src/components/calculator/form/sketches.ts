@@ -33,7 +33,7 @@ export const SKETCHES: ReadonlyMap<string, SketchPaths> = new Map(
     JACKS: {
       solid: `M10 82L92 10v5L16 82z${posts([36, 54, 72], 4, (x) => 96 - 0.88 * x, 82)}M92 10h4V82h-4z`,
       guides: 'M10 82H96',
-      inputs: ['M30 50V32h20', upright(107, 10, 82), across(54, 72, 91)],
+      inputs: ['M94 10V82', upright(107, 10, 82), across(54, 72, 91)],
     },
     RAKE: {
       solid: `M20 52L112 12v-5L20 47zM20 76h92v4H20z${posts([20, 42, 64, 86, 108], 4, (x) => 60.7 - 0.435 * x, 76)}`,

@@ -20,10 +20,20 @@ const CHEVRON = 14;
 const LEAST_KEY_EMS = 2.8;
 const LEAST_PAGE_EMS = 17;
 
-function SoftKey(props: ComponentProps<typeof CalculatorKey>): ReactElement {
+function SoftKey({ id, scale = 1, ...key }: ComponentProps<typeof CalculatorKey>): ReactElement {
   const controls = useControls();
   const strings = useStrings(calculatorStrings);
-  return <CalculatorKey {...props} onHold={() => controls?.explain(props.id)} holdName={strings.explain} />;
+  // The symbols of units and constants would be lost at the size that suits a word in capitals.
+  const isSymbol = ['unit', 'constant'].includes(keyFor(id).action.type);
+  return (
+    <CalculatorKey
+      {...key}
+      id={id}
+      scale={isSymbol ? scale * 1.25 : scale}
+      onHold={() => controls?.explain(id)}
+      holdName={strings.explain}
+    />
+  );
 }
 
 interface Bar {
@@ -89,7 +99,8 @@ export const SoftMenu = memo(function SoftMenu(props: SoftMenuProps): ReactEleme
   const strings = useStrings(calculatorStrings);
   const page = menuPage(place, variables);
   const name = menuName(page.id, locale);
-  const pickerWidth = PICKER_WIDTH * scale * (whole ? 2 : 1);
+  const label = page.id === page.id.toUpperCase() ? page.id : name;
+  const pickerWidth = whole ? width / 2 : PICKER_WIDTH * scale * (label.length > 6 ? 1.3 : 1);
 
   return (
     <View style={whole && [styles.whole, { borderColor: colors.line }]}>
@@ -102,12 +113,12 @@ export const SoftMenu = memo(function SoftMenu(props: SoftMenuProps): ReactEleme
           style={[styles.picker, { width: pickerWidth }, choosing && { backgroundColor: colors.highlight }]}
         >
           <FittedText
-            text={page.id === page.id.toUpperCase() ? page.id : name}
+            text={label}
             variant="tag"
             color={choosing ? 'ink' : 'dim'}
             width={pickerWidth - CHEVRON - space.md}
             scale={scale}
-            minimumFontScale={0.66}
+            minimumFontScale={0.8}
             maxFontSizeMultiplier={1.2}
           />
           <Icon icon={choosing ? ChevronUp : ChevronDown} color="dim" size={CHEVRON} />

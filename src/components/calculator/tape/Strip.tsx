@@ -58,17 +58,11 @@ export function Strip({ state, inches, ...bar }: StripProps): ReactElement {
           <Blade inches={inches} width={bar.width} height={bar.height} />
         </Touchable>
       )}
-      {hasKeys && (
-        // Hidden and not removed, so that the first digit of an entry has no keys to build.
-        <View style={showsBlade && styles.hidden}>
-          <FractionKeys {...bar} />
-        </View>
-      )}
+      {hasKeys && !showsBlade && <FractionKeys {...bar} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   fractions: { flexDirection: 'row', gap: 1, paddingTop: 1 },
-  hidden: { display: 'none' },
 });

@@ -1,12 +1,25 @@
-import { createContext, useContext, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  createContext,
+  useCallback,
+  useContext,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
+import { View } from 'react-native';
 import Sortable, { type SortableGridProps } from 'react-native-sortables';
-import type { UnitColumn, ColumnRow } from '../../../engine/units/column';
-import { keyName } from '../../../i18n/keys';
+import type { ColumnRow, UnitColumn } from '../../../engine/units/column';
+import { COLUMN_ROWS } from '../../../engine/units/dimensions';
+import { parseUnit } from '../../../engine/units/unit';
 import { calculatorStrings } from '../../../i18n/screens/calculator';
+import { spokenUnit } from '../../../i18n/spoken';
 import { useLocale, useStrings } from '../../ui';
 import { useUnitActions } from './useUnitActions';
 
-const FIRST_PLACES = [...'123456789'];
+const FIRST_PLACES = Array.from({ length: COLUMN_ROWS }, (_, place) => String(place));
 
 interface Rows {
   column: UnitColumn | null;
@@ -16,33 +29,42 @@ interface Rows {
 
 const RowsContext = createContext<(Rows & { places: readonly string[] }) | null>(null);
 
-function Place({ place }: { place: string }): ReactNode {
+function Row({ place, tapRef }: { place: string; tapRef: Ref<() => void> }): ReactNode {
   const rows = useContext(RowsContext);
   const locale = useLocale();
   const strings = useStrings(calculatorStrings);
   const { convert, move } = useUnitActions();
-  if (!rows?.column) return rows?.renderRow();
-  const { column, places, renderRow } = rows;
-  const index = places.indexOf(place);
-  const row = column.rows[index];
+  const column = rows?.column;
+  const index = rows?.places.indexOf(place) ?? 0;
+  const row = column?.rows[index];
+  useImperativeHandle(tapRef, () => () => row && convert(row));
+  if (!column || !row) return rows?.renderRow();
+
   return (
-    <Sortable.Touchable
+    <View
       accessible
       role="button"
-      aria-label={`${row.value} ${keyName(`row:${row.unit}`, locale)}`}
+      aria-label={`${row.value} ${spokenUnit(parseUnit(row.unit), locale, row.value !== '1')}`}
       accessibilityActions={[
         { name: 'activate' },
         { name: 'up', label: strings.moveUp },
         { name: 'down', label: strings.moveDown },
       ]}
-      onAccessibilityAction={({ nativeEvent: { actionName } }) =>
-        actionName === 'activate'
-          ? convert(row)
-          : move(column, index, Math.max(0, index + (actionName === 'up' ? -1 : 1)))
-      }
-      onTap={() => convert(row)}
+      onAccessibilityAction={({ nativeEvent: { actionName } }) => {
+        if (actionName === 'activate') convert(row);
+        else move(column, index, actionName === 'up' ? Math.max(0, index - 1) : index + 1);
+      }}
     >
-      {renderRow(row)}
+      {rows.renderRow(row)}
+    </View>
+  );
+}
+
+function Place({ place }: { place: string }): ReactElement {
+  const tap = useRef<() => void>(null);
+  return (
+    <Sortable.Touchable onTap={useCallback(() => tap.current?.(), [])}>
+      <Row place={place} tapRef={tap} />
     </Sortable.Touchable>
   );
 }
@@ -51,7 +73,7 @@ const renderPlace = ({ item }: { item: string }): ReactElement => <Place place={
 
 /**
  * The nine rows of a dimension: a tap converts, and a hold lifts a row to drag it. The grid sorts nine places that
- * stay for good, and the rows are poured into them, so that a new value or dimension redraws only text.
+ * stay for good, and the rows are poured into them, so that a new value or dimension rebuilds no gesture.
  */
 export function SortableRows(props: Rows & Pick<SortableGridProps<string>, 'rowGap' | 'scrollableRef'>): ReactElement {
   const { rowGap, scrollableRef, ...rows } = props;
@@ -72,9 +94,8 @@ export function SortableRows(props: Rows & Pick<SortableGridProps<string>, 'rowG
         itemExiting={null}
         itemsLayoutTransitionMode="reorder"
         onDragEnd={({ data, fromIndex, toIndex }) => {
-          if (!rows.column || fromIndex === toIndex) return;
           setPlaces(data);
-          move(rows.column, fromIndex, toIndex);
+          if (rows.column && fromIndex !== toIndex) move(rows.column, fromIndex, toIndex);
         }}
       />
     </RowsContext>

@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { UnitColumn, ColumnRow } from '../../../engine/units/column';
+import type { ColumnRow, UnitColumn } from '../../../engine/units/column';
 import { COLUMN_ROWS } from '../../../engine/units/dimensions';
 import { FittedText, fonts, space, typography, useTheme, widthInEms } from '../../ui';
 import { useControls } from '../controls';
@@ -8,6 +8,9 @@ import { KeyRing } from '../Ring';
 import { SortableRows } from './SortableRows';
 
 const TALLEST_ROW = 80;
+const LEAST_SHARE = 0.7;
+/** The height of a value over its unit, at the usual size. */
+const TWO_LINES = 31;
 
 interface UnitColumnViewProps {
   column: UnitColumn | null;
@@ -20,32 +23,40 @@ export const UnitColumnView = memo(function UnitColumnView(props: UnitColumnView
   const { column, width, height, scale } = props;
   const { colors } = useTheme();
   const controls = useControls();
-  const longestLabel = Math.max(0, ...(column?.rows.map(({ label }) => widthInEms(label)) ?? []));
-  const labelWidth = Math.ceil(Math.min(longestLabel * typography.tag.fontSize * scale, width * 0.36));
+  const rows = column?.rows ?? [];
+  const widest = (part: 'value' | 'label'): number =>
+    Math.ceil(Math.max(0, ...rows.map((row) => widthInEms(row[part]))) * typography.caption.fontSize * scale);
+
+  const rowHeight = Math.min(TALLEST_ROW, height / COLUMN_ROWS);
   const gap = space.xs * scale ** 2;
-  const valueWidth = width - 1 - labelWidth - 3 * gap;
-  const rowStyle = { height: Math.min(TALLEST_ROW, height / COLUMN_ROWS), gap, paddingHorizontal: gap };
-  const small = { variant: 'caption', scale, maxFontSizeMultiplier: 1.3 } as const;
+  const room = width - 1 - 2 * gap;
+  const labelWidth = Math.min(widest('label'), room * 0.36);
+  const valueWidth = room - gap - labelWidth;
+  const unitsUnder = widest('label') * LEAST_SHARE > labelWidth || widest('value') * LEAST_SHARE > valueWidth;
+  const small = { variant: 'caption', scale, minimumFontScale: LEAST_SHARE, maxFontSizeMultiplier: 1.3 } as const;
+  const under = { ...small, align: 'right', width: room, maxFontSizeMultiplier: 1 } as const;
+  const underScale = Math.min(scale, rowHeight / TWO_LINES);
 
   const renderRow = (row?: ColumnRow): ReactElement => (
-    <View style={[styles.row, rowStyle, row?.current && { backgroundColor: colors.highlight }]}>
+    <View
+      style={[
+        { height: rowHeight, paddingHorizontal: gap, borderColor: colors.line },
+        unitsUnder ? styles.under : styles.beside,
+        row?.current && { backgroundColor: colors.highlight },
+      ]}
+    >
       {row && (
         <>
           <FittedText
-            {...small}
+            {...(unitsUnder ? { ...under, scale: underScale * 1.05 } : { ...small, width: valueWidth })}
             text={row.value}
-            align="right"
-            width={valueWidth}
-            minimumFontScale={0.7}
-            style={[styles.value, row.current && styles.current]}
+            style={row.current && styles.current}
           />
           <FittedText
-            {...small}
+            {...(unitsUnder ? { ...under, scale: underScale * 0.85 } : { ...small, width: labelWidth })}
             text={row.label}
             color="dim"
-            width={labelWidth}
-            minimumFontScale={0.62}
-            style={[styles.label, { width: labelWidth }]}
+            style={[styles.label, !unitsUnder && { width: labelWidth, marginLeft: gap }]}
           />
           <KeyRing id={`row:${row.unit}`} inside />
         </>
@@ -58,7 +69,7 @@ export const UnitColumnView = memo(function UnitColumnView(props: UnitColumnView
       {controls ? (
         <SortableRows column={column} renderRow={renderRow} />
       ) : (
-        column?.rows.map((row) => <View key={row.unit}>{renderRow(row)}</View>)
+        rows.map((row) => <View key={row.unit}>{renderRow(row)}</View>)
       )}
     </View>
   );
@@ -66,8 +77,8 @@ export const UnitColumnView = memo(function UnitColumnView(props: UnitColumnView
 
 const styles = StyleSheet.create({
   column: { justifyContent: 'flex-end', borderLeftWidth: 1, overflow: 'hidden' },
-  row: { flexDirection: 'row', alignItems: 'center' },
-  value: { flex: 1 },
+  beside: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end' },
+  under: { justifyContent: 'center', borderBottomWidth: 1 },
   current: { fontFamily: fonts.bold },
   label: { fontFamily: fonts.medium },
 });

@@ -1,10 +1,9 @@
 import type { UnitColumn, ColumnRow } from '../../../engine/units/column';
-import type { Problem } from '../../../engine/errors';
 import { reorderUnits, submit } from '../../../store/actions';
 import { useAppDispatch } from '../../../store/hooks';
 
 interface UnitActions {
-  convert(row: ColumnRow): Promise<Problem | null>;
+  convert(row: ColumnRow): void;
   move(column: UnitColumn, from: number, to: number): void;
 }
 
