@@ -2,9 +2,20 @@ import { exp, ln } from './elementary';
 import * as F from './float';
 import * as I from './interval';
 import type { Interval } from './interval';
-import { gathered, LEVEL_SCALES, scaleQuotient, single, STEADY, trendOf, type Scale, type Series } from './series';
+import {
+  gathered,
+  LEVEL_SCALES,
+  scaledSeries,
+  scaleQuotient,
+  single,
+  STEADY,
+  trendOf,
+  type Scale,
+  type Series,
+} from './series';
 
 const BOUND_BITS = 48;
+const UP_TO_ONE = I.hull(I.ZERO, I.ONE);
 
 const upFrom = ({ low }: Interval): Interval => ({ low, high: F.INFINITY });
 
@@ -22,11 +33,10 @@ export class Tail {
   }
 
   logarithmOf({ powers, exponent }: Scale): Series {
-    const terms = powers.flatMap((power, level) =>
-      level + 1 < LEVEL_SCALES.length
-        ? single(power, LEVEL_SCALES[level + 1])
-        : single(I.multiply(power, upFrom(this.logarithms[level]), this.bits), STEADY, true),
-    );
+    // ln ln ln t has no scale of its own, but it gains less on its value at the start than ln ln t.
+    const slowest = single(UP_TO_ONE, LEVEL_SCALES[2], true).concat(single(this.logarithms[2], STEADY, true));
+    const ofLevels = [...LEVEL_SCALES.slice(1).map((scale) => single(I.ONE, scale)), slowest];
+    const terms = powers.flatMap((power, level) => scaledSeries(ofLevels[level], power, this.bits));
     return gathered(exponent.concat(terms), this.bits);
   }
 

@@ -64,17 +64,6 @@ export function exactQuotient(dividend: Polynomial, divisor: Polynomial): Polyno
   return trimmed(rest).length === 0 ? quotient : null;
 }
 
-/** The value at a fraction, times the denominator to the power of the degree. */
-export function scaledValueAt(polynomial: Polynomial, numerator: bigint, denominator: bigint): bigint {
-  let value = leadOf(polynomial);
-  let scale = 1n;
-  for (let power = degreeOf(polynomial) - 1; power >= 0; power--) {
-    scale *= denominator;
-    value = value * numerator + polynomial[power] * scale;
-  }
-  return value;
-}
-
 /** Puts x + offset in place of x. */
 export function shiftedBy(polynomial: Polynomial, offset: bigint): Polynomial {
   const result = polynomial.slice();

@@ -17,6 +17,7 @@ const HALVINGS = 24;
 /** What is left of a candidate once it is put into the equation as it was typed. */
 export function* confirmed(root: Root, equation: Expr, unknown: Unknown, sample?: Sample): Job<Root[]> {
   const { value, period } = root;
+  if (root.isCertain) return [root];
   const formula = unknown.formulaOfExpr(equation, sample);
   yield;
   if (period) return yield* trueMembers(formula, { value, period }, (constant) => unknown.formulaOf(constant, sample));

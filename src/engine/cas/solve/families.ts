@@ -6,11 +6,9 @@ import * as Q from '../rational';
 import { wholeNumbers } from './members';
 import { ascending } from './order';
 import { asFraction, roughly } from './recognise';
-import { hasStandIn, type Root, type Unknown } from './unknown';
+import { hasStandIn, type Family, type Root, type Unknown } from './unknown';
 
 const MOST_MEMBERS_TO_REGROUP = 48;
-
-type Family = Required<Root>;
 
 /** A family whose start and period are fractions of another's period, counted from that one's start. */
 interface Progression {

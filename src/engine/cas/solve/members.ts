@@ -9,7 +9,7 @@ import { gather } from './attempts';
 import { frequenciesIn, periodOf } from './periods';
 import { asFraction, roughly } from './recognise';
 import { searchRoots } from './search/search';
-import type { Root } from './unknown';
+import type { Family, Root } from './unknown';
 
 const MOST_MEMBERS = 1000;
 
@@ -35,7 +35,7 @@ function cycleLength(equation: Formula, step: Formula): number {
  */
 export function* trueMembers(
   equation: Formula,
-  { value, period }: Required<Root>,
+  { value, period }: Family,
   formulaOf: (constant: Sum) => Formula,
 ): Job<Root[]> {
   const [start, step] = [value, period].map(formulaOf);

@@ -54,6 +54,7 @@ export function numericRoots(formula: Formula, unknown: Unknown): Job<Root[]> {
     const length = periodOf(variant);
     const period = length && unknown.standIn(length);
     const roots = yield* searchRoots(variant, length && windowOf(length));
-    return roots.map((root) => ({ value: unknown.standIn(root), period }));
+    const values = yield* gather(roots, (root) => unknown.refinedStandIn(root));
+    return values.map((value) => ({ value, period, isCertain: variant === formula }));
   });
 }

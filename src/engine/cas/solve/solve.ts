@@ -1,50 +1,20 @@
-import { CalcError, fail, failPastLimit } from '../../errors';
+import { fail, failPastLimit } from '../../errors';
 import { callExpr, nameExpr, namesIn, type Expr } from '../../expr';
 import type { Job } from '../../job';
 import { LIMITS } from '../../limits';
 import type { AngleMode } from '../../settings';
 import { fromExpr } from '../form/fromExpr';
 import { styleOf } from '../form/numberExpr';
-import { opened } from '../form/power';
-import { containsAtom, keyOf, ZERO, type Sum } from '../form/sum';
-import { keeping } from '../form/term';
-import { gather, tryMethod } from './attempts';
+import { containsAtom, keyOf, ZERO } from '../form/sum';
+import { gather } from './attempts';
+import { candidatesFor } from './candidates';
 import { confirmed, confirmedBranches } from './check';
 import { degreeOf, isPolynomial, leftLessRight, withPlainAngles } from './equation';
-import { factored } from './exact/method';
-import { ExactSolver, vanishingKernels } from './exact/zeros';
 import { arranged } from './families';
-import { numericRoots } from './numericRoots';
 import { sampleFor } from './samples';
-import { refuseStretches } from './stretches';
-import { hasUnits, Unknown, type Root } from './unknown';
+import { withSignSettled } from './signs';
+import { Unknown, type Root } from './unknown';
 import { rootExpr, undisguised } from './write';
-
-/** Algebra for the factors that yield to it, and a search for the others. */
-function* rootsByFactor(sum: Sum, unknown: Unknown): Job<Root[]> {
-  const product = (yield* factored(sum)) ?? unknown.failToIsolate();
-  const factors = vanishingKernels(product, unknown).map(opened);
-  if (factors.length < 2 && !unknown.hasParameters(sum)) unknown.failToIsolate();
-  const constant = [keeping(product, ({ atom }) => !unknown.isInAtom(atom))];
-  yield* new ExactSolver(unknown).zerosOf(constant);
-  return yield* gather(factors, function* (factor) {
-    const exact = yield* tryMethod(new ExactSolver(unknown).zerosOf(factor));
-    if (exact.result) return exact.result;
-    // A search gives bare numbers, and cannot tell what unit they should have.
-    return hasUnits(factor) ? unknown.failToIsolate() : yield* numericRoots(unknown.formulaOf(factor), unknown);
-  });
-}
-
-/** Every solution, and perhaps some values that are none. */
-function* candidatesFor(sum: Sum, typed: Expr, unknown: Unknown): Job<Root[]> {
-  const exact = yield* tryMethod(new ExactSolver(unknown).zerosOf(sum));
-  if (exact.result) return exact.result;
-  yield* refuseStretches(unknown.formulaOfExpr(typed, sampleFor(0)));
-  const mixed = yield* tryMethod(rootsByFactor(sum, unknown));
-  if (mixed.result) return mixed.result;
-  if (unknown.hasParameters(sum) || hasUnits(sum)) throw new CalcError(exact.problem);
-  return yield* numericRoots(unknown.formulaOfExpr(typed, sampleFor(0)), unknown);
-}
 
 const withoutRepeats = (roots: readonly Root[]): Root[] => [
   ...new Map(roots.map((root) => [`${keyOf(root.value)};${keyOf(root.period ?? ZERO)}`, root])).values(),
@@ -58,7 +28,8 @@ function* solutionsOf(typed: Expr, unknown: Unknown): Job<Root[]> {
   if (unknown.hasParameters(sum)) {
     if (!namesIn(typed).has(unknown.name)) fail('badArgumentValue', { code: 'unknownAbsent', name: unknown.name });
     const branches = withoutRepeats(candidates);
-    return needsNoCheck ? branches : yield* confirmedBranches(branches, typed, unknown);
+    if (needsNoCheck) return branches;
+    return yield* withSignSettled(yield* confirmedBranches(branches, typed, unknown), typed, unknown);
   }
   const roots = needsNoCheck
     ? candidates

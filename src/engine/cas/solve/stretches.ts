@@ -17,7 +17,7 @@ const between = (a: Formula, b: Formula): Formula =>
 
 function* holdsOnEachStretch(equation: Formula): Job<boolean[]> {
   const found = yield* gather(edgesOf(equation), function* (edge): Job<Formula[]> {
-    const period = periodOf(equation) ?? periodOf(edge);
+    const period = periodOf(edge);
     return (yield* tryMethod(searchRoots(edge, period && windowOf(period)))).result ?? [];
   });
   const breaks = ascending([whole(0), ...found], (point) => point);

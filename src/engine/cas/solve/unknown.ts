@@ -1,15 +1,18 @@
 import { fail } from '../../errors';
 import type { Expr } from '../../expr';
+import type { Job } from '../../job';
 import { realSource } from '../../numbers/format';
 import type { AngleMode } from '../../settings';
 import { siMagnitude } from '../../units/arithmetic';
 import { fromExpr } from '../form/fromExpr';
 import { asRational, atomDependsOn, atomsOf, containsAtom, dependsOn, symbol, ZERO } from '../form/sum';
-import type { Atom, Sum } from '../form/sum';
+import type { Atom, Sum, Term } from '../form/sum';
+import { fromTerm, keeping } from '../form/term';
 import { toExpr } from '../form/toExpr';
 import { DEFINITIONS, E } from '../interval/definitions';
 import { PI, rational, UNKNOWN, type Formula } from '../interval/formula';
-import { signOf } from '../interval/value';
+import { REAL_BITS } from '../interval/real';
+import { signOf, valueOf } from '../interval/value';
 import * as Q from '../rational';
 import { freeNames } from '../substitute';
 
@@ -17,6 +20,12 @@ import { freeNames } from '../substitute';
 export interface Root {
   readonly value: Sum;
   readonly period?: Sum;
+  /** It was found in the equation as typed, so it needs no check. */
+  readonly isCertain?: boolean;
+}
+
+export interface Family extends Root {
+  readonly period: Sum;
 }
 
 /** Values for the parameters: the other names, and calls such as `CONST(g)` that algebra cannot look into. */
@@ -47,11 +56,23 @@ export class Unknown {
     return atomsOf(sum).filter((atom) => this.isInAtom(atom));
   }
 
+  /** The term without the factors that hold the unknown. */
+  constantPart(term: Term): Sum {
+    return fromTerm(keeping(term, ({ atom }) => !this.isInAtom(atom)));
+  }
+
   /** A name under which algebra can carry a number that has no closed form. */
   standIn(constant: Formula): Sum {
     const name = `≈${this.constants.size}`;
     this.constants.set(name, constant);
     return symbol(name);
+  }
+
+  /** The same, with its digits worked out now, while there is a chance to pause. */
+  *refinedStandIn(constant: Formula): Job<Sum[]> {
+    valueOf(constant, undefined, REAL_BITS);
+    yield;
+    return [this.standIn(constant)];
   }
 
   /** Whether it holds anything without a known value, the unknown apart. */

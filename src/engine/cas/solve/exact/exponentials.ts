@@ -45,7 +45,7 @@ function withLogarithmsJoined(sum: Sum, unknown: Unknown): Sum {
 
 /** A term as `coefficient·e^growth`, where the coefficient is free of the unknown. */
 function* asGrowth(term: Term, unknown: Unknown): Job<{ coefficient: Sum; growth: Sum } | undefined> {
-  let coefficient: Sum = [keeping(term, ({ atom }) => !unknown.isInAtom(atom))];
+  let coefficient = unknown.constantPart(term);
   let growth = ZERO;
   for (const { atom, exponent } of term.factors.filter((factor) => unknown.isInAtom(factor.atom))) {
     const [base, power] = isCallTo(atom, 'EXP') ? [E, atom.args[0]] : isCallTo(atom, '^') ? atom.args : [];

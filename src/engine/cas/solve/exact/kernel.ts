@@ -2,17 +2,17 @@ import type { Job } from '../../../job';
 import { expand } from '../../form/expand';
 import { power, realRoot } from '../../form/power';
 import { product, square } from '../../form/product';
-import { isNegative, isPositive } from '../../form/sign';
+import { isNegative, isNeverNegative } from '../../form/sign';
 import { callAtom, constant, fromAtom, isZero, negate, ONE, subtract, ZERO } from '../../form/sum';
 import type { Atom, CallAtom, Sum } from '../../form/sum';
-import { keeping } from '../../form/term';
 import { signOf } from '../../interval/value';
 import * as Q from '../../rational';
 import type { Rational } from '../../rational';
 import { gather, realValues } from '../attempts';
+import { asFraction } from '../recognise';
 import type { Root, Unknown } from '../unknown';
 import { INVERSES, periodOf } from './inverses';
-import { exponentIn, type Method, type Solver } from './method';
+import { exponentIn, without, type Method, type Solver } from './method';
 import { equalsInEveryTurn } from './periodic';
 import { bothSquareRoots, byDegree, polynomialRoots } from './polynomial';
 
@@ -23,11 +23,18 @@ function hasNoLogarithm(base: Sum, unknown: Unknown): boolean {
   return signOf(unknown.formulaOf(product([size, square(subtract(size, ONE))]))) !== 1;
 }
 
-/** Whether it is `p-√(q)` with q sure to exceed p², and so negative for any values of its names. */
+/** Whether it is `p-√(q)` with q above p², and so negative, for general values of its names. */
 function* isOutweighedByRoot(value: Sum): Job<boolean> {
   const terms = yield* expand(value);
   const roots = terms.filter(({ factors }) => factors.some(({ exponent }) => !Q.isWhole(exponent)));
-  return isNegative(roots) && isPositive(yield* expand(subtract(square(roots), square(subtract(terms, roots)))));
+  if (isZero(roots) || !isNeverNegative(negate(roots))) return false;
+  const excess = yield* expand(subtract(square(roots), square(subtract(terms, roots))));
+  return !isZero(excess) && isNeverNegative(excess);
+}
+
+function* isBelowZero(value: Sum, unknown: Unknown): Job<boolean> {
+  if (!unknown.hasParameters(value)) return signOf(unknown.formulaOf(value)) < 0;
+  return isNegative(value) || (yield* isOutweighedByRoot(value));
 }
 
 function* callEquals({ name, args }: CallAtom, target: Sum, solver: Solver): Job<Root[]> {
@@ -38,7 +45,10 @@ function* callEquals({ name, args }: CallAtom, target: Sum, solver: Solver): Job
   if (!inverse || unknown.isIn(other)) return unknown.failToIsolate();
   if (name === (place === 0 ? 'XROOT' : '^') && hasNoLogarithm(other, unknown)) unknown.failToIsolate();
 
-  if (name === 'EXP' && (yield* isOutweighedByRoot(target))) return [];
+  // An exponent that is a whole number in disguise allows a negative base too.
+  if (name === '^' && place === 0 && !unknown.hasParameters(other) && asFraction(unknown.formulaOf(other)))
+    unknown.failToIsolate();
+  if (name === 'EXP' && (yield* isBelowZero(target, unknown))) return [];
 
   const reachesTarget = (value: Sum): boolean => {
     const miss = subtract(fromAtom(callAtom(name, args.toSpliced(place, 1, value))), target);
@@ -46,6 +56,7 @@ function* callEquals({ name, args }: CallAtom, target: Sum, solver: Solver): Job
   };
   const values = realValues(() => inverse(target, unknown.angle, other)).filter(reachesTarget);
   const period = periodOf(name, unknown.angle);
+  yield;
   return yield* gather(values, (value) =>
     period ? equalsInEveryTurn(args[place], value, period, solver) : solver.zerosOf(subtract(args[place], value)),
   );
@@ -62,7 +73,7 @@ export function* kernelEquals(kernel: Atom, target: Sum, solver: Solver): Job<Ro
 function* basesOf(target: Sum, exponent: Rational, unknown: Unknown): Job<Sum[]> {
   if (Q.isOne(exponent)) return [target];
   if (Q.isOdd(exponent)) return [realRoot(target, constant(exponent))];
-  if (unknown.hasParameters(target) ? isNegative(target) : signOf(unknown.formulaOf(target)) < 0) return [];
+  if (yield* isBelowZero(target, unknown)) return [];
   if (Q.equals(exponent, Q.TWO)) return yield* bothSquareRoots(target);
   const base = power(target, Q.invert(exponent));
   return Q.isEven(exponent) ? [negate(base), base] : [base];
@@ -74,7 +85,7 @@ export const byOneKernel: Method = function* (sum, solver) {
   const [kernel, ...others] = unknown.kernelsOf(sum);
   if (others.length > 0) return undefined;
   const exponents = sum.map((term) => exponentIn(term, kernel));
-  const parts = sum.map((term) => [keeping(term, ({ atom }) => atom.key !== kernel.key)]);
+  const parts = sum.map((term) => [without(term, kernel)]);
   const lowest = exponents.reduce((least, exponent) => (Q.compare(exponent, least) < 0 ? exponent : least));
   const rises = exponents.map((exponent) => Q.subtract(exponent, lowest));
   // Factoring finds simpler roots for x^4-3*x^2+1 than taking it as a quadratic in x^2 would.

@@ -21,11 +21,10 @@ import {
   type Sum,
   type Term,
 } from '../../form/sum';
-import { fromTerm, keeping } from '../../form/term';
 import * as Q from '../../rational';
 import { gather } from '../attempts';
 import type { Unknown } from '../unknown';
-import { commonUnit, exponentIn, factored, type Method } from './method';
+import { commonUnit, exponentIn, factored, without, type Method } from './method';
 
 const isLogarithm = (atom: Atom): boolean => isCallTo(atom, 'LN') || isCallTo(atom, 'LOG');
 
@@ -33,8 +32,7 @@ const isLogarithm = (atom: Atom): boolean => isCallTo(atom, 'LN') || isCallTo(at
 function* logarithmOfSize(sum: Sum, unknown: Unknown): Job<Sum> {
   if (!unknown.isIn(sum)) return logarithm('LN', unknown.hasParameters(sum) ? sum : absoluteValue(sum));
   const term = (yield* factored(sum)) ?? unknown.failToIsolate();
-  const constant = fromTerm(keeping(term, ({ atom }) => !unknown.isInAtom(atom)));
-  const parts = [logarithm('LN', absoluteValue(constant))];
+  const parts = [logarithm('LN', absoluteValue(unknown.constantPart(term)))];
   for (const { atom, exponent } of term.factors.filter((factor) => unknown.isInAtom(factor.atom))) {
     parts.push(scale(yield* logarithmOfKernel(atom, unknown), exponent));
   }
@@ -61,9 +59,7 @@ export const byJoiningLogarithms: Method = function* (sum, solver) {
   if (!name) return undefined;
   const rest = sum.filter((term) => !unknown.kernelsOf([term]).some(isLogarithm));
   const weights = kernels.map((kernel) =>
-    sum
-      .filter((term) => Q.isOne(exponentIn(term, kernel)))
-      .map((term) => keeping(term, ({ atom }) => atom.key !== kernel.key)),
+    sum.filter((term) => Q.isOne(exponentIn(term, kernel))).map((term) => without(term, kernel)),
   );
   const isLinear = !unknown.isIn(weights.flat()) && weights.flat().length + rest.length === sum.length;
   const common = isLinear && commonUnit(weights);

@@ -1,5 +1,6 @@
 import type { Job } from '../../../job';
 import { isZero, scale, subtract, type Atom, type Sum, type Term } from '../../form/sum';
+import { keeping } from '../../form/term';
 import * as Q from '../../rational';
 import type { Rational } from '../../rational';
 import { combine } from '../../simplify/combine';
@@ -35,6 +36,8 @@ export function commonUnit(sums: readonly Sum[]): { unit: Sum; multiples: number
 
 export const exponentIn = ({ factors }: Term, kernel: Atom): Rational =>
   factors.find(({ atom }) => atom.key === kernel.key)?.exponent ?? Q.ZERO;
+
+export const without = (term: Term, kernel: Atom): Term => keeping(term, ({ atom }) => atom.key !== kernel.key);
 
 /** The sum as one product of factors, or nothing if it is 0. */
 export function* factored(sum: Sum): Job<Term | undefined> {

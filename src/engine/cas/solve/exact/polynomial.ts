@@ -2,14 +2,15 @@ import { failPastLimit } from '../../../errors';
 import type { Job } from '../../../job';
 import { LIMITS } from '../../../limits';
 import { expand } from '../../form/expand';
-import { leadsWithMinus } from '../../form/order';
+import { leadsWithMinus, showsMinus } from '../../form/order';
 import { squareRoot } from '../../form/power';
 import { divide, multiply, product, square } from '../../form/product';
 import { add, asRational, contentOf, factorOf, isZero, negate, scale, subtract, ZERO, type Sum } from '../../form/sum';
-import { divideTerms, fromTerm, normalTerm, termPower } from '../../form/term';
+import { divideTerms, normalTerm, termPower } from '../../form/term';
 import * as Q from '../../rational';
-import { combine } from '../../simplify/combine';
+import { combine, fractionOf } from '../../simplify/combine';
 import { shortest } from '../../simplify/shortest';
+import { smallest } from '../../simplify/size';
 import { gather, realValues, whereDefined } from '../attempts';
 import type { Unknown } from '../unknown';
 import { factored } from './method';
@@ -35,8 +36,16 @@ export function* bothSquareRoots(radicand: Sum): Job<Sum[]> {
     .filter(({ exponent }) => Q.isWhole(exponent))
     .map(({ atom, exponent }) => factorOf(atom, Q.of(exponent.numerator / 2n)));
   const outside = normalTerm(Q.ONE, halves);
-  const inside = outside.key === '' ? radicand : fromTerm(divideTerms(divideTerms(term, outside), outside));
-  return realValues(() => [product([[outside], squareRoot(inside)])]).flatMap((root) => [negate(root), root]);
+  const forms = realValues(() => [squareRoot(radicand)]);
+  if (outside.key !== '') {
+    const { numerator, denominator } = yield* fractionOf([divideTerms(term, termPower(outside, 2n))]);
+    const [above, below] = [numerator, denominator].map((part) => (showsMinus(numerator) ? negate(part) : part));
+    const [extracted] = realValues(() => [product([[outside], squareRoot(divide(above, below))])]);
+    if (!extracted) return [];
+    forms.unshift(extracted);
+  }
+  const root = forms.length > 0 && smallest(forms);
+  return root ? [negate(root), root] : [];
 }
 
 function* quadraticFormula(coefficients: readonly Sum[], unknown: Unknown): Job<Sum[]> {

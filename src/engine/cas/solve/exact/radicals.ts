@@ -2,10 +2,9 @@ import { expand } from '../../form/expand';
 import { opened } from '../../form/power';
 import { product, wholePower } from '../../form/product';
 import { add, addAll, asRational, isCallTo, isZero, negate, ONE, ZERO, type Atom, type Sum } from '../../form/sum';
-import { keeping } from '../../form/term';
 import * as Q from '../../rational';
 import type { Rational } from '../../rational';
-import { exponentIn, ROOM, type Method } from './method';
+import { exponentIn, ROOM, without, type Method } from './method';
 
 const HIGHEST_INDEX = 6;
 
@@ -41,7 +40,7 @@ function norm(sum: Sum, { kernel, step, index, radicand }: Radical): Sum {
   for (const term of sum) {
     const degree = Q.toNumber(Q.divide(exponentIn(term, kernel), step));
     const wholePowers = Math.floor(degree / index);
-    const rest = [keeping(term, ({ atom }) => atom.key !== kernel.key)];
+    const rest = [without(term, kernel)];
     const place = degree - wholePowers * index;
     parts[place] = add(parts[place], product([rest, wholePower(radicand, BigInt(wholePowers))]));
   }

@@ -35,7 +35,7 @@ function numericRoot(polynomial: Polynomial, isolated: Bracket): Constant {
   let bracket = isolated;
   return {
     kind: 'constant',
-    detail: Math.max(bitLength(isolated.denominator), ...polynomial.map(bitLength)),
+    detail: bitLength(isolated.denominator),
     enclose(bits) {
       bracket = refineRoot(polynomial, bracket, bits);
       return I.divide(I.hull(I.whole(bracket.low), I.whole(bracket.high)), I.whole(bracket.denominator), bits);
@@ -70,7 +70,9 @@ function rootsAboutMean(polynomial: Polynomial): Sum[] | undefined {
 
 function* rootsOfIrreducible(polynomial: Polynomial, unknown: Unknown): Job<Sum[]> {
   const exact = rootsInRadicals(polynomial) ?? rootsAboutMean(polynomial);
-  return exact ?? (yield* isolateRoots(polynomial)).map((bracket) => unknown.standIn(numericRoot(polynomial, bracket)));
+  if (exact) return exact;
+  const roots = (yield* isolateRoots(polynomial)).map((bracket) => numericRoot(polynomial, bracket));
+  return yield* gather(roots, (root) => unknown.refinedStandIn(root));
 }
 
 /** The distinct real roots. */

@@ -6,7 +6,6 @@ import { divide, invert, multiply, product, square, wholePower } from '../../for
 import { replaceAtoms } from '../../form/replace';
 import { add, addAll, atomOf, callAtom, isCallTo, isZero, ONE, scale, subtract, symbol, ZERO } from '../../form/sum';
 import type { Atom, CallAtom, Sum } from '../../form/sum';
-import { keeping } from '../../form/term';
 import { HALF_TURN, sinusoid } from '../../form/trigonometry';
 import * as Q from '../../rational';
 import type { Rational } from '../../rational';
@@ -14,7 +13,7 @@ import { fractionOf } from '../../simplify/combine';
 import { gather } from '../attempts';
 import type { Root, Unknown } from '../unknown';
 import { kernelEquals } from './kernel';
-import { commonUnit, exponentIn, ROOM, type Method, type Solver } from './method';
+import { commonUnit, exponentIn, ROOM, without, type Method, type Solver } from './method';
 import { equalsInEveryTurn } from './periodic';
 import { polynomialRoots } from './polynomial';
 
@@ -28,7 +27,7 @@ export const byEqualAngles: Method = function* (sum, solver) {
   const { unknown } = solver;
   const waves = unknown.kernelsOf(sum);
   if (sum.length !== 2 || waves.length !== 2 || !waves.every(isTrigonometric)) return undefined;
-  const heights = sum.map((term, place) => [keeping(term, ({ atom }) => atom.key !== waves[place].key)]);
+  const heights = sum.map((term, place) => [without(term, waves[place])]);
   const areOpposite = isZero(add(heights[0], heights[1]));
   const isPair = sum.every((term, place) => Q.isOne(exponentIn(term, waves[place])) && waves[place].name !== 'TAN');
   if (!isPair || !(areOpposite || isZero(subtract(heights[0], heights[1])))) return undefined;

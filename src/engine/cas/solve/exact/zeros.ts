@@ -2,7 +2,6 @@ import { CalcError, type Problem } from '../../../errors';
 import type { Job } from '../../../job';
 import { opened } from '../../form/power';
 import { isCallTo, isZero, ZERO, type Atom, type Sum, type Term } from '../../form/sum';
-import { keeping } from '../../form/term';
 import * as Q from '../../rational';
 import { combine } from '../../simplify/combine';
 import { gather, tryMethod } from '../attempts';
@@ -65,7 +64,7 @@ export class ExactSolver implements Solver {
   }
 
   private *zerosOfProduct(term: Term): Job<Root[]> {
-    yield* this.zerosOfConstant([keeping(term, ({ atom }) => !this.unknown.isInAtom(atom))]);
+    yield* this.zerosOfConstant(this.unknown.constantPart(term));
     return yield* gather(vanishingKernels(term, this.unknown), (kernel) =>
       isCallTo(kernel, '^') ? this.zerosOf(kernel.args[0]) : this.zerosOfKernel(kernel),
     );
