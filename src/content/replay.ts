@@ -4,7 +4,7 @@ import { afterCursor, beforeCursor } from '../engine/keys/entry';
 import { routeTo } from '../engine/keys/route';
 import type { Input } from '../engine/outcome';
 import { fromEnd } from '../engine/paged';
-import { DEFAULT_SETTINGS, type AngleMode, type Locale, type Mode, type Translated } from '../engine/settings';
+import type { AngleMode, Denominator, Locale, Mode, Translated } from '../engine/settings';
 import { freshState, type CalcState } from '../engine/state';
 import { hostFor } from '../i18n/host';
 import { describeProblem } from '../i18n/problems';
@@ -23,6 +23,8 @@ export interface ScriptStep {
 export interface Script {
   readonly mode: Mode;
   readonly angle: AngleMode;
+  /** What the tape is first set to, where 64ths would be finer than anyone cuts. */
+  readonly denominator?: Denominator;
   readonly steps: readonly ScriptStep[];
 }
 
@@ -79,14 +81,15 @@ export function tapsFor(keys: readonly string[], start: CalcState): Tap[] {
   return taps;
 }
 
-function setUp({ mode, angle }: Script): ScriptStep[] {
-  const step = (key: string, words: 'switchToRpl' | 'switchToRadians'): ScriptStep => ({
+function setUp({ mode, angle, denominator }: Script): ScriptStep[] {
+  const step = (key: string, words: (strings: typeof exampleStrings.en) => string): ScriptStep => ({
     keys: [key],
-    caption: { en: exampleStrings.en[words], es: exampleStrings.es[words] },
+    caption: { en: words(exampleStrings.en), es: words(exampleStrings.es) },
   });
   return [
-    ...(mode === DEFAULT_SETTINGS.mode ? [] : [step('mode:rpl', 'switchToRpl')]),
-    ...(angle === DEFAULT_SETTINGS.angle ? [] : [step('angle', 'switchToRadians')]),
+    ...(mode === 'rpl' ? [step('mode:rpl', ({ switchToRpl }) => switchToRpl)] : []),
+    ...(angle === 'rad' ? [step('angle', ({ switchToRadians }) => switchToRadians)] : []),
+    ...(denominator ? [step(`tape:${denominator}`, ({ setTape }) => setTape(denominator))] : []),
   ];
 }
 

@@ -87,7 +87,9 @@ async function takeTap(app, { keyId, text }) {
     return app.page.keyboard.insertText(text);
   }
   const { action, label } = keyFor(keyId);
+  if (action.type === 'tape') await app.button(/: 1\/64$/).tap();
   const controls = {
+    tape: () => app.page.getByRole('radio', { name: label }),
     mode: () => app.page.getByRole('radio', { name: label }),
     angle: () => app.button(/^Angle mode/),
     menus: () => app.byId('menus'),

@@ -17,11 +17,12 @@ const widthFor = (label: string): number => Math.max(size.touch, label.length * 
 
 /** The word on a control that is no key of the keypad. */
 function controlLabel({ keyId, state }: Tap, locale: Locale): string | undefined {
-  const { action } = keyFor(keyId);
+  const { action, label } = keyFor(keyId);
   if (action.type === 'menus') return exampleStrings[locale].menu;
   if (action.type === 'menu') return menuLabel(action.id, locale);
   if (action.type === 'angle') return state.settings.angle.toUpperCase();
-  return action.type === 'row' ? `→ ${keyFor(keyId).label}` : undefined;
+  if (action.type === 'tape') return exampleStrings[locale].tape(label);
+  return action.type === 'row' ? `→ ${label}` : undefined;
 }
 
 export const chipName = (tap: Tap, locale: Locale): string =>

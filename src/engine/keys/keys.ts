@@ -1,4 +1,4 @@
-import { MODES, type Mode } from '../settings';
+import { DENOMINATORS, MODES, type Denominator, type Mode } from '../settings';
 import { findConstant } from '../units/constants';
 import { parseUnit, unitLabel } from '../units/unit';
 
@@ -15,6 +15,7 @@ export type KeyAction =
   | { readonly type: 'field'; readonly index: number }
   | { readonly type: 'menu'; readonly id: string }
   | { readonly type: 'mode'; readonly mode: Mode }
+  | { readonly type: 'tape'; readonly denominator: Denominator }
   | { readonly type: 'slash' | 'sign' | 'backspace' | 'enter' | 'cancel' | 'menus' | 'next' | 'angle' }
   /** Undo, or a screen to open: not the engine's to act on. */
   | { readonly type: 'app' };
@@ -71,6 +72,10 @@ const FIXED_KEYS: ReadonlyMap<string, Key> = new Map(
     key('next', 'plain', { type: 'next' }),
     key('angle', 'plain', { type: 'angle' }),
     key('cancel', 'plain', { type: 'cancel' }),
+    ...MODES.map((mode) => key(`mode:${mode}`, 'plain', { type: 'mode', mode }, mode.toUpperCase())),
+    ...DENOMINATORS.map((denominator) =>
+      key(`tape:${denominator}`, 'plain', { type: 'tape', denominator }, `1/${denominator}`),
+    ),
   ].map((fixed) => [fixed.id, fixed]),
 );
 
@@ -91,8 +96,6 @@ export function keyFor(id: string): Key {
 
   const family = id.slice(0, id.indexOf(':'));
   const name = id.slice(family.length + 1);
-  const mode = MODES.find((each) => each === name);
-  if (family === 'mode' && mode) return key(id, 'plain', { type: 'mode', mode }, mode.toUpperCase());
   switch (family) {
     case 'cmd':
       return key(id, 'plain', command(name), name);

@@ -112,6 +112,8 @@ export function* press(id: string, turn: Turn): Job<void> {
       return turn.update(turnPage(state));
     case 'angle':
       return turn.update({ settings: { ...state.settings, angle: state.settings.angle === 'deg' ? 'rad' : 'deg' } });
+    case 'tape':
+      return turn.update({ settings: { ...state.settings, fractionDenominator: action.denominator } });
     case 'cancel':
       return turn.update(state.choosingMenu ? { choosingMenu: false } : { entry: EMPTY_ENTRY, form: null });
     case 'mode':

@@ -1,4 +1,5 @@
 import { findCommand } from '../commands/table';
+import { DENOMINATORS } from '../settings';
 import type { CalcState } from '../state';
 import { isLength } from '../tape/readout';
 import { unitColumn } from '../units/column';
@@ -8,7 +9,7 @@ import { DEFAULT_PRIME_KEYS, FRACTION_KEYS, KEYPADS } from './layout';
 import { menuChoices, menuPage, menuPages } from './menus';
 import { shownQuantity } from './preview';
 
-const ALWAYS_IN_VIEW = ['mode:ft', 'mode:rpl', 'angle'];
+const ALWAYS_IN_VIEW = ['mode:ft', 'mode:rpl', 'angle', ...DENOMINATORS.map((denominator) => `tape:${denominator}`)];
 
 function keysInView(state: CalcState): string[] {
   const { settings, entry, form } = state;

@@ -41,6 +41,9 @@ export const exampleStrings = defineStrings(
     pause: 'Pause',
     switchToRpl: 'This one is worked in RPL. The stack is the same in both modes.',
     switchToRadians: 'Switch to radians, which this formula needs.',
+    setTape: (denominator: number) =>
+      `Tap the chip on the tape and pick 1/${denominator}, which is as fine as this job is cut.`,
+    tape: (fraction: string) => `Tape ${fraction}`,
     answer: 'Answer',
     assumes: 'Assumes',
     graph: 'Graph',
@@ -77,6 +80,9 @@ export const exampleStrings = defineStrings(
     pause: 'Pausa',
     switchToRpl: 'Este ejemplo se resuelve en RPL. La pila es la misma en los dos modos.',
     switchToRadians: 'Cambia a radianes, como pide esta fórmula.',
+    setTape: (denominator) =>
+      `Toca el recuadro de la cinta y elige 1/${denominator}: este trabajo no se corta más fino.`,
+    tape: (fraction) => `Cinta ${fraction}`,
     answer: 'Respuesta',
     assumes: 'Supuestos',
     graph: 'Gráfica',

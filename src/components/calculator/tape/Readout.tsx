@@ -6,6 +6,7 @@ import { calculatorStrings } from '../../../i18n/screens/calculator';
 import { spokenTape } from '../../../i18n/spoken';
 import { FittedText, size, space, Text, Touchable, useStrings, useTheme } from '../../ui';
 import { useControls } from '../controls';
+import { KeyRing } from '../Ring';
 import { SettingChip } from '../SettingChip';
 
 const ABOUT_WIDTH = 12;
@@ -31,7 +32,9 @@ export function Readout({ readout, settings, width, height, scale }: ReadoutProp
         name={`${strings.denominator}: 1/${fractionDenominator}`}
         color="onTape"
         onPress={controls?.pickDenominator}
-      />
+      >
+        <KeyRing id={`tape:${fractionDenominator}`} />
+      </SettingChip>
       <View testID={controls && 'tape'} style={styles.place}>
         {readout && (
           <Touchable
