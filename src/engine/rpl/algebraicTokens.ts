@@ -50,6 +50,10 @@ function afterBrackets(text: string, start: number): number {
   return end;
 }
 
+/** Most letters are some unit's symbol, but in a formula they are far more often names: `12_in*h/r`. */
+const continuesUnit = (symbol: string, isDivisor: boolean): boolean =>
+  symbol.length > 1 ? findNamedUnit(symbol) !== undefined : (isDivisor ? 'mshK°' : 'm°').includes(symbol);
+
 /**
  * Where the unit after a `_` ends. With no parentheses it runs on as units are written, products and then divisors,
  * so that `9.8_m/s^2*t` leaves `t` a name. So is a factor that names a variable.
@@ -65,7 +69,8 @@ function unitEnd(text: string, start: number, { offset, isVariable }: Surroundin
     if (from > start) {
       const symbols = factor.split(/[()*²³]|\^\d+/).filter((symbol) => symbol !== '');
       const name = symbols.find(isVariable);
-      if (text[after] === '(' || !symbols.every(findNamedUnit) || (name && !divided)) return end;
+      if (text[after] === '(' || !symbols.every((symbol) => continuesUnit(symbol, divided)) || (name && !divided))
+        return end;
       if (name)
         fail('ambiguous', { code: 'unitOrName', name }, { span: { start: offset + from, end: offset + after } });
     }

@@ -23,6 +23,7 @@ test.each([
   ['"C:\\new" SIZE "“q”" SIZE 34 CHR 92 CHR 13 CHR', '6 3 "\\"" "\\\\" "\\u000D"'],
   ["{ 'A' 'A+1' + π SQRT }", "{ A 'A+1' + π √ }"],
   ["'SQRT( x² ) + pi*FACT(n)' '√x' 'x!=y' 'x!==y' '.50e+3'", "'√(x^2)+π*n!' '√(x)' 'x≠y' 'x!==y' '0.50E3'"],
+  ["'12_in*h/r' '2_kg*a' '100_m/t' '60_mi/h'", "'(12_in)*h/r' '(2_kg)*a' '(100_m)/t' '60_(mi/h)'"],
   ["'((a+b))+(c*d)' 'a/(b*c)' '(a^b)^c' '(-a)^2'", "'a+b+c*d' 'a/(b*c)' '(a^b)^c' '(-a)^2'"],
 ])('reads %s', (line, stack) => expect(stackOf(line)).toBe(stack));
 
@@ -52,7 +53,7 @@ test.each([
 });
 
 test('a divisor that is both a unit and a variable is not guessed at', () => {
-  expect(failureOf("2_s → t '100_m/t'")).toEqual({ message: expect.stringContaining('(1_m)/t'), marked: 't' });
+  expect(failureOf("2_m → h '100_km/h'")).toEqual({ message: expect.stringContaining('(1_m)/h'), marked: 'h' });
 });
 
 test.each(
