@@ -4,7 +4,7 @@ import { defineConfig } from '@playwright/test';
 
 const BUILT_APP_URL = 'http://localhost:8099';
 const APP_URL = process.env.APP_URL;
-const PATH = process.env.PATH ?? '';
+const PATH: string = process.env.PATH ?? '';
 
 const chromiumOnPath = ['chromium', 'chromium-browser', 'google-chrome']
   .flatMap((name) => PATH.split(delimiter).map((folder) => join(folder, name)))

@@ -38,7 +38,7 @@ export function shownText(value: Value, settings: Settings, length: number): str
   }
   const text = value.label ? markText(value, settings) : displayOf(value, settings);
   if (isQuantity(value) || text.length <= length) return text;
-  return `${text.slice(0, length).replace(/\s*[\w.]*$/, '')} …`;
+  return `${text.slice(0, length).replace(/\s*(?:E-|[\w.])*$/, '')} …`;
 }
 
 /** A value with its label, as a screen reader says it. */

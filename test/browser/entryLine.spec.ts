@@ -65,6 +65,13 @@ test.describe('a hardware keyboard', () => {
     await expect(app.level(1)).toHaveText('5′ 3″');
   });
 
+  test('loses nothing that is typed while a program runs', async ({ app, page }) => {
+    await app.switchTo('RPL');
+    await page.keyboard.type('0 1 100000 START 1 + NEXT\n12 +\n34');
+    await expect(app.level(1)).toHaveText('100012');
+    await expect(app.byId('entry-text')).toHaveText('34');
+  });
+
   test('types inside the brackets that a key opened', async ({ app, page }) => {
     await app.switchTo('RPL');
     await app.press(['« »']);

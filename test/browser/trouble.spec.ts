@@ -16,3 +16,16 @@ test('a failed save is shown, and trying again loses nothing', async ({ app, pag
   await app.start();
   await expect(app.level(1)).toHaveText('42');
 });
+
+test('a screen that fails to draw shows a way back, and the stack is kept', async ({ app, page }) => {
+  await app.press('4 2 ENTER');
+  await app.open('Settings');
+  // The list of keys needs this to fold its accents.
+  await page.evaluate(() => {
+    console.error = () => {};
+    Reflect.deleteProperty(String.prototype, 'normalize');
+  });
+  await app.button('Prime keys').tap();
+  await app.button('Back to the calculator').tap();
+  await expect(app.level(1)).toHaveText('42');
+});

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { FittedText, radius, size, space, Touchable, useTheme, type ColorName } from '../ui';
 
@@ -13,7 +13,8 @@ interface SettingChipProps {
 }
 
 /** A small outline that shows a setting and changes it. */
-export function SettingChip({ label, name, color, onPress, children }: SettingChipProps): ReactElement {
+export const SettingChip = memo(function SettingChip(props: SettingChipProps): ReactElement {
+  const { label, name, color, onPress, children } = props;
   const { colors } = useTheme();
   return (
     <Touchable aria-label={name} onPress={onPress} style={styles.target}>
@@ -23,7 +24,7 @@ export function SettingChip({ label, name, color, onPress, children }: SettingCh
       </View>
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   target: { width: size.touch, alignItems: 'center', justifyContent: 'center' },

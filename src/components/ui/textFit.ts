@@ -19,4 +19,4 @@ export function widthInEms(text: string): number {
 
 /** The largest size within the bounds at which the text takes one line. */
 export const fittingSize = (text: string, width: number, smallest: number, largest: number): number =>
-  Math.min(largest, Math.max(smallest, Math.floor((2 * width) / widthInEms(text)) / 2));
+  Math.min(largest, Math.max(smallest, width / widthInEms(text)));

@@ -35,6 +35,22 @@ export const Stack = memo(function Stack({ stack, height, ...row }: StackProps):
     if (scrolled.current) list.current?.scrollToOffset({ offset: 0, animated: false });
   }, [stack]);
 
+  const renderLevel = (level: number): ReactElement => (
+    <StackRow
+      key={level}
+      level={level}
+      value={fromEnd(stack, level)}
+      minHeight={rowHeight + (level === 1 ? more : 0)}
+      {...row}
+    />
+  );
+
+  // A picture stands in a page that scrolls, where a second list may not.
+  if (!controls)
+    return (
+      <View style={[styles.stack, styles.still]}>{Array.from({ length: rowsInSight }, levelAt).map(renderLevel)}</View>
+    );
+
   return (
     <View style={styles.stack}>
       <VirtualizedList
@@ -45,22 +61,15 @@ export const Stack = memo(function Stack({ stack, height, ...row }: StackProps):
         initialNumToRender={rowsInSight + 1}
         getItem={levelAt}
         keyExtractor={String}
-        renderItem={({ item: level }) => (
-          <StackRow
-            level={level}
-            value={fromEnd(stack, level)}
-            minHeight={rowHeight + (level === 1 ? more : 0)}
-            {...row}
-          />
-        )}
+        renderItem={({ item }) => renderLevel(item)}
         windowSize={3}
-        tabIndex={controls ? 0 : -1}
+        tabIndex={0}
         keyboardShouldPersistTaps="handled"
         onScroll={({ nativeEvent }) => {
           scrolled.current = nativeEvent.contentOffset.y > 0;
         }}
       />
-      {controls && stack.length === 0 && (
+      {stack.length === 0 && (
         <View style={styles.welcome}>
           <Text variant="caption" color="dim" align="center" maxFontSizeMultiplier={1.3}>
             {strings.welcome}
@@ -76,6 +85,7 @@ export const Stack = memo(function Stack({ stack, height, ...row }: StackProps):
 
 const styles = StyleSheet.create({
   stack: { flex: 1, overflow: 'hidden' },
+  still: { flexDirection: 'column-reverse' },
   welcome: {
     position: 'absolute',
     inset: 0,

@@ -6,6 +6,7 @@ import { calculatorStrings } from '../../../i18n/screens/calculator';
 import { figures, LITERAL_INPUT, useStrings, useTheme } from '../../ui';
 import type { Controls } from '../controls';
 import { editTo, hardwareInput, returnInputs } from './typing';
+import { useTypeAhead } from './useTypeAhead';
 
 interface EntryFieldProps {
   controls: Controls;
@@ -37,8 +38,16 @@ export function EntryField({
   // While the text is the field's own, so is the caret: setting it then would fight the person's typing.
   const [ownText, setOwnText] = useState<string>();
 
+  const [ahead, setAhead] = useTypeAhead(running, (text) => entry.text === '' && send(editTo(text, entry)));
+
+  function enter(): void {
+    if (!running) returnInputs(entry, mode).forEach((input) => send(input));
+    else if (ahead) send(ahead);
+    setAhead('');
+  }
+
   function change(text: string): void {
-    if (running) return;
+    if (running) return setAhead(text);
     setOwnText(text);
     send(typing ? editTo(text, entry) : hardwareInput(text, entry, mode));
   }
@@ -55,10 +64,10 @@ export function EntryField({
       {...LITERAL_INPUT}
       ref={attachField}
       aria-label={strings.entryLine[mode]}
-      value={entry.text}
+      value={running ? ahead : entry.text}
       placeholder={placeholder}
       placeholderTextColor={colors.dim}
-      selection={entry.text === ownText ? undefined : { start: entry.cursor, end: entry.cursor }}
+      selection={running || entry.text === ownText ? undefined : { start: entry.cursor, end: entry.cursor }}
       autoFocus={typing}
       inputMode={typing ? undefined : 'none'}
       keyboardType={mode === 'rpl' ? 'ascii-capable' : 'default'}
@@ -71,7 +80,7 @@ export function EntryField({
       maxFontSizeMultiplier={1.3}
       onChangeText={change}
       onSelectionChange={({ nativeEvent: { selection } }) => moveCursor(selection.start, selection.end)}
-      onSubmitEditing={() => returnInputs(entry, mode).forEach((input) => send(input))}
+      onSubmitEditing={enter}
       onKeyPress={({ nativeEvent }) => nativeEvent.key === 'Escape' && send({ key: 'cancel' })}
       onBlur={typing ? onBlur : undefined}
       style={[styles.field, figures, font, { color: colors.ink }, !visible && styles.unseen]}

@@ -1,17 +1,17 @@
 import Keyboard from 'lucide-react-native/icons/keyboard';
 import KeyboardOff from 'lucide-react-native/icons/keyboard-off';
 import { memo, useState, type ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { AngleMode, Settings } from '../../../engine/settings';
 import type { Entry } from '../../../engine/state';
 import { calculatorStrings } from '../../../i18n/screens/calculator';
-import { commonStrings } from '../../../i18n/screens/common';
-import { Button, FittedText, Icon, size, space, Text, Touchable, typography, useStrings, useTheme } from '../../ui';
+import { FittedText, Icon, size, space, Text, Touchable, typography, useStrings, useTheme } from '../../ui';
 import { useControls, useKeyPress, type Status } from '../controls';
 import { KeyRing } from '../Ring';
 import { SettingChip } from '../SettingChip';
 import { EntryField } from './EntryField';
 import { EntryText } from './EntryText';
+import { Running } from './Running';
 
 const TOGGLE_WIDTH = 32;
 
@@ -46,26 +46,6 @@ const Buttons = memo(function Buttons({ angle, typing, setTyping }: ButtonsProps
   );
 });
 
-function Running(): ReactElement {
-  const { colors } = useTheme();
-  const strings = useStrings(calculatorStrings);
-  return (
-    <View style={styles.running}>
-      <ActivityIndicator aria-label={strings.running} color={colors.dim} />
-      <Text variant="caption" color="dim" style={styles.runningText}>
-        {strings.running}
-      </Text>
-      <Button
-        kind="danger"
-        label={useStrings(commonStrings).cancel}
-        onPress={useKeyPress('cancel')}
-        hitSlop={space.xs}
-        style={styles.cancel}
-      />
-    </View>
-  );
-}
-
 interface EntryLineProps {
   entry: Entry;
   settings: Settings;
@@ -89,7 +69,7 @@ export function EntryLine(props: EntryLineProps): ReactElement {
   const placeholder = props.placeholder ?? strings.placeholder[mode];
   const fault = status?.problem?.span;
   const note = status?.errorText ?? status?.messages.slice(-3).join('\n');
-  const showsField = typing && !fault && !running;
+  const showsField = typing && !fault;
   const room = width - TOGGLE_WIDTH - size.touch - space.md;
   const { fontFamily, fontSize } = entry.text ? typography[mode === 'rpl' ? 'mono' : 'value'] : typography.caption;
 
@@ -113,8 +93,8 @@ export function EntryLine(props: EntryLineProps): ReactElement {
         </Text>
       ) : null}
       <View style={[styles.row, { minHeight: height - 1 }]}>
-        {running ? <Running /> : <Buttons angle={angle} typing={typing} setTyping={setTyping} />}
-        {!showsField && !running && (
+        <Buttons angle={angle} typing={typing} setTyping={setTyping} />
+        {!showsField && (
           <Touchable testID="entry-text" onPress={controls && beginTyping} style={styles.text}>
             {entry.text ? (
               <EntryText entry={entry} fault={fault} mono={mode === 'rpl'} width={room} scale={scale} />
@@ -146,6 +126,7 @@ export function EntryLine(props: EntryLineProps): ReactElement {
             onBlur={() => setTyping(false)}
           />
         )}
+        {running && <Running />}
       </View>
       <KeyRing id="entry" inside />
     </View>
@@ -158,13 +139,4 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', paddingRight: space.md },
   toggle: { width: TOGGLE_WIDTH, alignItems: 'flex-end', justifyContent: 'center', paddingRight: space.xxs },
   text: { flex: 1, justifyContent: 'center', paddingVertical: space.xs },
-  running: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.sm,
-    paddingLeft: space.md,
-  },
-  runningText: { flex: 1 },
-  cancel: { minHeight: size.touch - space.sm },
 });

@@ -9,7 +9,7 @@ import { spokenValue } from '../../../i18n/values';
 import { ValueText } from '../display/ValueText';
 import { KeyRing } from '../Ring';
 
-const FIELD_HEIGHT = 36;
+export const FIELD_HEIGHT = 36;
 const FOCUS_BAR = 4;
 
 interface FieldRowProps {
@@ -47,7 +47,7 @@ export function FieldRow({ index, name, field, focused, draft, settings, width, 
       {focused && <View style={[styles.focusBar, { backgroundColor: colors.mark }]} />}
       <View>
         <FittedText {...text} text={name} variant="item" scale={scale * 0.875} />
-        {origin !== '' && <FittedText {...text} text={origin} variant="caption" color="dim" scale={scale * 0.85} />}
+        {origin !== '' && <FittedText {...text} text={origin} variant="caption" color="dim" scale={scale * 0.8} />}
       </View>
       {value && !draft ? (
         <ValueText value={value} settings={settings} width={half} scale={scale} />

@@ -10,12 +10,12 @@ import { calculatorStrings } from '../../../i18n/screens/calculator';
 import { FittedText, IconButton, size, space, useAnnouncement, useStrings, useTheme } from '../../ui';
 import { useKeyPress } from '../controls';
 import { KeyRing, RingedKeyContext } from '../Ring';
-import { FieldRow } from './FieldRow';
+import { FIELD_HEIGHT, FieldRow } from './FieldRow';
 import { Sketch } from './Sketch';
 import { SKETCHES } from './sketches';
 
 const TITLE_HEIGHT = 32;
-const TALL = 380;
+const TALL = 330;
 
 interface InputFormViewProps {
   form: InputForm;
@@ -37,6 +37,8 @@ export function InputFormView(props: InputFormViewProps): ReactElement {
   const sketch = SKETCHES.get(form.name);
   const sketchIsUnder = height > TALL * scale;
   const sketchWidth = Math.round(sketchIsUnder ? Math.min(width * 0.8, height / 2) : width * 0.34);
+  const fairScale = (height - TITLE_HEIGHT * scale) / form.fields.length / FIELD_HEIGHT;
+  const fieldScale = Math.max(scale, Math.min(scale * 1.3, fairScale));
   const fieldsWidth = sketch && !sketchIsUnder ? width - sketchWidth : width;
 
   function nameOf({ name, meaning }: FormInput): string {
@@ -81,7 +83,7 @@ export function InputFormView(props: InputFormViewProps): ReactElement {
               draft={index === form.focus ? draft : ''}
               settings={settings}
               width={fieldsWidth}
-              scale={scale * (form.fields.length < 4 ? 1.22 : 1)}
+              scale={fieldScale}
             />
           ))}
         </ScrollView>

@@ -1,5 +1,5 @@
 import { memo, useContext, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { FRACTION_KEYS } from '../../../engine/keys/layout';
 import type { CalcState } from '../../../engine/state';
 import { calculatorStrings } from '../../../i18n/screens/calculator';
@@ -58,11 +58,18 @@ export function Strip({ state, inches, ...bar }: StripProps): ReactElement {
           <Blade inches={inches} width={bar.width} height={bar.height} />
         </Touchable>
       )}
-      {hasKeys && !showsBlade && <FractionKeys {...bar} />}
+      {hasKeys && (
+        // Hidden and not removed, so that the first digit of an entry has no keys to build.
+        <View collapsable={false} aria-hidden={showsBlade} style={showsBlade && styles.hidden}>
+          <FractionKeys {...bar} />
+        </View>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   fractions: { flexDirection: 'row', gap: 1, paddingTop: 1 },
+  // Under `display: none` iOS makes no views, and the keys' gestures would have nothing to attach to.
+  hidden: Platform.select({ web: { display: 'none' }, default: { height: 0, overflow: 'hidden' } }),
 });
