@@ -5,7 +5,7 @@ import { append, fromEnd, splitEnd, type Paged } from './paged';
 import { EMPTY_ENTRY, type CalcState, type Memory } from './state';
 import type { Value } from './value';
 
-const LEVELS_IN_A_STEP = 8;
+export const LEVELS_IN_A_STEP = 8;
 
 export interface Change {
   readonly memory: Memory;

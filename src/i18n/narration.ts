@@ -8,9 +8,9 @@ import { buildNotes } from './build';
 import { lessonOf, lessons } from './narration/lessons';
 import { commandSentences, stepSentences } from './narration/sentences';
 import { OPERATOR_SIGNS, type Narration, type Told } from './narration/told';
-import { labelText, valueText } from './narration/values';
+import { labelText, valueText, withLengthsUnbroken } from './narration/values';
 import { describeProblem } from './problems';
-import { buildLabel } from './values';
+import { buildLabel, markText } from './values';
 
 /** Their sentences say where the values went, so no result follows. */
 const SELF_EXPLAINING: ReadonlySet<string> = new Set(['DUP', 'SWAP']);
@@ -123,25 +123,24 @@ function notesOf(step: Told, locale: Locale): string[] {
   return messages.map(message).concat(cautions, remark || []);
 }
 
-/** Several results that all have labels stand under the sentence, and not in it. */
-function labelledResults({ step, gave, locale }: Telling): Narration['results'] {
-  const results = step.gave.flatMap((value, place) => {
-    const label = labelText(value, locale);
-    return label === undefined ? [] : { label, text: gave[place] };
+/** Several results that all have labels stand under the sentence, and each mark of a list has its own line. */
+function labelledResults({ gave }: Told, settings: Settings): Narration['results'] {
+  if (gave.length < 2 || gave.some(({ label }) => label === undefined)) return [];
+  return gave.flatMap((value) => {
+    const label = labelText(value, settings.locale) ?? '';
+    if (value.kind !== 'list') return { label, text: valueText(value, settings) };
+    return value.items.map((mark, place) => ({ label: `${label} · ${place + 1}`, text: markText(mark, settings) }));
   });
-  return results.length > 1 && results.length === gave.length ? results : [];
 }
 
 /** Tells a step in plain words, and why it came out as it did. */
 export function narrate(step: Told, settings: Settings): Narration {
   const { locale } = settings;
   const { problem } = step;
-  const notes = notesOf(step, locale);
   const [took, gave] = [step.took, step.gave].map((values) => values.map((value) => valueText(value, settings)));
-  const telling: Telling = { step, took, gave, locale };
-  if (problem) return { sentence: closed(failureSentence(problem, telling)), results: [], notes, failed: true };
-
-  const results = labelledResults(telling);
-  const sentence = results.length > 0 ? `${sentenceOf({ ...telling, gave: [] })}:` : closed(sentenceOf(telling));
-  return { sentence, results, notes, failed: false };
+  const results = labelledResults(step, settings);
+  const telling: Telling = { step, took, gave: results.length > 0 ? [] : gave, locale };
+  const words = withLengthsUnbroken(problem ? failureSentence(problem, telling) : sentenceOf(telling));
+  const sentence = results.length > 0 ? `${words}:` : closed(words);
+  return { sentence, results, notes: notesOf(step, locale), failed: problem !== undefined };
 }

@@ -26,7 +26,7 @@ li { padding: 6pt 0 6pt 40pt; border-bottom: 0.5pt solid #dad7cf; break-inside: 
 .failed { color: #b51f16 }
 table { margin: 3pt 0; border-collapse: collapse }
 th { padding: 0 14pt 0 0; font-weight: normal; text-align: left; vertical-align: top; white-space: nowrap }
-td { padding: 0; font-weight: bold; white-space: pre-line }`;
+td { padding: 0; font-weight: bold }`;
 
 const escaped = (text: string): string => text.replace(/[&<>"]/g, (character) => `&#${character.charCodeAt(0)};`);
 

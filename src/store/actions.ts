@@ -1,7 +1,7 @@
 export { deleteSession, endSession } from './slices/feed';
 export { clearHistory, deleteHistoryEntry, restoreHistoryEntry } from './slices/history';
 export { reorderUnits, resetPrimeKeys, setPrimeKey } from './slices/preferences';
-export { dismissMessages, plotOpened } from './slices/status';
+export { plotOpened } from './slices/status';
 export { dismissDamage } from './slices/storage';
 export { deleteProgram, receivePrograms, saveProgram } from './thunks/programs';
 export { cancelRun } from './thunks/queue';

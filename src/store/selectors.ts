@@ -38,9 +38,6 @@ export function selectErrorText(state: RootState): string | null {
 export const selectCanUndo = ({ calculator, timeline, status }: RootState): boolean =>
   status.running || calculator.entry.text !== '' || calculator.form !== null || timeline.past.length > 0;
 
-export const selectCanRedo = ({ timeline, status }: RootState): boolean =>
-  !status.running && timeline.future.length > 0;
-
 /** Why changes are not reaching storage, if they are not. */
 export function selectSaveNotice(state: RootState): string | null {
   const { lock, lastWriteFailed } = state.storage;

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { COMMANDS } from '../../src/engine/commands/table';
 import { FRACTION_KEYS, KEYPADS } from '../../src/engine/keys/layout';
 import { fromEnd } from '../../src/engine/paged';
@@ -30,7 +30,7 @@ const REQUESTS = [
 ];
 const LINES = [
   ...COMMANDS.map(({ example }) => example[0]),
-  ...["'A' STO", "« → a b 'a*b' » 'F' STO", '"<b>&😀\\"', '"hi" MSGBOX', '1 150 FOR i i NEXT', 'DEPTH 9 MIN →LIST'],
+  ...["'A' STO", "« → a b 'a*b' » 'F' STO", '"<b>&😀"', '"hi" MSGBOX', '1 150 FOR i i NEXT', 'DEPTH 9 MIN →LIST'],
   '1 300 FOR i i √ NEXT 300 →LIST DUP',
 ];
 

@@ -3,7 +3,7 @@ import { memo, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { formatMoment } from '../../i18n/dates';
-import { labelText, spokenText, valueText } from '../../i18n/narration/values';
+import { labelText, spokenText, valueText, withLengthsUnbroken } from '../../i18n/narration/values';
 import { historyStrings } from '../../i18n/screens/history';
 import { deleteHistoryEntry, restoreHistoryEntry } from '../../store/actions';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
@@ -32,7 +32,7 @@ export const HistoryRow = memo(function HistoryRow({ entry, older }: HistoryRowP
   const swiping = useRef(false);
   const shown = readMention(entry.summary ?? entry.result);
   const label = labelText(shown, settings.locale);
-  const expression = label ? `${label} · ${entry.expression}` : entry.expression;
+  const name = label ? `${label}, ${entry.expression}` : entry.expression;
 
   function push(): void {
     const exact = readMention(entry.result);
@@ -60,18 +60,15 @@ export const HistoryRow = memo(function HistoryRow({ entry, older }: HistoryRowP
       onSwipeableOpen={remove}
     >
       <View testID="history-entry" style={[styles.row, { backgroundColor: colors.panel }]}>
-        <Touchable
-          aria-label={strings.use(expression, spokenText(shown, settings))}
-          onPress={push}
-          style={styles.entry}
-        >
-          <Text color="dim">{expression}</Text>
+        <Touchable aria-label={strings.use(name, spokenText(shown, settings))} onPress={push} style={styles.entry}>
+          {label && <Text variant="label">{label}</Text>}
+          <Text color="dim">{withLengthsUnbroken(entry.expression)}</Text>
           <FittedText variant="title" minimumFontScale={0.8} text={valueText(shown, settings)} />
           <Text variant="caption" color="dim">
             {entry.mode.toUpperCase()} · {formatMoment(entry.createdAt, settings.locale)}
           </Text>
         </Touchable>
-        <IconButton icon={Trash} color="dim" label={strings.deleteEntry(expression)} onPress={remove} />
+        <IconButton icon={Trash} color="dim" label={strings.deleteEntry(name)} onPress={remove} />
       </View>
     </Swipeable>
   );

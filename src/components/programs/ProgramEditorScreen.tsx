@@ -81,7 +81,10 @@ export function ProgramEditorScreen({ navigation, route }: ScreenProps<'ProgramE
         value={source}
         fault={fault}
         selection={steeredCursor}
-        onSelectionChange={({ nativeEvent }) => (selection.current = nativeEvent.selection)}
+        onSelectionChange={({ nativeEvent }) => {
+          setSteeredCursor(undefined);
+          selection.current = nativeEvent.selection;
+        }}
         onChangeText={(text) => {
           setSteeredCursor(undefined);
           change({ source: text });

@@ -1,14 +1,17 @@
 import type { AngleMode } from '../../engine/settings';
+import { LEVELS_IN_A_STEP } from '../../engine/turn';
 import { defineStrings } from '../strings';
 
-function listed(items: readonly string[], and: string): string {
-  return items.length < 2 ? items.join() : `${items.slice(0, -1).join(', ')} ${and} ${items.at(-1)}`;
+/** A step notes only its top levels, so a full list may be the end of a longer one. */
+function listed(items: readonly string[], and: string, endingWith: string): string {
+  const text = items.length < 2 ? items.join() : `${items.slice(0, -1).join(', ')} ${and} ${items.at(-1)}`;
+  return items.length < LEVELS_IN_A_STEP ? text : `${endingWith} ${text}`;
 }
 
 /** Sentences for any step. They have no full stop, since a result or a reason may follow. */
 export const stepSentences = defineStrings(
   {
-    list: (items: readonly string[]): string => listed(items, 'and'),
+    list: (items: readonly string[]): string => listed(items, 'and', 'values ending with'),
     put: (value: string): string => `Put ${value} on the stack`,
     read: (text: string, value: string): string => `Read “${text}” as ${value} and put it on the stack`,
     workedOut: (text: string): string => `Worked out ${text}`,
@@ -28,7 +31,7 @@ export const stepSentences = defineStrings(
     nothingChanged: 'Nothing was changed.',
   },
   {
-    list: (items) => listed(items, /^h?i/i.test(items.at(-1) ?? '') ? 'e' : 'y'),
+    list: (items) => listed(items, /^h?i/i.test(items.at(-1) ?? '') ? 'e' : 'y', 'valores que terminan con'),
     put: (value) => `Pusiste ${value} en la pila`,
     read: (text, value) => `Entró “${text}”, que quedó en la pila como ${value}`,
     workedOut: (text) => `Calculaste ${text}`,

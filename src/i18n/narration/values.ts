@@ -1,6 +1,6 @@
 import type { Locale, Settings } from '../../engine/settings';
 import { defineStrings } from '../strings';
-import { buildLabel, markText, shownText, spokenValue } from '../values';
+import { buildLabel, shownText, spokenValue } from '../values';
 import type { Mentioned, Summary } from './told';
 
 const LONGEST_OBJECT = 240;
@@ -27,12 +27,13 @@ const summaries = defineStrings(
 const summaryText = ({ of, count }: Summary, locale: Locale): string =>
   count > 1 ? summaries[locale].items(count) : summaries[locale][of];
 
-/** A value as the stack shows it, but with every mark of a labelled list written out. */
-export function valueText(value: Mentioned, settings: Settings): string {
-  if (value.kind === 'summary') return summaryText(value, settings.locale);
-  const marks = value.kind === 'list' && value.label ? value.items : [];
-  return marks.map((mark) => markText(mark, settings)).join('; ') || shownText(value, settings, LONGEST_OBJECT);
-}
+/** A value as the stack shows it. */
+export const valueText = (value: Mentioned, settings: Settings): string =>
+  value.kind === 'summary' ? summaryText(value, settings.locale) : shownText(value, settings, LONGEST_OBJECT);
+
+/** Stops a line from breaking inside `3′ 6 13/32″`, whose first half reads as a length of its own. */
+export const withLengthsUnbroken = (text: string): string =>
+  text.replace(/(?<=[≈′]) (?=\d)|(?<=\d) (?=\d+\/\d+″)/g, '\u00a0');
 
 export const spokenText = (value: Mentioned, settings: Settings): string =>
   value.kind === 'summary' ? valueText(value, settings) : spokenValue(value, settings);

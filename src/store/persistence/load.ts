@@ -19,7 +19,7 @@ export interface Loaded {
   readonly baseline?: Baseline;
 }
 
-const itemsSchema = v.array(v.unknown());
+const itemsSchema = v.pipe(v.array(v.unknown()), v.nonEmpty());
 
 /** Reads pages, and each long text and long value once, however many pages refer to it. */
 class PageReader {

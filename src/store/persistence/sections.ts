@@ -1,5 +1,5 @@
 import { lruMemoize } from '@reduxjs/toolkit';
-import type { Paged } from '../../engine/paged';
+import { append, type Paged } from '../../engine/paged';
 import type { CalcState } from '../../engine/state';
 import { FRESH_RECORDS, type VariableRecord } from '../records';
 import type { RootState } from '../reducer';
@@ -39,7 +39,7 @@ export const SECTIONS = {
   feed: section(codecs.helpLineCodec, ({ feed }) => feed.lines),
   settings: section(codecs.settingsCodec, ({ calculator }) => [[calculator.settings]]),
   preferences: section(codecs.preferencesCodec, ({ preferences }) => [[preferences]]),
-  lastInputs: section(codecs.lastInputsCodec, ({ calculator }) => [calculator.lastInputs]),
+  lastInputs: section(codecs.lastInputsCodec, ({ calculator }) => append([], calculator.lastInputs)),
   entry: section(codecs.entryCodec, ({ calculator }) => [[calculator.entry]]),
   workspace: section(codecs.workspaceCodec, ({ calculator: { flags, plot, seed, lastError, menus }, feed }) => [
     [{ flags, plot, seed, lastError, menus, sessionId: feed.sessionId }],

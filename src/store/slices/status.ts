@@ -16,18 +16,17 @@ const AT_REST: Status = { running: false, error: null, droppedInputs: 0, message
 
 export const runningChanged = createAction<boolean>('status/runningChanged');
 export const inputsDropped = createAction<number>('status/inputsDropped');
-export const dismissMessages = createAction('status/dismissMessages');
 export const plotOpened = createAction('status/plotOpened');
 
 export function statusReducer(state: Status = AT_REST, action: UnknownAction): Status {
   if (evaluated.match(action)) {
     const { error, helpLines, opensPlot } = action.payload;
     const messages = helpLines.flatMap((line) => line.messages);
+    // An empty list stays the same object, so that a key does not redraw what shows it.
     return { ...AT_REST, error, wantsPlot: state.wantsPlot || opensPlot, ...(messages.length > 0 && { messages }) };
   }
   if (travelled.match(action)) return AT_REST;
   if (runningChanged.match(action)) return { ...AT_REST, running: action.payload };
   if (inputsDropped.match(action)) return { ...state, droppedInputs: action.payload };
-  if (dismissMessages.match(action)) return { ...state, messages: AT_REST.messages };
   return plotOpened.match(action) ? { ...state, wantsPlot: false } : state;
 }

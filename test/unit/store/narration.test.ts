@@ -28,6 +28,7 @@ test.each<[Input[], string]>([
   [['1', '0', { key: '÷' }], 'Tried ÷ on 1 and 0. Division by zero.'],
   [[{ rpl: "« 1 100 START 2 + NEXT » 'GROW' STO 1" }, { key: 'var:GROW' }], 'Ran GROW on 1: 201.'],
   [[{ rpl: '1 5000 FOR i i NEXT 5000 →LIST' }, { key: 'DROP' }], 'Dropped a list of 5000 items from the stack.'],
+  [[{ rpl: '1 20 FOR i i NEXT' }], 'Ran “1 20 FOR i i NEXT”: values ending with 13, 14, 15, 16, 17, 18, 19 and 20.'],
 ])('%j is told as: %s', (inputs, sentence) => {
   expect(told(inputs).sentence).toBe(sentence);
 });
@@ -67,8 +68,16 @@ test('so does one inside a line of RPL', () => {
 });
 
 test('marks read as on the tape, and say when they are rounded', () => {
-  expect(told(['10 in', '3', 'SPLIT']).results[0].text).toBe('≈ 3 21/64″; ≈ 6 43/64″; 10″');
-  expect(told(['1000 ft', '1000', 'SPLIT']).results[0].text.split('; ')).toHaveLength(1000);
+  expect(told(['10 in', '3', 'SPLIT']).results.slice(0, 3)).toEqual([
+    { label: 'Marks · 1', text: '≈ 3 21/64″' },
+    { label: 'Marks · 2', text: '≈ 6 43/64″' },
+    { label: 'Marks · 3', text: '10″' },
+  ]);
+  expect(told(['1000 ft', '1000', 'SPLIT']).results[999].text).toBe('1000′ 0″');
+});
+
+test('a length in feet and inches cannot break across lines', () => {
+  expect(told([`3' 6 13/32"`]).sentence).toBe('Put 3′\u00a06\u00a013/32″ on the stack.');
 });
 
 test.each(LOCALES)('every command is told in whole words (%s)', (locale) => {

@@ -149,6 +149,7 @@ describe('damage', () => {
 
   test.each<[string, (storage: FakeStorage, key: string) => unknown]>([
     ['missing', (storage, key) => storage.data.delete(key)],
+    ['emptied', (storage, key) => storage.data.set(key, '[]')],
     ['cut short', (storage, key) => storage.data.set(key, storage.data.get(key)!.slice(0, -9))],
     ['unreadable', (storage, key) => (storage.before = failing('read', new RegExp(`${key}$`)))],
   ])('a history page that is %s empties the history and keeps the rest', async (_, spoil) => {
