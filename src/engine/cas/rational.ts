@@ -31,7 +31,7 @@ export const HALF = of(1n, 2n);
 export const MINUS_ONE = of(-1n);
 
 export const isZero = (x: Rational): boolean => x.numerator === 0n;
-export const isOne = (x: Rational): boolean => x.numerator === 1n && x.denominator === 1n;
+export const isOne = (x: Rational): boolean => x === ONE || (x.numerator === 1n && x.denominator === 1n);
 export const isWhole = (x: Rational): boolean => x.denominator === 1n;
 export const isEven = (x: Rational): boolean => x.denominator === 1n && x.numerator % 2n === 0n;
 export const isOdd = (x: Rational): boolean => x.denominator === 1n && x.numerator % 2n !== 0n;
@@ -59,17 +59,18 @@ export function add(x: Rational, y: Rational): Rational {
 export const subtract = (x: Rational, y: Rational): Rational => add(x, negate(y));
 
 export function multiply(x: Rational, y: Rational): Rational {
+  if (x === ONE || y === ONE) return x === ONE ? y : x;
   if (x.denominator === 1n && y.denominator === 1n) return bounded(x.numerator * y.numerator, 1n);
   const first = gcd(x.numerator, y.denominator);
   const second = gcd(y.numerator, x.denominator);
   return bounded((x.numerator / first) * (y.numerator / second), (x.denominator / second) * (y.denominator / first));
 }
 
-export const divide = (x: Rational, y: Rational): Rational => multiply(x, invert(y));
+export const divide = (x: Rational, y: Rational): Rational => (y === ONE ? x : multiply(x, invert(y)));
 
 export function power(x: Rational, exponent: bigint): Rational {
+  if (x === ONE || exponent === 0n) return ONE;
   if (exponent < 0n) return power(invert(x), -exponent);
-  if (exponent === 0n) return ONE;
   if (x.denominator === 1n && absolute(x.numerator) <= 1n) return exponent % 2n === 0n ? abs(x) : x;
   const digits = Number(exponent) * Math.max(log10(x.numerator), log10(x.denominator));
   if (digits > LIMITS.exactDigits) failPastLimit('exactDigits');

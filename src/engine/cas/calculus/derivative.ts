@@ -14,12 +14,13 @@ import {
   negate,
   ONE,
   PI,
+  termOf,
   ZERO,
   type Atom,
   type CallAtom,
   type Sum,
 } from '../form/sum';
-import { normalTerm } from '../form/term';
+import { asTerm, fromTerm, multiplyTerms } from '../form/term';
 import { toExpr } from '../form/toExpr';
 import { HALF_TURN } from '../form/trigonometry';
 import { fromUnit } from '../form/units';
@@ -58,15 +59,15 @@ class Differentiation {
 
   ofSum(sum: Sum): Sum {
     const parts: Sum[] = [];
-    for (const { coefficient, factors } of sum) {
+    for (const term of sum) {
       let length = 0;
-      for (const { atom, exponent } of factors) {
+      for (const { atom, exponent } of term.factors) {
         const slope = this.ofAtom(atom);
         if (isZero(slope)) continue;
-        const lowered = normalTerm(Q.multiply(coefficient, exponent), [...factors, factorOf(atom, Q.MINUS_ONE)]);
+        const lowered = multiplyTerms(term, termOf(exponent, [factorOf(atom, Q.MINUS_ONE)]));
         length += lowered.key.length;
         if (length > LONGEST_PRODUCT_RULE) failPastLimit('textLength');
-        parts.push(product([[lowered], slope]));
+        parts.push(fromTerm(multiplyTerms(lowered, asTerm(slope))));
       }
     }
     return addAll(parts);

@@ -40,8 +40,6 @@ const INTEGRABLE = new Set([
   'ACOSH',
   'ATANH',
   'TANH',
-  'MIN',
-  'MAX',
   'NDIST',
   'UTPN',
   'UTPT',

@@ -88,7 +88,8 @@ export const hasMinus = (term: Term): boolean => Q.isNegative(term.coefficient);
 export const showsMinus = (sum: Sum): boolean => sum.length > 0 && sum.every(hasMinus);
 
 /** True of exactly one of a sum and its negative, unless the sum is 0. */
-export const leadsWithMinus = (sum: Sum): boolean => sum.some(hasMinus) && hasMinus(inWrittenOrder(sum)[0]);
+export const leadsWithMinus = (sum: Sum): boolean =>
+  sum.some(hasMinus) && hasMinus(sum.map(ranked).reduce((a, b) => (byFallingPowers(a, b) < 0 ? a : b)).term);
 
 const endsAProduct = ({ key }: Atom): boolean => UNKNOWNS.has(key) || key === 't';
 
@@ -106,6 +107,7 @@ function placeInProduct({ atom, exponent }: Factor): number {
 
 /** Of two brackets or functions in the same place, the simpler comes first. */
 export const byPlaceInProduct = (a: Factor, b: Factor): number =>
+  Number(Q.isNegative(a.exponent)) - Number(Q.isNegative(b.exponent)) ||
   placeInProduct(a) - placeInProduct(b) ||
   (a.atom.type === 'name'
     ? byName(a.atom.key, b.atom.key)

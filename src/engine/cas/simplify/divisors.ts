@@ -43,9 +43,8 @@ export function mayShareDivisor(a: Sum, b: Sum): boolean {
 const primitiveNested = (sum: Sum, ring: Ring): Nested => toNested(scale(sum, Q.invert(contentOf(sum))), ring);
 
 function sharedRing(a: Sum, b: Sum): Ring | undefined {
-  if (!mayShareDivisor(a, b)) return undefined;
   const keys = new Set(atomsOf(a).map(({ key }) => key));
-  return atomsOf(b).some(({ key }) => keys.has(key)) ? ringOf([a, b]) : undefined;
+  return atomsOf(b).some(({ key }) => keys.has(key)) && mayShareDivisor(a, b) ? ringOf([a, b]) : undefined;
 }
 
 export function exactQuotient(dividend: Sum, divisor: Sum): Sum | undefined {

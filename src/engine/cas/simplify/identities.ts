@@ -13,10 +13,11 @@ import {
   subtract,
   type Atom,
   type CallAtom,
+  type Factor,
   type Sum,
   type Term,
 } from '../form/sum';
-import { normalTerm } from '../form/term';
+import { keeping, normalTerm } from '../form/term';
 import * as Q from '../rational';
 
 const HIGHEST_POWER = 24n;
@@ -43,8 +44,15 @@ function withoutSquares(term: Term, atom: CallAtom, squareOf: (atom: CallAtom) =
   return product([[term], wholePower(fromAtom(atom), -2n * pairs), wholePower(squareOf(atom), pairs)]);
 }
 
+const isWave = ({ atom }: Factor): boolean => atom.type === 'call' && SQUARES.has(atom.name);
+
+/** Only terms that are alike but for their sines and cosines can gather. */
+const mayGather = (sum: Sum): boolean =>
+  new Set(sum.map((term) => keeping(term, (factor) => !isWave(factor)).key)).size < sum.length;
+
 /** Uses sin² + cos² = 1 and cosh² − sinh² = 1 on an expanded sum, wherever that leaves fewer terms. */
 export function* byPythagoras(sum: Sum, room: number): Job<Sum> {
+  if (!mayGather(sum)) return sum;
   let best = sum;
   for (const atom of atomsOf(sum)) {
     const squareOf = atom.type === 'call' && SQUARES.get(atom.name);

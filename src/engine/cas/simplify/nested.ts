@@ -6,7 +6,7 @@ import { abs, gcd } from '../../numbers/integers';
  */
 export type Nested = bigint | readonly Nested[];
 
-export const coefficientsOf = (polynomial: Nested): readonly Nested[] =>
+const coefficientsOf = (polynomial: Nested): readonly Nested[] =>
   typeof polynomial !== 'bigint' ? polynomial : polynomial === 0n ? [] : [polynomial];
 
 export function nestedOf(coefficients: Nested[]): Nested {
@@ -29,7 +29,7 @@ export const heightOf = (polynomial: Nested): bigint =>
   foldIntegers(polynomial, (height, n) => (abs(n) > height ? abs(n) : height), 0n);
 
 /** `total + a·b` */
-export function plusProduct(total: Nested, a: Nested, b: Nested): Nested {
+function plusProduct(total: Nested, a: Nested, b: Nested): Nested {
   if (a === 0n || b === 0n) return total;
   if (typeof total === 'bigint' && typeof a === 'bigint' && typeof b === 'bigint') return total + a * b;
   const result = [...coefficientsOf(total)];

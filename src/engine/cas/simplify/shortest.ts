@@ -2,6 +2,7 @@ import type { Job } from '../../job';
 import type { AngleMode } from '../../settings';
 import { expand } from '../form/expand';
 import { isDivisor } from '../form/fraction';
+import { varies } from '../form/order';
 import { power } from '../form/power';
 import { changeParts } from '../form/replace';
 import { addAll, contentOf, type Atom, type Factor, type Sum, type Term } from '../form/sum';
@@ -12,9 +13,9 @@ import { hasTangent, withoutTangents, withTangents } from './identities';
 import { hasSurdDivisor, isHighRoot, rationalised, withWholePowersOut } from './roots';
 import { ifRoom, roomToCombine, roomToExpand } from './room';
 import { singleFraction, withCommonFactorsOut } from './singleFraction';
-import { distinct, sizeOf, smallest } from './size';
+import { distinct, smallest } from './size';
 
-const SIZE_WORTH_A_PAUSE = 50;
+const LENGTH_WORTH_A_PAUSE = 100;
 
 const hasFactor = (sum: Sum, test: (factor: Factor) => boolean): boolean =>
   sum.some(({ factors }) => factors.some(test));
@@ -26,38 +27,60 @@ const isRoot = ({ atom, exponent }: Factor): boolean => atom.type === 'bracket' 
 const holdsRoot = (factor: Factor): boolean =>
   factor.atom.type === 'bracket' && (isRoot(factor) || hasFactor(factor.atom.sum, holdsRoot));
 
-/** A quotient of plain sums that share no factor gains next to nothing on its own. */
+/** Multiplying out lengthens a high power of a sum that varies, and repeats a bracket that is below the line. */
+const growsIfOpened = (factor: Factor): boolean =>
+  isBracketBelow(factor) || (isWholeBracket(factor) && factor.exponent.numerator > 2n && varies(factor.atom));
+
+/** ((x+1)²+2)²+3, as the chain rule leaves it, has nothing in it that could cancel. */
+function isTower(sum: Sum, storeys: number): boolean {
+  const varying = sum.filter(({ key }) => key !== '');
+  if (storeys === 0 || varying.length !== 1 || varying[0].factors.length !== 1) return storeys === 0;
+  return wholeBrackets(varying[0]).some(
+    (inner) => inner.factor.exponent.numerator > 1n && isTower(inner.sum, storeys - 1),
+  );
+}
+
+/** A term that would gain next to nothing on its own. */
 const isSettled = (term: Term): boolean =>
-  term.factors.some(isBracketBelow) && wholeBrackets(term).every(({ sum }) => isPlain(sum)) && !mayCancel(term);
+  term.factors.some(growsIfOpened) && wholeBrackets(term).every(({ sum }) => isPlain(sum)) && !mayCancel(term);
 
 function* termByTerm(sum: Sum): Job<Sum> {
-  const terms: Sum[] = [];
-  for (const term of sum) terms.push(isSettled(term) ? [withTangents(term)] : smallest(yield* formsOf([term])));
-  return addAll(terms);
+  const parts: Sum[] = [];
+  for (const term of sum) parts.push(isSettled(term) ? [withTangents(term)] : smallest(yield* formsOf([term])));
+  return parts.every((part, place) => part.length === 1 && part[0] === sum[place]) ? sum : addAll(parts);
+}
+
+/** The sum itself, and the same with its tangents or roots written in a way that may let something cancel. */
+function spellingsOf(sum: Sum): Sum[] {
+  const spellings = [sum];
+  if (hasTangent(sum)) spellings.push(withoutTangents(sum));
+  if (hasFactor(sum, isHighRoot)) spellings.push(addAll(sum.map(withWholePowersOut)));
+  if (hasSurdDivisor(sum)) spellings.push(rationalised(sum));
+  return spellings;
 }
 
 /** Ways to write a sum, with those that a textbook prefers first. */
 function* formsOf(sum: Sum): Job<Sum[]> {
-  const spellings = hasTangent(sum) ? [sum, withoutTangents(sum)] : [sum];
-  if (hasFactor(sum, isHighRoot)) spellings.push(addAll(sum.map(withWholePowersOut)));
+  const spellings = spellingsOf(sum);
   const hasBrackets = hasFactor(sum, isWholeBracket);
   if (sum.length < 2 && !hasBrackets) return spellings.map((spelling) => spelling.map(withTangents));
-  if (hasBrackets && hasSurdDivisor(sum)) spellings.push(rationalised(sum));
-  const size = sizeOf(sum);
-  if (size > SIZE_WORTH_A_PAUSE) yield;
+  const isProduct = sum.length === 1;
+  if (isProduct && !hasFactor(sum, isDivisor) && wholeBrackets(sum[0]).some((inner) => isTower(inner.sum, 2)))
+    return [sum];
+  const length = sum.reduce((total, { key }) => total + key.length, 0);
+  if (length > LENGTH_WORTH_A_PAUSE) yield;
 
   const products: Sum[] = [];
-  for (const spelling of spellings) products.push(...(yield* ifRoom(singleFraction(spelling, roomToCombine(size)))));
-  const forms = products.filter((product) => hasFactor(product, isDivisor));
-  if (sum.length === 1) forms.unshift(sum);
-  if (!hasBrackets && spellings.length === 1 && !hasFactor(sum, isDivisor)) return [...forms, sum, ...products];
-
-  // Multiplying out over a bracket would only repeat the bracket.
-  for (const product of products.filter((form) => !hasFactor(form, isBracketBelow))) {
-    forms.push(...(yield* ifRoom(expand(product, roomToExpand(size)))), product);
+  for (const spelling of spellings) products.push(...(yield* ifRoom(singleFraction(spelling, roomToCombine(length)))));
+  const forms = [...(isProduct ? [sum] : []), ...products.filter((product) => hasFactor(product, isDivisor))];
+  for (const product of hasBrackets ? products : []) {
+    if (!hasFactor(product, growsIfOpened)) forms.push(...(yield* ifRoom(expand(product, roomToExpand(length)))));
   }
-  if (sum.length === 1) return forms;
-  return [...forms, sum, withCommonFactorsOut(sum), yield* termByTerm(sum)];
+  forms.push(...(hasBrackets ? [...products, sum] : [sum, ...products]));
+  if (isProduct) return forms;
+  if (hasBrackets) forms.push(withCommonFactorsOut(sum));
+  if (hasBrackets || hasFactor(sum, isDivisor) || spellings.length > 1) forms.push(yield* termByTerm(sum));
+  return forms;
 }
 
 /** The form of a radicand that has the shortest root. */
@@ -83,6 +106,7 @@ function* withShortestRadicands(sum: Sum, angle: AngleMode): Job<Sum> {
  * The result is for `toExpr`: it may be a number times a bracket, which the normal form would multiply out.
  */
 export function* shortest(sum: Sum, angle: AngleMode): Job<Sum> {
+  if (sum.length === 1 && isPlain(sum)) return sum;
   const forms = yield* formsOf(sum);
   const other = yield* withShortestRadicands(sum, angle);
   return smallest(other === sum ? forms : forms.concat(yield* formsOf(other)));

@@ -11,7 +11,7 @@ import { combine } from './combine';
 import { factorBrackets } from './factor';
 import { withTangents } from './identities';
 import { ifRoom, roomToExpand } from './room';
-import { sizeOf, smallest } from './size';
+import { smallest } from './size';
 
 /** Past this degree, a complete factoring takes long and is hardly ever shorter. */
 const FACTORING_REACH = 16;
@@ -42,7 +42,7 @@ function* withLikePowersJoined(term: Term, brackets: readonly Bracket[]): Job<Te
     products.push([
       bracket,
       asTerm(
-        bracket === like[0] ? yield* expand(product(like.map(({ sum }) => sum)), roomToExpand(sizeOf([term]))) : ONE,
+        bracket === like[0] ? yield* expand(product(like.map(({ sum }) => sum)), roomToExpand(term.key.length)) : ONE,
       ),
     ]);
   }
@@ -57,7 +57,8 @@ function* withShortestSide(term: Term, isBelow: boolean): Job<Term> {
   // No product is shorter than two terms are.
   const long = brackets.filter(({ sum }) => sum.length > 2);
   const factored = long.length > 0 ? yield* factorBrackets(term, FACTORING_REACH, long) : term;
-  if (factored === term && brackets.length < 2) return term;
+  const powers = new Set(brackets.map(({ factor }) => factor.exponent.numerator));
+  if (factored === term && powers.size === brackets.length) return term;
   const forms = new Set([term, factored, ...(yield* ifRoom(withLikePowersJoined(factored, bracketsOf(factored))))]);
   return smallest([...forms].map((form) => [form]))[0];
 }

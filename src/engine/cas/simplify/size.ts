@@ -37,7 +37,7 @@ function termSize(term: Term): number {
 }
 
 /** How many numbers, names and operators a sum has as it is written. */
-export function sizeOf(sum: Sum): number {
+function sizeOf(sum: Sum): number {
   let size = sum.length - 1;
   for (let i = 0; i < sum.length; i++) size += termSize(sum[i]);
   return size + Number(sum.length > 2 ? leadsWithMinus(sum) : sum.every(hasMinus));
@@ -52,6 +52,6 @@ export function distinct(forms: readonly Sum[]): readonly Sum[] {
 /** Of forms that are equally small, it gives the first. */
 export function smallest(forms: readonly Sum[]): Sum {
   if (forms.length === 1) return forms[0];
-  const sizes = forms.map(sizeOf);
+  const sizes = forms.map((form, place) => (forms.indexOf(form) === place ? sizeOf(form) : Infinity));
   return forms[sizes.indexOf(Math.min(...sizes))];
 }
