@@ -1,8 +1,8 @@
 import type { Span } from '../errors';
-import { ONE, over, parseReal, plus, realOf, times, type Real } from '../numbers/real';
+import { ONE, over, parseReal, plus, Real, realOf, times } from '../numbers/real';
 import { readCardinal, readDecimals, type Cardinal } from './cardinals';
 import type { Cursor } from './cursor';
-import { isWholeDigits, takeDigits } from './digits';
+import { isWholeDigits, parseWhole, SHORT_WHOLE, takeDigits } from './digits';
 import {
   FINEST_TAPE_MARK,
   fractionOf,
@@ -28,8 +28,13 @@ export interface Amount {
 }
 
 export function amountOf(fraction: Fraction, whole?: string): Amount {
-  const part = over(parseReal(fraction.numerator), parseReal(fraction.denominator));
-  return { value: whole === undefined ? part : plus(parseReal(whole), part), whole, fraction };
+  const { numerator, denominator } = fraction;
+  // So few 64ths are exact in a double, and print in under 15 digits.
+  if (FINEST_TAPE_MARK % Number(denominator) === 0 && numerator.length + (whole?.length ?? 0) <= SHORT_WHOLE) {
+    return { value: new Real(Number(whole ?? 0) + Number(numerator) / Number(denominator)), whole, fraction };
+  }
+  const part = over(parseWhole(numerator), parseWhole(denominator));
+  return { value: whole === undefined ? part : plus(parseWhole(whole), part), whole, fraction };
 }
 
 export const startsNumber = ({ type, meaning }: Token): boolean =>
@@ -98,7 +103,7 @@ function readDecimalOver(cursor: Cursor, digits: string, first: Token): Amount {
     const mixed = `${whole} ${numerator}/${denominator}`;
     cursor.ask({ code: 'twoValues' }, cursor.spanFrom(first), [mixed, `(${digits} ÷ ${denominator})`]);
   }
-  return { value: amountOf(fractionOf(digits, denominator)).value };
+  return { value: over(parseReal(digits), parseWhole(denominator)) };
 }
 
 function withScale(cursor: Cursor, digits: string): Amount {
@@ -114,11 +119,14 @@ function afterWhole(cursor: Cursor, whole: string, cardinal: Cardinal, first: To
   const spokenFraction = Number.isSafeInteger(cardinal.value) && readAsNumerator(cursor, cardinal, first);
   if (spokenFraction) return spokenFraction;
   const fraction = cursor.tryTo(() => readMixedPart(cursor, whole, first));
-  return fraction ? amountOf(fraction, whole) : { value: parseReal(whole), whole };
+  return fraction ? amountOf(fraction, whole) : { value: parseWhole(whole), whole };
 }
 
 export function readAmount(cursor: Cursor): Amount | null {
   const first = cursor.peek();
+  if (cursor.peek(1).meaning.unit && !cursor.has('article', 1) && isWholeDigits(first)) {
+    return { value: parseWhole(first.text), whole: cursor.take().text };
+  }
   const isDivisor = cursor.has('divide', -1) || cursor.has('power', -1);
   const fraction = readWrittenFraction(cursor) ?? (isDivisor ? null : cursor.tryTo(readSpacedFraction));
   if (fraction) return amountOf(fraction);

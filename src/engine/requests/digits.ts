@@ -1,5 +1,8 @@
+import { parseReal, Real } from '../numbers/real';
 import type { Cursor } from './cursor';
 import type { Token } from './tokens';
+
+export const SHORT_WHOLE = 7;
 
 const WHOLE = /^\d+$/;
 const COULD_BE_THOUSANDS = /^[1-9]\d{0,2}[.,]\d{3}$/;
@@ -8,6 +11,10 @@ const GROUPED_BY_COMMAS = /^[1-9]\d{0,2}(?:,\d{3})+(?:\.\d+)?$/;
 const GROUPED_BY_POINTS = /^[1-9]\d{0,2}(?:\.\d{3})+(?:,\d+)?$/;
 
 export const isWholeDigits = (token: Token): boolean => token.type === 'digits' && WHOLE.test(token.text);
+
+/** decimal.js takes a short whole number with no parsing. */
+export const parseWhole = (digits: string): Real =>
+  digits.length <= SHORT_WHOLE ? new Real(Number(digits)) : parseReal(digits);
 
 function askDecimalOrThousands(cursor: Cursor, token: Token): never {
   const trimmed = token.text.replace(/[.,]?0+$/, '');

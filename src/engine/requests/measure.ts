@@ -151,7 +151,7 @@ function readNextPart(cursor: Cursor, last: UnitPart): UnitPart | null {
   const centimetres = last.unit === METRE ? cursor.tryTo(readZeroAndDigit) : null;
   if (centimetres) return centimetres;
 
-  const part = (last.unit === INCH && cursor.tryTo(readRestOfInch)) || readPart(cursor, last.unit);
+  const part = (last.unit === INCH && afterAnd && cursor.tryTo(readRestOfInch)) || readPart(cursor, last.unit);
   if (!part) return null;
   if (!hasUnit(part)) return withImpliedUnit(cursor, last, part, afterAnd);
   if (last.marked && last.end === part.start) askIfApostrophe(cursor, last, part);

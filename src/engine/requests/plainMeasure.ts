@@ -1,16 +1,15 @@
-import { parseReal, Real } from '../numbers/real';
+import { parseReal } from '../numbers/real';
 import { FOOT } from '../tape/marks';
 import { quantityOf } from '../units/quantity';
 import type { Unit } from '../units/unit';
 import { realValue } from '../value';
 import type { Cursor } from './cursor';
+import { isWholeDigits, parseWhole } from './digits';
 import type { Measure } from './measure';
 import { unitFrom } from './unitPhrase';
 
 /** Any decimals but three, which Spanish could take for thousands. */
 const PLAIN_DECIMAL = /^\d+\.(?:\d\d?|\d{4,})$/;
-/** decimal.js takes a number this short with no parsing. */
-const SHORT_WHOLE = /^\d{1,7}$/;
 
 /** Whether the token at a place is sure to be an operator or the end, and no piece of the measure before it. */
 function endsMeasure({ tokens }: Cursor, at: number, unit: Unit | null): boolean {
@@ -38,9 +37,9 @@ export function readPlainMeasure(cursor: Cursor): Measure | null {
   if (!endsMeasure(cursor, last + 1, unit)) return null;
 
   const { text, start } = tokens[at];
-  const whole = SHORT_WHOLE.test(text) ? text : undefined;
+  const whole = isWholeDigits(tokens[at]) ? text : undefined;
   if (whole === undefined && !PLAIN_DECIMAL.test(text)) return null;
-  const magnitude = whole === undefined ? parseReal(text) : new Real(Number(whole));
+  const magnitude = whole === undefined ? parseReal(text) : parseWhole(whole);
   const { type, end } = tokens[last];
   cursor.at = last + 1;
   return {

@@ -79,6 +79,11 @@ function lookUp(text: string, typed: boolean): Token[] {
   const tokens: Token[] = [];
   for (let at = 0; at < pieces.length; at++) {
     const piece = pieces[at];
+    // Digits start a phrase only before a word, as in `16ths`.
+    if (piece.type === 'digits' && pieces[at + 1]?.type !== 'word') {
+      tokens.push(tokenOf(piece, NO_MEANING));
+      continue;
+    }
     const { meaning, last } = piece.type === 'word' ? phraseInPlace(pieces, at) : phraseAt(pieces, at);
 
     if (last > at) {

@@ -131,7 +131,7 @@ function readMultiplier(cursor: Cursor): Factors | null {
 
 function readFactors(cursor: Cursor): Factors | null {
   const first = readTerm(cursor, false);
-  if (!first || cursor.done) return first;
+  if (!first || cursor.done || cursor.peek().type === 'digits') return first;
   let factors = (cursor.peek().meaning.unit && cursor.tryTo(() => readPair(cursor, first))) || first;
   let belowLine = false;
   while (cursor.has('times') || cursor.has('per') || cursor.has('each')) {

@@ -131,6 +131,11 @@ test.each([
   ['Raíz cuadrada', '√'],
 ])('%s is the command %s', (text, name) => expect(tryToRead(text).result).toEqual({ type: 'command', name }));
 
+test('the longest fractions that are added as doubles keep every digit', () => {
+  const digits = ['99999 63/64', '999999 1/64', '9999999/64'].map((text) => valueOf(text).magnitude.toFixed());
+  expect(digits).toEqual(['99999.984375', '999999.015625', '156249.984375']);
+});
+
 test('a unit is no command or constant', () => {
   for (const text of ['min', 'deg', 'g']) expect(questionOn(text).code).toBe('numberMissing');
 });
