@@ -60,7 +60,7 @@ function pathsOf(shape: Shape): DrawnPath[] {
 
 function lettersOf(shape: Shape): DrawnLetter[] {
   if (!shape.label) return [];
-  const text = shape.label.replace(/\d+$/, '');
+  const text = shape.label.replace(/(?<=\p{L})\d+$/u, '');
   const subscript = shape.label.slice(text.length);
   const [[x, y], towards] = OUTLINES[shape.kind](shape).labelBeside ?? [shape.at, shape.at];
   const [dx, dy] = [towards[0] - x, towards[1] - y];

@@ -49,13 +49,15 @@ export function routeTo(word: string, state: CalcState): string[] {
   const { mode } = state.settings;
   const open = menuPage(state.menus[mode], state.variables);
   const { commands, units } = menuChoices(mode);
-  for (const menu of [open.id, ...commands, ...units]) {
+  const turns = (count: number): string[] => Array<string>(count).fill('next');
+  const routes = [...commands, ...units].flatMap((menu) => {
     const page = menuPages(menu, state.variables).findIndex((keys) => keys.includes(id));
-    if (page < 0) continue;
-    const turns = (count: number): string[] => Array<string>(count).fill('next');
-    if (menu === open.id) return [...turns((page - open.page + open.pageCount) % open.pageCount), id];
+    if (page < 0) return [];
     const choice = `menu:${menu}`;
-    return [...(inView.includes(choice) ? [] : ['menus']), choice, ...turns(page), id];
-  }
-  throw new Error(`No key on the screen leads to "${word}"`);
+    const byChoosing = [...(inView.includes(choice) ? [] : ['menus']), choice, ...turns(page), id];
+    if (menu !== open.id) return [byChoosing];
+    return [[...turns((page - open.page + open.pageCount) % open.pageCount), id], byChoosing];
+  });
+  if (routes.length === 0) throw new Error(`No key on the screen leads to "${word}"`);
+  return routes.reduce((shortest, route) => (route.length < shortest.length ? route : shortest));
 }

@@ -16,8 +16,8 @@ import { describeProblem } from '../../../src/i18n/problems';
 import { ANSWERS, expectAnswer, isAnswer } from './reference';
 
 const SYSTEMS = {
-  metric: { base: ['mm', 'kg', 's', 'Δ°C', 'A', 'mol', 'cd'], reading: '°C', angle: 'rad' },
-  US: { base: ['ft', 'lb', 'min', 'Δ°F', 'A', 'mol', 'cd'], reading: '°F', angle: '°' },
+  metric: { base: ['mm', 'kg', 's', 'A', 'Δ°C', 'mol', 'cd'], reading: '°C', angle: 'rad' },
+  US: { base: ['ft', 'lb', 'min', 'A', 'Δ°F', 'mol', 'cd'], reading: '°F', angle: '°' },
 };
 
 function inSystem(value, system) {
