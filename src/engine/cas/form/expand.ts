@@ -71,13 +71,13 @@ class Expansion {
     const repeated = powers.filter(({ sum, count }) => sum.length > 1 && count > 1);
     if (repeated.length > 1) this.foreseeTerms(repeated);
     // Whole coefficients multiply far faster than fractions, so the fractions wait until the end.
-    let fraction = coefficient;
-    let result: Sum = [normalTerm(Q.ONE, others)];
+    let fraction = Q.isWhole(coefficient) ? Q.ONE : coefficient;
+    let result: Sum = [normalTerm(Q.divide(coefficient, fraction), others)];
     for (const { sum, count } of powers) {
       if (!Number.isSafeInteger(count)) failPastLimit('textLength');
       const content = sum.every((term) => Q.isWhole(term.coefficient)) ? Q.ONE : contentOf(sum);
       fraction = Q.multiply(fraction, Q.power(content, BigInt(count)));
-      result = yield* this.times(result, yield* this.power(scale(sum, Q.invert(content)), count));
+      result = yield* this.times(result, yield* this.power(scale(sum, Q.divide(Q.ONE, content)), count));
     }
     return Q.isOne(fraction) ? result : yield* this.times([withCoefficient(ONE[0], fraction)], result);
   }

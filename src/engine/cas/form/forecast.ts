@@ -20,7 +20,8 @@ const ROOTS_AND_SIGNS = new Set(['ABS', 'SIGN', 'XROOT']);
 const isFree = (atom: Atom): boolean =>
   atom.type === 'name' || (atom.type === 'call' && !ROOTS_AND_SIGNS.has(atom.name));
 
-const digitsOf = ({ coefficient }: Term): number => log10(coefficient.numerator) + log10(coefficient.denominator);
+const digitsOf = ({ coefficient }: Term): number =>
+  log10(coefficient.numerator) + (Q.isWhole(coefficient) ? 0 : log10(coefficient.denominator));
 
 /** Somewhat less than the length of a sum as text. */
 export function leastLength(sum: Sum): number {

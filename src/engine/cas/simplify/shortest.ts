@@ -17,10 +17,14 @@ import { distinct, smallest } from './size';
 
 const LENGTH_WORTH_A_PAUSE = 100;
 
+const lengthOf = (sum: Sum): number => sum.reduce((total, { key }) => total + key.length, 0);
+
 const hasFactor = (sum: Sum, test: (factor: Factor) => boolean): boolean =>
   sum.some(({ factors }) => factors.some(test));
 
 const isBracketBelow = (factor: Factor): boolean => factor.atom.type === 'bracket' && Q.isNegative(factor.exponent);
+
+const isPowerAbove = (factor: Factor): boolean => isWholeBracket(factor) && factor.exponent.numerator > 1n;
 
 const isRoot = ({ atom, exponent }: Factor): boolean => atom.type === 'bracket' && !Q.isWhole(exponent);
 
@@ -35,9 +39,7 @@ const growsIfOpened = (factor: Factor): boolean =>
 function isTower(sum: Sum, storeys: number): boolean {
   const varying = sum.filter(({ key }) => key !== '');
   if (storeys === 0 || varying.length !== 1 || varying[0].factors.length !== 1) return storeys === 0;
-  return wholeBrackets(varying[0]).some(
-    (inner) => inner.factor.exponent.numerator > 1n && isTower(inner.sum, storeys - 1),
-  );
+  return wholeBrackets(varying[0]).some((inner) => isPowerAbove(inner.factor) && isTower(inner.sum, storeys - 1));
 }
 
 /** A term that would gain next to nothing on its own. */
@@ -67,7 +69,7 @@ function* formsOf(sum: Sum): Job<Sum[]> {
   const isProduct = sum.length === 1;
   if (isProduct && !hasFactor(sum, isDivisor) && wholeBrackets(sum[0]).some((inner) => isTower(inner.sum, 2)))
     return [sum];
-  const length = sum.reduce((total, { key }) => total + key.length, 0);
+  const length = lengthOf(sum);
   if (length > LENGTH_WORTH_A_PAUSE) yield;
 
   const products: Sum[] = [];
@@ -78,7 +80,8 @@ function* formsOf(sum: Sum): Job<Sum[]> {
   }
   forms.push(...(hasBrackets ? [...products, sum] : [sum, ...products]));
   if (isProduct) return forms;
-  if (hasBrackets) forms.push(withCommonFactorsOut(sum));
+  const hasShrunk = !hasFactor(sum, isPowerAbove) && products.some((product) => lengthOf(product) < length);
+  if (hasBrackets && !hasShrunk) forms.push(withCommonFactorsOut(sum));
   if (hasBrackets || hasFactor(sum, isDivisor) || spellings.length > 1) forms.push(yield* termByTerm(sum));
   return forms;
 }

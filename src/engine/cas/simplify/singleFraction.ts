@@ -5,6 +5,7 @@ import { hasMinus } from '../form/order';
 import { product } from '../form/product';
 import { isZero, negate, ONE, withCoefficient, type Sum, type Term } from '../form/sum';
 import { asTerm, multiplyTerms, normalTerm } from '../form/term';
+import { integerRoot } from '../integers';
 import * as Q from '../rational';
 import { inStandardBracket, rewriteBrackets, wholeBrackets, type Bracket } from './brackets';
 import { combine } from './combine';
@@ -49,13 +50,21 @@ function* withLikePowersJoined(term: Term, brackets: readonly Bracket[]): Job<Te
   return rewriteBrackets(term, products);
 }
 
+/** Two terms never are, and three only as a quadratic whose discriminant is a square. */
+function mayBeShorterFactored({ sum }: Bracket): boolean {
+  if (sum.length !== 3) return sum.length > 3;
+  const [a, b, c] = sum.map(({ coefficient }) => coefficient.numerator);
+  return [a * a - 4n * b * c, b * b - 4n * a * c, c * c - 4n * a * b].some(
+    (n) => n >= 0n && integerRoot(n, 2) ** 2n === n,
+  );
+}
+
 /** With the brackets on one side of the line factored or joined, if that is shorter. */
 function* withShortestSide(term: Term, isBelow: boolean): Job<Term> {
   const bracketsOf = (form: Term): Bracket[] =>
     wholeBrackets(form).filter(({ factor }) => Q.isNegative(factor.exponent) === isBelow);
   const brackets = bracketsOf(term);
-  // No product is shorter than two terms are.
-  const long = brackets.filter(({ sum }) => sum.length > 2);
+  const long = brackets.filter(mayBeShorterFactored);
   const factored = long.length > 0 ? yield* factorBrackets(term, FACTORING_REACH, long) : term;
   const powers = new Set(brackets.map(({ factor }) => factor.exponent.numerator));
   if (factored === term && powers.size === brackets.length) return term;
