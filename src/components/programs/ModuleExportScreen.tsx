@@ -1,8 +1,6 @@
 import { setStringAsync } from 'expo-clipboard';
 import Copy from 'lucide-react-native/icons/copy';
 import Share from 'lucide-react-native/icons/share';
-import Square from 'lucide-react-native/icons/square';
-import SquareCheck from 'lucide-react-native/icons/square-check';
 import { useState, type ReactElement } from 'react';
 import { attempt } from '../../engine/errors';
 import { writeModule } from '../../engine/rpl/module';
@@ -14,17 +12,8 @@ import { useAppSelector } from '../../store/hooks';
 import { selectPrograms } from '../../store/programs';
 import type { VariableRecord } from '../../store/records';
 import type { ScreenProps } from '../navigation/routes';
-import {
-  Button,
-  ButtonBar,
-  ListRow,
-  NewestFirstList,
-  Screen,
-  useLocale,
-  useServices,
-  useStrings,
-  useToast,
-} from '../ui';
+import { Button, ButtonBar, NewestFirstList, Screen, useLocale, useServices, useStrings, useToast } from '../ui';
+import { CheckRow } from './CheckRow';
 import { SourcePreview } from './SourcePreview';
 
 export function ModuleExportScreen({ navigation, route }: ScreenProps<'ModuleExport'>): ReactElement {
@@ -65,16 +54,9 @@ export function ModuleExportScreen({ navigation, route }: ScreenProps<'ModuleExp
   }
 
   const renderRow = ({ variable: { name, value } }: VariableRecord): ReactElement => (
-    <ListRow
-      role="checkbox"
-      aria-checked={chosen.has(name)}
-      aria-label={name}
-      icon={chosen.has(name) ? SquareCheck : Square}
-      title={name}
-      onPress={() => toggle(name)}
-    >
+    <CheckRow title={name} checked={chosen.has(name)} onPress={() => toggle(name)}>
       <SourcePreview value={value} />
-    </ListRow>
+    </CheckRow>
   );
 
   const disabled = busy || chosen.size === 0;

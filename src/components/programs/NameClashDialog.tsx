@@ -4,7 +4,8 @@ import { commonStrings } from '../../i18n/screens/common';
 import { clashStrings, nameFaultStrings } from '../../i18n/screens/programs';
 import { freeName, programNameFault } from '../../store/programs';
 import type { Clash } from '../../store/thunks/programs';
-import { Chip, Dialog, Text, TextField, useStrings } from '../ui';
+import { Dialog, Text, TextField, useStrings } from '../ui';
+import { CheckRow } from './CheckRow';
 import { SourcePreview } from './SourcePreview';
 
 const COMPARED_LENGTH = 120;
@@ -60,7 +61,7 @@ export function NameClashDialog({ clash, onAnswer }: NameClashDialogProps): Reac
         onChangeText={(text) => setTyped({ clash, name: text })}
       />
       {others > 0 && (
-        <Chip label={strings.forOthers(others)} selected={forOthers} onPress={() => setForOthers(!forOthers)} />
+        <CheckRow title={strings.forOthers(others)} checked={forOthers} onPress={() => setForOthers(!forOthers)} />
       )}
     </Dialog>
   );

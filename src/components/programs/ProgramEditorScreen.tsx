@@ -40,6 +40,11 @@ export function ProgramEditorScreen({ navigation, route }: ScreenProps<'ProgramE
     toast(strings.saved(verdict.program.name));
   }
 
+  function discard(way: NavigationAction): void {
+    setLeaving(null);
+    navigation.dispatch(way);
+  }
+
   function insert(before: string, after: string): void {
     const { start, end } = selection.current;
     const head = source.slice(0, start) + before + (after ? source.slice(start, end) : '');
@@ -99,7 +104,7 @@ export function ProgramEditorScreen({ navigation, route }: ScreenProps<'ProgramE
           message={strings.leaveMessage}
           onClose={() => setLeaving(null)}
           actions={[
-            { label: strings.discard, kind: 'plain', onPress: () => navigation.dispatch(leaving) },
+            { label: strings.discard, kind: 'plain', onPress: () => discard(leaving) },
             { label: strings.keepEditing, onPress: () => setLeaving(null) },
             { label: strings.save, kind: 'primary', onPress: save },
           ]}

@@ -4,8 +4,8 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import type { Variable } from '../../engine/state';
 import { programsStrings } from '../../i18n/screens/programs';
-import { deleteProgram } from '../../store/actions';
-import { useAppDispatch } from '../../store/hooks';
+import { deleteProgram, submit } from '../../store/actions';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { useAppNavigation } from '../navigation/routes';
 import { useSubmitAtHome } from '../navigation/useSubmitAtHome';
 import { ConfirmDialog, IconButton, ListRow, useStrings } from '../ui';
@@ -16,8 +16,15 @@ export function ProgramRow({ program }: { program: Variable }): ReactElement {
   const navigation = useAppNavigation();
   const dispatch = useAppDispatch();
   const submitAtHome = useSubmitAtHome();
+  const formIsOpen = useAppSelector(({ calculator }) => calculator.form !== null);
   const [deleting, setDeleting] = useState(false);
   const { name, value } = program;
+
+  function run(): void {
+    // An open form would take the program as the value of a field.
+    if (formIsOpen) dispatch(submit({ key: 'cancel' }));
+    submitAtHome({ key: `var:${name}` });
+  }
 
   const buttons = (
     <>
@@ -28,12 +35,7 @@ export function ProgramRow({ program }: { program: Variable }): ReactElement {
         label={strings.exportOne(name)}
         onPress={() => navigation.navigate('ModuleExport', { name })}
       />
-      <IconButton
-        icon={Play}
-        fill="highlight"
-        label={strings.run(name)}
-        onPress={() => submitAtHome({ key: `var:${name}` })}
-      />
+      <IconButton icon={Play} fill="highlight" label={strings.run(name)} onPress={run} />
     </>
   );
   return (
