@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { factorPolynomial } from '../../../src/engine/cas/polynomial/factor';
 import { commonFactor } from '../../../src/engine/cas/polynomial/gcd';

@@ -13,7 +13,10 @@ export interface Constant {
   readonly detail: number;
 }
 
-/** An expression made ready for intervals. Nothing in it is simplified, so it is undefined just where the expression is. */
+/**
+ * An expression made ready for intervals. Nothing in it is simplified, so it is undefined just where the expression
+ * is.
+ */
 export type Formula =
   | Constant
   | { readonly kind: 'unknown' }

@@ -6,7 +6,7 @@ import { applyLaw, breaksAtZero, taylorCoefficients } from './law';
 /** Taylor coefficients, the value first. Those past the end are 0. */
 type Coefficients = readonly Interval[];
 
-export interface Jet {
+interface Jet {
   /** Bounds on each Taylor coefficient over the interval. Where there is an `edge`, only the first can be trusted. */
   readonly coefficients: Coefficients;
   /** An innermost part that may be 0 in the interval, where that would make the formula undefined or not smooth. */

@@ -6,7 +6,7 @@ import * as I from './interval';
 import type { Interval } from './interval';
 
 /** A power of |x|, which a negative x keeps, negates or leaves undefined. `ABS` and `SIGN` are such powers. */
-export interface PowerLaw {
+interface PowerLaw {
   readonly name: 'power';
   readonly exponent: Rational;
   readonly symmetry: 'even' | 'odd' | 'none';
@@ -87,7 +87,9 @@ function fromRepeatingDerivatives(cycle: readonly Interval[], order: number, bit
   );
 }
 
-/** The Taylor coefficients up to an order of 1 or more, at all points of an interval on which the function is smooth. */
+/**
+ * The Taylor coefficients up to an order of 1 or more, at all points of an interval on which the function is smooth.
+ */
 export function taylorCoefficients(law: Law, x: Interval, order: number, bits: number): Interval[] {
   switch (law.name) {
     case 'power':

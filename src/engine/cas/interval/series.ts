@@ -8,14 +8,17 @@ export interface Scale {
   readonly exponent: Series;
 }
 
-export interface SeriesTerm {
+interface SeriesTerm {
   readonly coefficient: Interval;
   /** The coefficient bounds a function of t, such as a remainder or a sine. Otherwise it encloses one number. */
   readonly varies: boolean;
   readonly scale: Scale;
 }
 
-/** Fastest growth first. It is no mere approximation: at each large t, some coefficients in these intervals make it exact. */
+/**
+ * Fastest growth first. It is no mere approximation: at each large t, some coefficients in these intervals make it
+ * exact.
+ */
 export type Series = readonly SeriesTerm[];
 
 const LEVELS = [0, 1, 2];

@@ -8,13 +8,13 @@ export interface Point {
   readonly y: Real | null;
 }
 
-export interface DefinedPoint extends Point {
+interface DefinedPoint extends Point {
   readonly y: Real;
 }
 
 export type Probe = (x: Real) => Task<Point>;
 
-export const isDefined = (point: Point): point is DefinedPoint => point.y !== null;
+const isDefined = (point: Point): point is DefinedPoint => point.y !== null;
 
 /** Relative to x. */
 const RESOLUTION = new Real('1e-37');
@@ -25,7 +25,7 @@ const STEPS_BEFORE_GIVING_UP = 16;
 
 const areAdjacent = (a: Real, b: Real): boolean => a.minus(b).abs().lte(a.abs().times(RESOLUTION).times(4));
 
-export const changesSign = (a: DefinedPoint, b: DefinedPoint): boolean => a.y.isNegative() !== b.y.isNegative();
+const changesSign = (a: DefinedPoint, b: DefinedPoint): boolean => a.y.isNegative() !== b.y.isNegative();
 
 const isLower = (a: DefinedPoint, b: DefinedPoint): boolean => a.y.abs().lt(b.y.abs());
 

@@ -1,5 +1,5 @@
 import { attempt, fail } from '../../errors';
-import { compareReals, ONE, Real, ZERO } from '../../numbers/real';
+import { compareReals, DIGITS, ONE, Real, ZERO } from '../../numbers/real';
 import type { Task } from '../../rpl/machine';
 import type { Formula } from '../interval/formula';
 import { fromReal, REAL_BITS, spanOf, toReal } from '../interval/real';
@@ -23,8 +23,8 @@ const GRID_CELLS = 200;
 const DOUBTS = ['1e-28', '1e-14', '1e-7', '1e-3'];
 
 /**
- * Sampling sees 0 wherever terms cancel in 32 digits, as they do all around a multiple root, and far out in `TANH(x)-1`.
- * Intervals tell whether a root is really there, and give all its digits.
+ * Sampling sees 0 wherever terms cancel in 32 digits, as they do all around a multiple root, and far out in
+ * `TANH(x)-1`. Intervals tell whether a root is really there, and give all its digits.
  */
 function sharpened(formula: Formula, x: Real): Real | undefined {
   if (signOf(formula, fromReal(x)) === 0) return x;
@@ -38,14 +38,20 @@ function sharpened(formula: Formula, x: Real): Real | undefined {
   return undefined;
 }
 
+function* isNought(probe: Probe, x: Real): Task<boolean> {
+  return (yield* probe(x)).y?.isZero() ?? false;
+}
+
 function* confirmed({ probe, formula }: Target, x: Real | undefined): Task<Real | undefined> {
   if (!x) return undefined;
   const exact = formula && attempt(() => sharpened(formula, x));
   if (exact && !exact.problem) return exact.result;
   // A function that stays at 0 all the way out has only come too close to it to tell.
-  if (!x.isZero() && (yield* probe(x.times(Math.E))).y?.isZero())
-    return (yield* probe(ZERO)).y?.isZero() ? ZERO : undefined;
-  return x;
+  if (yield* isNought(probe, x.times(Math.E))) return (yield* isNought(probe, ZERO)) ? ZERO : undefined;
+  // A function with fewer digits of its own, such as an integral, gives a root with no more than those.
+  let digits = DIGITS;
+  while (digits > 0 && (yield* isNought(probe, x.toSignificantDigits(digits)))) digits--;
+  return digits < DIGITS - 2 ? x.toSignificantDigits(digits + 1) : x;
 }
 
 /** Adds a sample to a trail of them, and looks for a root that it reveals. */

@@ -3,7 +3,7 @@ import { ONE, Real, ZERO } from '../../numbers/real';
 const DEGREE = 32;
 const NEWTON_STEPS = 5;
 
-export interface GaussNode {
+interface GaussNode {
   /** Between 0 and 1. */
   readonly place: Real;
   readonly weight: Real;

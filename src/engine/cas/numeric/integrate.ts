@@ -6,7 +6,7 @@ import { fromReal, toReal } from '../interval/real';
 import { gaussRule, interpolated, total } from './gaussRule';
 import { failToIntegrate, halvesOf, mayHideFeature, panelsBetween, xAt, type Panel } from './panel';
 
-export interface Integrand {
+interface Integrand {
   /** Gives `null` where the value underflows. */
   readonly valueAt: (x: Real) => Task<Real | null>;
   readonly formula?: Formula;
@@ -21,9 +21,11 @@ interface Estimate {
   readonly underflows: boolean;
 }
 
-export const INTEGRAL_DIGITS = 21;
+const PROMISED_DIGITS = 20;
 
 const TOLERANCE = new Real('1e-22');
+/** Good enough where halving no longer helps, as when the integrand is itself a rounded integral. */
+const NOISE_TOLERANCE = new Real('5e-21');
 const ROOT_OF_TOLERANCE = new Real('1e-11');
 /** An integral that cancels to less than this share of its mass is 0, like any difference of reals. */
 const CANCELLED = new Real('1e-31');
@@ -81,8 +83,8 @@ function worstOf(estimates: readonly Estimate[]): Estimate[] {
   return estimates.filter(({ error }) => error.times(16).gte(largest));
 }
 
-/** The mean value between two different points, by adaptive Gauss–Legendre quadrature. */
-export function* meanValue(integrand: Integrand, from: Real, to: Real): Task<Real> {
+/** The mean value between two different points, by adaptive Gauss–Legendre quadrature, and its good digits. */
+export function* meanValue(integrand: Integrand, from: Real, to: Real): Task<{ mean: Real; digits: number }> {
   const { formula } = integrand;
   const inspected = new Set<Panel>();
   function mayHide(panel: Panel, negligible: Real): boolean {
@@ -92,19 +94,23 @@ export function* meanValue(integrand: Integrand, from: Real, to: Real): Task<Rea
   }
 
   let estimates: Estimate[] = [];
+  let lastError = new Real(Infinity);
   for (let panels = panelsBetween(from, to), count = 0; (count += panels.length) <= MOST_PANELS;) {
     for (const panel of panels) estimates.push(yield* estimateOver(panel, integrand));
     const [value, mass, error] = (['value', 'mass', 'error'] as const).map((part) =>
       total(estimates.map((estimate) => estimate[part])),
     );
     const cancels = value.abs().plus(error).lte(mass.times(CANCELLED));
-    const isSettled = cancels || error.lte(value.abs().times(TOLERANCE));
+    const hasStalled = error.gt(lastError.times(0.8));
+    const isSettled = cancels || error.lte(value.abs().times(hasStalled ? NOISE_TOLERANCE : TOLERANCE));
+    lastError = error;
     const doubted = isSettled
       ? estimates.filter(({ panel }) => mayHide(panel, mass.times(TOLERANCE)))
       : worstOf(estimates);
     if (doubted.length === 0) {
       if (mass.isZero() && estimates.some(({ underflows }) => underflows)) break;
-      return cancels ? ZERO : value.dividedBy(to.minus(from).abs());
+      const digits = PROMISED_DIGITS + Number(error.lte(value.abs().times(TOLERANCE)));
+      return { mean: cancels ? ZERO : value.dividedBy(to.minus(from).abs()), digits };
     }
     estimates = estimates.filter((estimate) => !doubted.includes(estimate));
     panels = doubted.flatMap(({ panel }) => halvesOf(panel));

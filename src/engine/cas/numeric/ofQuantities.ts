@@ -1,6 +1,6 @@
 import { problemOf, type ErrorKind } from '../../errors';
 import { isCall } from '../../expr';
-import { checked, ZERO, type Real } from '../../numbers/real';
+import { checked, DIGITS, ZERO, type Real } from '../../numbers/real';
 import type { Machine, Task } from '../../rpl/machine';
 import { algebraicValue } from '../../rpl/objects';
 import { namedInputs } from '../../rpl/program';
@@ -11,7 +11,7 @@ import { realValue, type Quantity, type Value } from '../../value';
 import { NO_VALUE } from '../solve/attempts';
 import type { Point } from './closeIn';
 import { rootNear, rootWithin } from './findRoot';
-import { INTEGRAL_DIGITS, meanValue } from './integrate';
+import { meanValue } from './integrate';
 import { plainFormula } from './plainFormula';
 
 const GAPS: readonly ErrorKind[] = [...NO_VALUE, 'overflow', 'underflow', 'badArgumentValue'];
@@ -75,9 +75,9 @@ export function* integralOf(f: Value, name: string, from: Quantity, to: Quantity
 
   const valueAt = (x: Real): Task<Real | null> => unless(['underflow'], magnitudeAt(x));
   const formula = from.kind === 'real' ? plainFormula(f, name, machine) : undefined;
-  const mean = width.magnitude.isZero()
-    ? ((yield* unless(NO_VALUE, valueAt(from.magnitude))) ?? ZERO)
+  const { mean, digits } = width.magnitude.isZero()
+    ? { mean: (yield* unless(NO_VALUE, valueAt(from.magnitude))) ?? ZERO, digits: DIGITS }
     : yield* meanValue({ valueAt, formula }, from.magnitude, end.magnitude);
   const integral = multiply(yUnit ? quantityOf(mean, yUnit) : realValue(mean), width);
-  return withMagnitude(integral, integral.magnitude.toSignificantDigits(INTEGRAL_DIGITS));
+  return withMagnitude(integral, integral.magnitude.toSignificantDigits(digits));
 }

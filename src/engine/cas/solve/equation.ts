@@ -1,7 +1,10 @@
 import { callExpr, isCall, namesIn, type Expr } from '../../expr';
+import { ONE } from '../../numbers/real';
 import { exprOf } from '../../rpl/objects';
 import type { AngleMode } from '../../settings';
-import { angleOf, isAngle } from '../../units/angle';
+import { ANGLE_UNITS, angleOf, isAngle } from '../../units/angle';
+import { divide } from '../../units/arithmetic';
+import { quantityOf } from '../../units/quantity';
 import { realValue } from '../../value';
 import type { Atom, Sum } from '../form/sum';
 import * as Q from '../rational';
@@ -13,7 +16,7 @@ const TAKE_ANGLES = new Set(['SIN', 'COS', 'TAN', 'SEC', 'CSC', 'COT']);
 export const leftLessRight = (equation: Expr): Expr =>
   isCall(equation, '=') ? callExpr('+', [equation.args[0], callExpr('NEG', [equation.args[1]])]) : equation;
 
-/** In `SIN(x+30_°)`, x is a plain number in the angle mode, so the angle beside it must become one too. */
+/** In `SIN(x+30_°)`, x is a plain number in the angle mode, so an angle or a rate of turn must drop its angle unit. */
 export function withPlainAngles(expr: Expr, mode: AngleMode, isInAngle: boolean = false): Expr {
   if (expr.type === 'call') {
     return {
@@ -21,7 +24,8 @@ export function withPlainAngles(expr: Expr, mode: AngleMode, isInAngle: boolean 
       args: expr.args.map((arg) => withPlainAngles(arg, mode, isInAngle || TAKE_ANGLES.has(expr.name))),
     };
   }
-  if (!isInAngle || expr.type !== 'quantity' || !isAngle(expr.quantity)) return expr;
+  if (!isInAngle || expr.type !== 'quantity' || expr.quantity.unit.angle !== 1) return expr;
+  if (!isAngle(expr.quantity)) return exprOf(divide(expr.quantity, quantityOf(ONE, ANGLE_UNITS[mode])));
   const angle = angleOf(expr.quantity, mode);
   const size = exprOf(realValue(angle.magnitude));
   return angle.mode === mode ? size : callExpr(mode === 'rad' ? 'D→R' : 'R→D', [size]);

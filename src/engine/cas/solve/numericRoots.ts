@@ -29,8 +29,9 @@ function replaced(top: Formula, part: Formula, replacement: Formula): Formula {
 }
 
 /**
- * A power with a varying exponent has a value for a negative base too, at the single points where the exponent is whole.
- * That value is plus or minus the power of the base's size, so the roots of these variants take in all such points.
+ * A power with a varying exponent has a value for a negative base too, at the single points where the exponent is
+ * whole. That value is plus or minus the power of the base's size, so the roots of these variants take in all such
+ * points.
  */
 function variantsOf(formula: Formula): Formula[] {
   const varying = varyingParts(formula);

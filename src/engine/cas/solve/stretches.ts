@@ -30,8 +30,8 @@ function* holdsOnEachStretch(equation: Formula): Job<boolean[]> {
 }
 
 /**
- * Says so if the equation is true everywhere, or on an interval. Between the zeros of its edges it is analytic, so if it
- * holds at an arbitrary point of such a stretch, it holds on all of it.
+ * Says so if the equation is true everywhere, or on an interval. Between the zeros of its edges it is analytic, so if
+ * it holds at an arbitrary point of such a stretch, it holds on all of it.
  */
 export function* refuseStretches(equation: Formula): Job<void> {
   const { result: holds } = yield* tryMethod(holdsOnEachStretch(equation));

@@ -16,7 +16,9 @@ import { exponentIn, without, type Method, type Solver } from './method';
 import { equalsInEveryTurn } from './periodic';
 import { bothSquareRoots, byDegree, polynomialRoots } from './polynomial';
 
-/** Powers of 0, 1 and -1 repeat themselves, so no logarithm undoes them. Nor does it for a negative base in disguise. */
+/**
+ * Powers of 0, 1 and -1 repeat themselves, so no logarithm undoes them. Nor does it for a negative base in disguise.
+ */
 function hasNoLogarithm(base: Sum, unknown: Unknown): boolean {
   if (unknown.hasParameters(base)) return false;
   const size = isNegative(base) ? negate(base) : base;

@@ -12,6 +12,7 @@ import { combine, fractionOf } from '../../simplify/combine';
 import { shortest } from '../../simplify/shortest';
 import { smallest } from '../../simplify/size';
 import { gather, realValues, whereDefined } from '../attempts';
+import { ascending } from '../order';
 import type { Unknown } from '../unknown';
 import { factored } from './method';
 import { rationalPolynomialRoots } from './rationalPolynomial';
@@ -68,7 +69,8 @@ function* rootsOfHomogeneous(coefficients: readonly Sum[], unknown: Unknown): Jo
     multiply(sum, [divideTerms(termPower(measure, BigInt(power)), first)]),
   );
   if (!numbers.every(asRational)) unknown.failToIsolate();
-  return (yield* polynomialRoots(numbers, unknown)).map((root) => product([root, [measure]]));
+  const roots = ascending(yield* polynomialRoots(numbers, unknown), (root) => unknown.formulaOf(root));
+  return roots.map((root) => product([root, [measure]]));
 }
 
 /** The real roots of a polynomial whose coefficients, lowest power first, are free of the unknown. */

@@ -14,7 +14,9 @@ import * as Q from '../../rational';
 import { gather } from '../attempts';
 import type { Unknown } from '../unknown';
 
-/** Where b² is this many times 4ac, the usual formula would lose five digits of the smaller root when it is evaluated. */
+/**
+ * Where b² is this many times 4ac, the usual formula would lose five digits of the smaller root when it is evaluated.
+ */
 const HEAVY_CANCELLING = 100_000n;
 const HIGHEST_CENTRED_DEGREE = 12;
 
@@ -26,7 +28,7 @@ export function quadraticRoots([c, b, a]: Polynomial): Sum[] {
   const cancels = b * b > HEAVY_CANCELLING * abs(4n * a * c);
   return [negate(surd), surd].map((signed, place) =>
     cancels && b > 0n === (place === 1)
-      ? divide(whole(-b < 0n ? -c : c), scale(add(whole(abs(b)), surd), Q.HALF))
+      ? divide(whole(b > 0n ? -c : c), scale(add(whole(abs(b)), surd), Q.HALF))
       : scale(add(whole(-b), signed), Q.of(1n, 2n * a)),
   );
 }

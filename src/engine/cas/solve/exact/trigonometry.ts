@@ -50,7 +50,9 @@ const SINE = symbol('·sine');
 const COSINE = symbol('·cosine');
 const T = symbol('·t');
 
-/** With t as the function `name` of a share of the angle, the sine and the cosine are these legs over this hypotenuse. */
+/**
+ * With t as the function `name` of a share of the angle, the sine and the cosine are these legs over this hypotenuse.
+ */
 interface Substitution {
   readonly name: 'SIN' | 'COS' | 'TAN';
   readonly share: Rational;

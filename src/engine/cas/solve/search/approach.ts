@@ -19,9 +19,9 @@ function unknownSeries(point: Constant | null, side: Direction, bits: number): S
 }
 
 /**
- * Bisection never reaches infinity, nor a point where the curve has a pole or only touches 0, so series take over there.
- * Gives a k such that the curve certainly has no root within 2^-k of that side of the point, the point itself apart. With
- * no point, it has none beyond ±2^k. Gives `null` where that cannot be shown.
+ * Bisection never reaches infinity, nor a point where the curve has a pole or only touches 0, so series take over
+ * there. Gives a k such that the curve certainly has no root within 2^-k of that side of the point, the point itself
+ * apart. With no point, it has none beyond ±2^k. Gives `null` where that cannot be shown.
  */
 export function* rootFreeApproach(curve: Curve, point: Constant | null, side: Direction): Job<number | null> {
   const bits = bitsToTellZero(Math.max(curve.detail, point?.detail ?? 0));

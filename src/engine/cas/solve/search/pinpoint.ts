@@ -16,8 +16,8 @@ const coefficientOver = (formula: Formula, x: Interval, order: number, bits: num
   jetOf(formula, x, order, bits)?.coefficients[order] ?? I.WHOLE_LINE;
 
 /**
- * The one root in a box of the formula's derivative of some order, which may be 0, by the interval form of Newton's method.
- * `slope` has one sign, and bounds the next Taylor coefficient over the box.
+ * The one root in a box of the formula's derivative of some order, which may be 0, by the interval form of Newton's
+ * method. `slope` has one sign, and bounds the next Taylor coefficient over the box.
  */
 export function simpleRoot(formula: Formula, order: number, box: Interval, slope: Interval): Constant {
   if (order === 0 && I.signOf(box) === 0 && signOf(formula) === 0) return ORIGIN;
@@ -39,7 +39,9 @@ export function simpleRoot(formula: Formula, order: number, box: Interval, slope
   return { kind: 'constant', enclose, detail: I.agreedBits(box) };
 }
 
-/** A point in the box at which a formula that is smooth there crosses or touches 0, if the box is small enough to tell. */
+/**
+ * A point in the box at which a formula that is smooth there crosses or touches 0, if the box is small enough to tell.
+ */
 export function pinpoint(formula: Formula, box: Interval, bits: number): Constant | null {
   const holdsOrigin = I.signOf(box) === 0;
   if (holdsOrigin && signOf(formula) === 0) return ORIGIN;

@@ -13,7 +13,7 @@ import { pinpoint, simpleRoot, workingBits } from './pinpoint';
 
 const TAYLOR_ORDER = 4;
 /** In operations of the curve on one box, at the lowest precision. */
-const MOST_WORK = 40_000;
+const MOST_WORK = 25_000;
 const MOST_PROBING = 8_000;
 const BOXES_PER_APPROACH = 10;
 /** An approach that may hold roots is searched this far, to learn whether they go on and on. */
