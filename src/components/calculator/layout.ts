@@ -17,6 +17,7 @@ export interface KeyGrid {
 
 export interface Layout {
   readonly width: number;
+  readonly height: number;
   readonly sideBySide: boolean;
   /** How much larger the display's type is than on the smallest phone. */
   readonly scale: number;
@@ -67,6 +68,7 @@ export function layoutFor(width: number, height: number): Layout {
 
   return {
     width,
+    height,
     sideBySide,
     scale,
     displayWidth,

@@ -59,6 +59,8 @@ export function Navigator(): ReactElement {
         {/* Loaded when first opened, so that start-up does without their content. */}
         <Stack.Screen name="Examples" getComponent={() => require('../examples/ExamplesScreen').ExamplesScreen} />
         <Stack.Screen name="Example" getComponent={() => require('../examples/ExampleScreen').ExampleScreen} />
+        <Stack.Screen name="Manual" getComponent={() => require('../manual/ManualScreen').ManualScreen} />
+        <Stack.Screen name="Chapter" getComponent={() => require('../manual/ChapterScreen').ChapterScreen} />
         <Stack.Screen name="Licences" getComponent={() => require('../licences/LicencesScreen').LicencesScreen} />
       </Stack.Navigator>
     </NavigationContainer>

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { Locale } from '../../engine/settings';
 import type { GraphSpec } from '../plot/request';
 
 export type Routes = {
@@ -18,8 +19,8 @@ export type Routes = {
   ProgramEditor: { name?: string };
   ModuleExport: { name?: string };
   Workspace: undefined;
-  Manual: undefined;
-  Chapter: { id: string };
+  Manual: { locale: Locale } | undefined;
+  Chapter: { id: string; locale: Locale };
   Settings: undefined;
   PrimeKeys: { slot: number } | undefined;
   Licences: undefined;

@@ -13,10 +13,10 @@ export interface Choice {
   readonly searchText: string;
 }
 
-export interface ChoiceGroup {
+export interface ChoiceGroup<Row extends Choice = Choice> {
   readonly key: string;
   readonly title: string;
-  readonly data: readonly Choice[];
+  readonly data: readonly Row[];
 }
 
 /** Every command, unit, constant and variable, menu by menu, with the mode's own menus first. */
@@ -38,7 +38,7 @@ export function primeKeyChoices(mode: Mode, variables: readonly Variable[], loca
 }
 
 /** The choices that hold the words, those whose label is nearest to them first. */
-export function matchingChoices(groups: readonly ChoiceGroup[], query: string): Choice[] {
+export function matchingChoices<Row extends Choice>(groups: readonly ChoiceGroup<Row>[], query: string): Row[] {
   const wanted = fold(query.trim());
   const words = wanted.split(/\s+/);
   const rank = ({ label }: Choice): number => (fold(label).startsWith(wanted) ? label.length : Number.MAX_SAFE_INTEGER);

@@ -6,7 +6,7 @@ import { Text } from './Text';
 import { radius, size, space, useTheme, type ColorName } from './theme';
 import { Touchable, type TouchableProps } from './Touchable';
 
-export type ButtonKind = 'primary' | 'secondary' | 'danger' | 'plain';
+type ButtonKind = 'primary' | 'secondary' | 'danger' | 'plain';
 
 const LOOKS: Record<ButtonKind, { fill?: ColorName; ink: ColorName }> = {
   primary: { fill: 'tape', ink: 'onTape' },

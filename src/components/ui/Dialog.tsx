@@ -6,7 +6,7 @@ import { Card } from './Card';
 import { Text } from './Text';
 import { size, space, useTheme } from './theme';
 
-export type DialogAction = Pick<ButtonProps, 'label' | 'kind' | 'disabled'> & { onPress: () => void };
+type DialogAction = Pick<ButtonProps, 'label' | 'kind' | 'disabled'> & { onPress: () => void };
 
 interface DialogProps {
   /** Leave it out to show the dialog for as long as it is drawn. */

@@ -67,6 +67,7 @@ export function KeyCap(props: KeyCapProps): ReactElement {
           width={width}
           scale={scale}
           minimumFontScale={0.66}
+          numberOfLines={3}
           maxFontSizeMultiplier={1.3}
           style={[styles.label, italic && styles.italic]}
         />

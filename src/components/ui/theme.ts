@@ -23,7 +23,7 @@ const light = {
 };
 
 export type ColorName = keyof typeof light;
-export type Colors = Readonly<Record<ColorName, string>>;
+type Colors = Readonly<Record<ColorName, string>>;
 
 const dark: Colors = {
   ...light,
@@ -81,7 +81,7 @@ export const figures: TextStyle = {
   fontVariant: Platform.select({ web: ['tabular-nums', 'no-contextual'], default: ['tabular-nums'] }),
 };
 
-export interface Theme {
+interface Theme {
   readonly dark: boolean;
   readonly colors: Colors;
 }

@@ -19,13 +19,18 @@ import { size, space, TitleBar, useStrings } from '../ui';
 /** What a system keyboard lacks, or hides two layers down. */
 const KEYS = ['undo', "' '", '« »', '{ }', 'cmd:→', 'SWAP', 'DROP', 'ENTER'];
 
+const TITLE_AND_KEYS_HEIGHT = 2 * (size.touch + space.sm + space.xs);
+
 function Workspace(): ReactElement {
   const state = useAppSelector(selectCalculator);
   const controls = useControls();
   const { redo } = useStrings(calculatorStrings);
   const home = useLayout();
   const { width, barHeight, keys } = home;
-  const layout = useMemo(() => ({ ...home, displayWidth: home.width }), [home]);
+  const layout = useMemo(
+    () => ({ ...home, displayWidth: home.width, displayHeight: home.height - home.barHeight - TITLE_AND_KEYS_HEIGHT }),
+    [home],
+  );
   const keyWidth = (width - space.xxs) / KEYS.length - space.xxs;
   return (
     <>

@@ -1,8 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, TextInput, type TextStyle } from 'react-native';
+import { useStore } from 'react-redux';
 import type { Mode } from '../../../engine/settings';
 import type { Entry } from '../../../engine/state';
 import { calculatorStrings } from '../../../i18n/screens/calculator';
+import type { RootState } from '../../../store/reducer';
+import { selectEntry } from '../../../store/selectors';
 import { figures, LITERAL_INPUT, useStrings, useTheme } from '../../ui';
 import type { Controls } from '../controls';
 import { editTo, hardwareInput, returnInputs } from './typing';
@@ -21,27 +24,21 @@ interface EntryFieldProps {
   onBlur: () => void;
 }
 
-export function EntryField({
-  controls,
-  entry,
-  mode,
-  running,
-  typing,
-  visible,
-  font,
-  placeholder,
-  onBlur,
-}: EntryFieldProps): ReactElement {
+export function EntryField(props: EntryFieldProps): ReactElement {
+  const { controls, entry, mode, running, typing, visible, font, placeholder, onBlur } = props;
   const { send, attachField } = controls;
   const { colors } = useTheme();
   const strings = useStrings(calculatorStrings);
+  // A phone can report an edit and a move of the caret before the next draw, when `entry` is already old.
+  const { getState } = useStore<RootState>();
+  const latest = (): Entry => selectEntry(getState());
   // While the text is the field's own, so is the caret: setting it then would fight the person's typing.
   const [ownText, setOwnText] = useState<string>();
 
   const [ahead, setAhead] = useTypeAhead(running, (text) => entry.text === '' && send(editTo(text, entry)));
 
   function enter(): void {
-    if (!running) returnInputs(entry, mode).forEach((input) => send(input));
+    if (!running) returnInputs(latest(), mode).forEach((input) => send(input));
     else if (ahead) send(ahead);
     setAhead('');
   }
@@ -49,14 +46,15 @@ export function EntryField({
   function change(text: string): void {
     if (running) return setAhead(text);
     setOwnText(text);
-    send(typing ? editTo(text, entry) : hardwareInput(text, entry, mode));
+    send(typing ? editTo(text, latest()) : hardwareInput(text, latest(), mode));
   }
 
   function moveCursor(start: number, end: number): void {
-    const isPersonsMove = visible || (entry.typed && entry.text === ownText);
-    if (running || !isPersonsMove || end > entry.text.length || (start === end && end === entry.cursor)) return;
-    setOwnText(entry.text);
-    send({ edit: entry.text, cursor: end });
+    const { text, cursor, typed } = latest();
+    const isPersonsMove = visible || (typed && text === ownText);
+    if (running || !isPersonsMove || end > text.length || (start === end && end === cursor)) return;
+    setOwnText(text);
+    send({ edit: text, cursor: end });
   }
 
   return (

@@ -27,6 +27,7 @@ const Buttons = memo(function Buttons({ angle, typing, setTyping }: ButtonsProps
   return (
     <>
       <Touchable
+        // A click has already closed the field by the time it ends, and must not open it again.
         key={String(typing)}
         aria-label={typing ? strings.hideKeyboard : strings.showKeyboard}
         onPress={controls && (() => setTyping(!typing))}

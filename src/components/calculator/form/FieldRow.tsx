@@ -29,8 +29,10 @@ export function FieldRow({ index, name, field, focused, draft, settings, width, 
   const strings = useStrings(calculatorStrings);
   const { value, from } = field;
   const origin = draft || from === 'typed' || from === 'nothing' ? '' : strings.fieldFrom[from];
-  const half = (width - FOCUS_BAR - 2 * space.sm) / 2;
-  const text = { width: half, scale, maxFontSizeMultiplier: 1.3, minimumFontScale: 0.85 };
+  const room = width - FOCUS_BAR - 2 * space.sm;
+  const nameWidth = room * 0.55;
+  const valueWidth = room - nameWidth;
+  const text = { width: valueWidth, scale, maxFontSizeMultiplier: 1.3, minimumFontScale: 0.85 };
   return (
     <Touchable
       testID={`field-${index}`}
@@ -46,11 +48,18 @@ export function FieldRow({ index, name, field, focused, draft, settings, width, 
     >
       {focused && <View style={[styles.focusBar, { backgroundColor: colors.mark }]} />}
       <View>
-        <FittedText {...text} text={name} variant="item" scale={scale * 0.875} />
+        <FittedText
+          {...text}
+          text={name}
+          variant="item"
+          width={nameWidth}
+          minimumFontScale={0.75}
+          scale={scale * 0.875}
+        />
         {origin !== '' && <FittedText {...text} text={origin} variant="caption" color="dim" scale={scale * 0.8} />}
       </View>
       {value && !draft ? (
-        <ValueText value={value} settings={settings} width={half} scale={scale} />
+        <ValueText value={value} settings={settings} width={valueWidth} scale={scale} />
       ) : (
         <FittedText {...text} text={draft || '—'} color={draft ? 'ink' : 'dim'} align="right" minimumFontScale={0.66} />
       )}

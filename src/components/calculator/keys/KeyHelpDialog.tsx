@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { helpFor } from '../../../content/help';
+import { stackEffect } from '../../../content/help';
 import { findCommand } from '../../../engine/commands/table';
 import { keyFor, type KeyAction } from '../../../engine/keys/keys';
 import type { Variable } from '../../../engine/state';
@@ -47,7 +47,7 @@ export function KeyHelpDialog({ keyId, onClose }: { keyId: string; onClose: () =
       actions={[{ label: close, onPress: onClose }]}
       onClose={onClose}
     >
-      {fact(strings.takesAndGives, command && helpFor(command.name)?.stack)}
+      {fact(strings.takesAndGives, command && stackEffect(command.name, settings.locale))}
       {settings.mode === 'rpl' &&
         command &&
         fact(strings.example, strings.gives(command.example[0], command.example[1].join('  ')))}
