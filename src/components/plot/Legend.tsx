@@ -20,7 +20,7 @@ export function Legend({ curves, settings }: { curves: readonly Curve[]; setting
           {curve.of.kind === 'algebraic' ? (
             <Typeset expr={curve.of.expr} size={typography.body.fontSize} settings={settings} />
           ) : (
-            <Text variant="mono" numberOfLines={2} style={styles.source}>
+            <Text variant="mono" numberOfLines={4} style={styles.source}>
               {displayOf(curve.of, settings)}
             </Text>
           )}
