@@ -1,9 +1,8 @@
 import type { Job } from '../../../job';
 import { expand } from '../../form/expand';
-import { power, realRoot } from '../../form/power';
 import { product, square } from '../../form/product';
 import { isNegative, isNeverNegative } from '../../form/sign';
-import { callAtom, constant, fromAtom, isZero, negate, ONE, subtract, ZERO } from '../../form/sum';
+import { callAtom, fromAtom, isZero, negate, ONE, subtract, ZERO } from '../../form/sum';
 import type { Atom, CallAtom, Sum } from '../../form/sum';
 import { signOf } from '../../interval/value';
 import * as Q from '../../rational';
@@ -14,7 +13,8 @@ import type { Root, Unknown } from '../unknown';
 import { INVERSES, periodOf } from './inverses';
 import { exponentIn, without, type Method, type Solver } from './method';
 import { equalsInEveryTurn } from './periodic';
-import { bothSquareRoots, byDegree, polynomialRoots } from './polynomial';
+import { byDegree, polynomialRoots } from './polynomial';
+import { bothSquareRoots, unsplitRoot } from './roots';
 
 /**
  * Powers of 0, 1 and -1 repeat themselves, so no logarithm undoes them. Nor does it for a negative base in disguise.
@@ -74,10 +74,10 @@ export function* kernelEquals(kernel: Atom, target: Sum, solver: Solver): Job<Ro
 /** The numbers whose power is the target. */
 function* basesOf(target: Sum, exponent: Rational, unknown: Unknown): Job<Sum[]> {
   if (Q.isOne(exponent)) return [target];
-  if (Q.isOdd(exponent)) return [realRoot(target, constant(exponent))];
+  if (Q.isOdd(exponent)) return [unsplitRoot(target, exponent)];
   if (yield* isBelowZero(target, unknown)) return [];
   if (Q.equals(exponent, Q.TWO)) return yield* bothSquareRoots(target);
-  const base = power(target, Q.invert(exponent));
+  const base = unsplitRoot(target, exponent);
   return Q.isEven(exponent) ? [negate(base), base] : [base];
 }
 

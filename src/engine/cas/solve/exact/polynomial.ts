@@ -2,20 +2,18 @@ import { failPastLimit } from '../../../errors';
 import type { Job } from '../../../job';
 import { LIMITS } from '../../../limits';
 import { expand } from '../../form/expand';
-import { leadsWithMinus, showsMinus } from '../../form/order';
-import { squareRoot } from '../../form/power';
+import { showsMinus } from '../../form/order';
 import { divide, multiply, product, square } from '../../form/product';
 import { add, asRational, contentOf, factorOf, isZero, negate, scale, subtract, ZERO, type Sum } from '../../form/sum';
 import { divideTerms, normalTerm, termPower } from '../../form/term';
 import * as Q from '../../rational';
-import { combine, fractionOf } from '../../simplify/combine';
+import { combine } from '../../simplify/combine';
 import { shortest } from '../../simplify/shortest';
-import { smallest } from '../../simplify/size';
-import { gather, realValues, whereDefined } from '../attempts';
+import { gather, whereDefined } from '../attempts';
 import { ascending } from '../order';
 import type { Unknown } from '../unknown';
-import { factored } from './method';
 import { rationalPolynomialRoots } from './rationalPolynomial';
+import { bothSquareRoots } from './roots';
 
 /** Coefficients from the lowest power that occurs, given each part's degree. */
 export function byDegree(parts: readonly Sum[], degrees: readonly number[]): Sum[] {
@@ -29,28 +27,7 @@ export function byDegree(parts: readonly Sum[], degrees: readonly number[]): Sum
   return Array.from(coefficients, (coefficient) => coefficient ?? ZERO);
 }
 
-/** The two square roots. As both signs are given, a square factor comes out from under them with no `ABS`. */
-export function* bothSquareRoots(radicand: Sum): Job<Sum[]> {
-  const term = yield* factored(radicand);
-  if (!term) return [ZERO];
-  const halves = term.factors
-    .filter(({ exponent }) => Q.isWhole(exponent))
-    .map(({ atom, exponent }) => factorOf(atom, Q.of(exponent.numerator / 2n)));
-  const outside = normalTerm(Q.ONE, halves);
-  const forms = realValues(() => [squareRoot(radicand)]);
-  if (outside.key !== '') {
-    const { numerator, denominator } = yield* fractionOf([divideTerms(term, termPower(outside, 2n))]);
-    const [above, below] = [numerator, denominator].map((part) => (showsMinus(numerator) ? negate(part) : part));
-    const [extracted] = realValues(() => [product([[outside], squareRoot(divide(above, below))])]);
-    if (!extracted) return [];
-    forms.unshift(extracted);
-  }
-  const root = forms.length > 0 && smallest(forms);
-  return root ? [negate(root), root] : [];
-}
-
-function* quadraticFormula(coefficients: readonly Sum[], unknown: Unknown): Job<Sum[]> {
-  const [c, b, a] = leadsWithMinus(coefficients[2]) ? coefficients.map(negate) : coefficients;
+function* quadraticFormula([c, b, a]: readonly Sum[], unknown: Unknown): Job<Sum[]> {
   const discriminant = yield* expand(subtract(square(b), scale(product([a, c]), Q.of(4n))));
   const roots = yield* bothSquareRoots(unknown.vetted(discriminant) ?? discriminant);
   return roots.map((root) => divide(subtract(root, b), scale(a, Q.TWO)));
@@ -91,10 +68,9 @@ export function* polynomialRoots(given: readonly Sum[], unknown: Unknown): Job<S
   if (coefficients.length === 1) return [];
   if (isZero(coefficients[0])) return [ZERO, ...(yield* polynomialRoots(coefficients.slice(1), unknown))];
   if (coefficients.length > 3) return yield* rootsOfHomogeneous(coefficients, unknown);
+  const upright = showsMinus(coefficients[coefficients.length - 1]) ? coefficients.map(negate) : coefficients;
   const roots =
-    coefficients.length === 2
-      ? [divide(negate(coefficients[0]), coefficients[1])]
-      : yield* quadraticFormula(coefficients, unknown);
+    upright.length === 2 ? [divide(negate(upright[0]), upright[1])] : yield* quadraticFormula(upright, unknown);
   const real = roots.map((root) => unknown.vetted(root)).filter((root) => root !== undefined);
   return yield* gather(real, (root) => whereDefined(shortest(root, unknown.angle)));
 }
