@@ -88,6 +88,8 @@ const plainExponent = (exponent: Quantity): Real =>
 
 export function power(x: Quantity, y: Quantity): Quantity {
   const exponent = plainExponent(y);
+  // A reciprocal is named as a quotient is: 1/mS is in Ω.
+  if (x.kind === 'unit' && exponent.equals(-1)) return divide(realValue(ONE), x);
   return raised(x, (magnitude) => raise(magnitude, exponent), raisingBy(exponent));
 }
 

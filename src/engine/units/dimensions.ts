@@ -31,7 +31,7 @@ export const NAMED_DIMENSIONS = [
   dimension('lineLoad', 'N/m kN/m N/mm kN/mm kgf/m plf klf lbf/in kip/in'),
   dimension('energy', 'J kJ kWh Btu kcal N*m kN*m lbf*ft kip*ft', 'MJ Wh cal kBtu MMBtu therm eV keV MeV erg'),
   dimension('torque', 'N*m kN*m N*mm kgf*m lbf*ft lbf*in kip*ft kip*in J', 'ozf*in'),
-  dimension('power', 'W kW MW mW hp CV Btu/h TR lbf*ft/s', 'VA kVA kcal/h'),
+  dimension('power', 'W kW MW mW hp CV Btu/h TR lbf*ft/s', 'VA kVA kcal/h var kvar'),
   dimension('density', 'kg/m^3 g/cm^3 t/m^3 kg/L lb/ft^3 lb/in^3 lb/yd^3 lb/gal ton/yd^3', 'slug/ft^3 g/L mg/L'),
   dimension('unitWeight', 'N/m^3 kN/m^3 kgf/m^3 kPa/m pcf lbf/in^3 lbf/yd^3 kip/ft^3 psi/ft'),
   dimension('flow', 'm^3/s m^3/h L/s L/min gpm gph cfm cfs yd^3/h', 'L/h gal/d'),
@@ -48,6 +48,23 @@ export const NAMED_DIMENSIONS = [
   dimension('amount', 'mol mmol µmol nmol pmol fmol kmol Mmol lbmol'),
   dimension('illuminance', 'lx klx Mlx mlx µlx nlx fc ph lm/in^2', 'lm cd sr sb lam flam'),
   dimension('radioactivity', 'Bq kBq MBq GBq Ci mCi µCi nCi pCi', 'Gy mGy Sv mSv rem mrem R'),
+  dimension('secondMoment', 'm^4 cm^4 mm^4 in^4 ft^4 yd^4 dm^4 µm^4 km^4'),
+  dimension(
+    'specificHeat',
+    'J/(kg*K) kJ/(kg*K) J/(g*K) Wh/(kg*K) kWh/(t*K) cal/(g*°C) kcal/(kg*°C) Btu/(lb*°F) lbf*ft/(lb*°R)',
+  ),
+  dimension(
+    'conductivity',
+    'W/(m*K) mW/(m*K) kW/(m*K) W/(cm*K) kcal/(h*m*°C) cal/(s*cm*°C) Btu/(h*ft*°F) Btu*in/(h*ft^2*°F) W/(ft*°F)',
+  ),
+  dimension(
+    'heatTransfer',
+    'W/(m^2*K) kW/(m^2*K) W/(cm^2*K) kJ/(h*m^2*K) kcal/(h*m^2*°C) Btu/(h*ft^2*°F) Btu/(s*ft^2*°F) Btu/(h*in^2*°F) W/(ft^2*°F)',
+  ),
+  dimension(
+    'insulation',
+    'm^2*K/W m^2*K/kW cm^2*K/W mm^2*K/W h*m^2*°C/kcal h*ft^2*°F/Btu s*ft^2*°F/Btu ft^2*°F/W in^2*°C/W',
+  ),
 ] as const;
 
 /** With those that come up as results more than they are typed, and have a column only. */
@@ -57,18 +74,9 @@ export const COLUMN_DIMENSIONS = [
   dimension('massFlow', 'kg/s kg/min kg/h g/s t/h lb/s lb/min lb/h ton/h'),
   dimension('coverage', 'm^2/L ft^2/gal yd^2/gal ft^2/yd^3 1/m 1/cm 1/mm 1/ft 1/in'),
   dimension('fuelEconomy', 'km/L mpg mi/galUK km/gal mi/L nmi/gal nmi/L 1/m^2 1/ft^2'),
-  dimension('secondMoment', 'm^4 cm^4 mm^4 in^4 ft^4 yd^4 dm^4 µm^4 km^4'),
   dimension('bendingStiffness', 'N*m^2 kN*m^2 MN*m^2 N*mm^2 kN*mm^2 lbf*in^2 lbf*ft^2 kip*in^2 kip*ft^2'),
   dimension('conductance', 'S mS µS nS pS fS kS MS GS'),
   dimension('magneticFlux', 'Wb mWb µWb nWb pWb fWb kWb MWb GWb'),
-  dimension(
-    'specificHeat',
-    'J/(kg*K) kJ/(kg*K) J/(g*K) Wh/(kg*K) kWh/(t*K) cal/(g*°C) kcal/(kg*°C) Btu/(lb*°F) lbf*ft/(lb*°R)',
-  ),
-  dimension(
-    'heatTransfer',
-    'W/(m^2*K) kW/(m^2*K) W/(cm^2*K) kJ/(h*m^2*K) kcal/(h*m^2*°C) Btu/(h*ft^2*°F) Btu/(s*ft^2*°F) Btu/(h*in^2*°F) W/(ft^2*°F)',
-  ),
   dimension('kinematicViscosity', 'm^2/s mm^2/s St cSt m^2/h ft^2/s in^2/s ft^2/h acre/h'),
   dimension('ratio', 'mm/m cm/m in/ft ft/mi µm/m g/kg mg/kg mL/L floz/gal'),
   dimension('solidAngle', 'sr msr µsr nsr rad^2 mrad^2 °^2 arcmin^2 arcs^2'),
@@ -77,14 +85,6 @@ export const COLUMN_DIMENSIONS = [
   dimension('specificEnergy', 'J/kg kJ/kg MJ/kg Wh/kg kcal/kg Btu/lb lbf*ft/lb m^2/s^2 ft^2/s^2'),
   dimension('dose', 'Gy cGy mGy µGy Sv mSv µSv rem mrem'),
   dimension('heatFlux', 'W/m^2 kW/m^2 W/cm^2 mW/cm^2 W/ft^2 W/in^2 Btu/(h*ft^2) kcal/(h*m^2) kWh/(m^2*d)'),
-  dimension(
-    'conductivity',
-    'W/(m*K) mW/(m*K) kW/(m*K) W/(cm*K) kcal/(h*m*°C) cal/(s*cm*°C) Btu/(h*ft*°F) Btu*in/(h*ft^2*°F) W/(ft*°F)',
-  ),
-  dimension(
-    'insulation',
-    'm^2*K/W m^2*K/kW cm^2*K/W mm^2*K/W h*m^2*°C/kcal h*ft^2*°F/Btu s*ft^2*°F/Btu ft^2*°F/W in^2*°C/W',
-  ),
 ] as const;
 
 export type DimensionId = (typeof COLUMN_DIMENSIONS)[number]['id'];

@@ -20,3 +20,5 @@ export const sameDims = (a: Dims, b: Dims): boolean => a.every((exponent, place)
 
 /** A length, an area, a volume or any other power of length. */
 export const isGeometric = (dims: Dims): boolean => dims.every((exponent, place) => (exponent !== 0) === (place === 0));
+
+export const isElectrical = (dims: Dims): boolean => dims[3] !== 0;

@@ -1,7 +1,7 @@
 import { ONE } from '../numbers/real';
 import { isCustomary, ownBaseFactors } from './baseUnits';
 import { findNamedUnit, namedUnit } from './catalog';
-import { ACCELERATION, FORCE, LENGTH, MASS, sameDims, TIME } from './dims';
+import { ACCELERATION, FORCE, isElectrical, LENGTH, MASS, sameDims, TIME } from './dims';
 import { angleOfFactors, dimsOfFactors, measures, opened, type Factor, type NamedUnit } from './factors';
 import { sizeOf } from './scale';
 import { parseUnit, type Unit } from './unit';
@@ -84,6 +84,5 @@ export function nameFor(factors: readonly Factor[]): Naming {
   const siName = (opened(factors).some(isLongDuration) && among(BY_THE_HOUR)) || among(SI_NAMES);
   if (siName) return { factors: siName, takesPrefix: true };
   const base = ownBaseFactors(dims, factors);
-  const isElectrical = dims[3] !== 0;
-  return { factors: base.length < factors.length && !isElectrical ? base : factors };
+  return { factors: base.length < factors.length && !isElectrical(dims) ? base : factors };
 }

@@ -1,7 +1,7 @@
 import { fail } from '../errors';
 import { checked, settled, type Real } from '../numbers/real';
 import type { Quantity } from '../value';
-import { findNamedUnit } from './catalog';
+import { findNamedUnit, namedUnit } from './catalog';
 import { TIME } from './dims';
 import { measures, type Factor } from './factors';
 import { productUnit, type Direction } from './productUnit';
@@ -20,9 +20,13 @@ export function refuseReading(unit: Unit): void {
   if (unit.offset) fail('badArgumentType', { code: 'readingInProduct', unit: unit.label });
 }
 
+/** Beside other units a degree is a difference anyway, and is written without its Δ: °C/W. */
+const withPlainDegrees = (factors: readonly Factor[]): Factor[] =>
+  factors.map(({ named, power }) => ({ named: namedUnit(named.symbol.replace('Δ', '')), power }));
+
 /** For a magnitude that is counted in `scale`. */
 function finishIn(factors: readonly Factor[], scale: Scale): Finish {
-  const unit = compoundUnit(factors);
+  const unit = compoundUnit(factors.length > 1 ? withPlainDegrees(factors) : factors);
   const rescale = rescaleBy(scaledBy(scale, unit.scale, -1));
   return (magnitude) => quantityOf(checked(rescale(magnitude)), unit);
 }

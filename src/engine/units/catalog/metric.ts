@@ -98,6 +98,7 @@ export const METRIC_UNITS: readonly UnitRow[] = [
   { symbols: 'CV', is: '75 kgf*m/s', en: 'metric horsepower, metric horsepower', es: 'caballo(s) de vapor' },
 
   { symbols: 'VA', is: 'V*A', en: 'volt ampere(s), volt amp(s)', es: 'voltamperio(s)', prefixes: 'k M' },
+  { symbols: 'var', is: 'V*A', en: 'var(s)', es: 'voltamperio(s) reactivo(s)', prefixes: 'k M' },
   { symbols: 'Ah', is: 'A*h', opens: true, en: 'ampere hour(s), amp hour(s)', es: 'amperio(s) hora', prefixes: 'm k' },
   { symbols: 'Fdy', is: '96485.3321233100184 C', en: 'faraday(s)', es: 'faraday(s)' },
   { symbols: 'gauss', is: '1E-4 T', en: 'gauss, gauss', es: 'gauss, gauss' },
