@@ -1,7 +1,9 @@
 import type { Span } from '../errors';
 import { ONE, realOf } from '../numbers/real';
 import { FOOT, INCH } from '../tape/marks';
+import { isLength } from '../tape/readout';
 import { add, compare } from '../units/arithmetic';
+import { isCustomary } from '../units/baseUnits';
 import { sameDims } from '../units/dims';
 import { quantityOf } from '../units/quantity';
 import { forEachPair, parseUnit, type Unit } from '../units/unit';
@@ -22,7 +24,7 @@ type UnitPart = Part & { readonly unit: Unit };
 
 const YARD = parseUnit('yd');
 const CENTIMETRE = parseUnit('cm');
-const INCHES_IN_A_FOOT = 12;
+const MOST_BARE_INCHES = 99;
 
 const hasUnit = (part: Part): part is UnitPart => part.unit !== null;
 
@@ -46,6 +48,14 @@ function askJoinOrSubtract(cursor: Cursor, last: UnitPart, part: Part, join: str
   return cursor.ask({ code: 'joinOrSubtract' }, across(last, part), choices);
 }
 
+/** `5'-3"` and `2m-30cm` are written as one length is. `10'-18"` and `2.4m-30cm` are not, and may well subtract. */
+function joinsByHyphen(last: UnitPart, part: UnitPart): boolean {
+  const rest = quantityOf(part.amount.value, part.unit);
+  const takesHyphens = isLength(rest) || (last.unit.angle === 1 && part.marked);
+  const sameSystem = isCustomary(last.unit.factors) === isCustomary(part.unit.factors);
+  return takesHyphens && sameSystem && last.amount.value.isInteger() && compare(rest, quantityOf(ONE, last.unit)) < 0;
+}
+
 /** The part after a dash, or `null` where the dash subtracts. */
 function readDashedPart(cursor: Cursor, last: UnitPart): UnitPart | null {
   const spaces = Number(cursor.take().spaced) + Number(cursor.peek().spaced);
@@ -64,11 +74,7 @@ function readDashedPart(cursor: Cursor, last: UnitPart): UnitPart | null {
     askJoinOrSubtract(cursor, last, part, ' + ');
   }
   if (misfit(last.unit, part.unit)) return null;
-  const asOnDrawings =
-    (last.unit === FOOT && part.unit === INCH && part.amount.value.lessThan(INCHES_IN_A_FOOT)) ||
-    (last.unit === YARD && part.unit === FOOT) ||
-    (last.unit.angle === 1 && part.marked);
-  return asOnDrawings ? part : askJoinOrSubtract(cursor, last, part, ' ');
+  return joinsByHyphen(last, part) ? part : askJoinOrSubtract(cursor, last, part, ' ');
 }
 
 function askAfterMetres(cursor: Cursor, last: UnitPart, part: Part, digits: string): never {
@@ -94,9 +100,9 @@ function askIfOtherUnit(cursor: Cursor, last: UnitPart, part: Part, fraction: Fr
   );
 }
 
-/** Dictation can turn "three sixteenths" into `316`, so more than a foot's worth must name its unit. */
+/** Dictation can turn "three sixteenths" into `316`, so a number that long must name its unit. */
 function asInches(cursor: Cursor, part: Part): UnitPart {
-  if (cursor.options.typed && part.amount.value.greaterThan(INCHES_IN_A_FOOT)) {
+  if (cursor.options.typed && part.amount.value.greaterThan(MOST_BARE_INCHES)) {
     cursor.refuse({ code: 'unitMissing' }, part, [cursor.reading(part, `${cursor.quote(part)}″`)]);
   }
   return { ...part, unit: INCH };

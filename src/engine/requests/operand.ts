@@ -2,8 +2,10 @@ import { CalcError, failPastLimit, problemOf, type Span } from '../errors';
 import { LIMITS } from '../limits';
 import { PI, realOf } from '../numbers/real';
 import { isLength } from '../tape/readout';
+import { ANGLE_UNITS } from '../units/angle';
 import { divide, multiply, negate, power, root, squareRoot } from '../units/arithmetic';
 import { quantityOf, unitOfQuantity } from '../units/quantity';
+import type { Unit } from '../units/unit';
 import { realValue, type Quantity } from '../value';
 import { readAmount } from './amount';
 import type { Cursor } from './cursor';
@@ -11,6 +13,7 @@ import { refuseHere } from './faults';
 import { readMeasure } from './measure';
 import type { Part } from './part';
 import { readPlainMeasure } from './plainMeasure';
+import { plays, type Token } from './tokens';
 import { readUnit } from './unitPhrase';
 import type { Role } from './words/roles';
 
@@ -30,6 +33,8 @@ interface Nesting {
 
 const plain = (number: number | string): Quantity => realValue(realOf(number));
 
+const isSumSign = (token: Token): boolean => plays(token, 'plus') || (plays(token, 'minus') && token.spaced);
+
 const PREFIXES: readonly (readonly [Role, (value: Quantity) => Quantity])[] = [
   ['minus', negate],
   ['negative', negate],
@@ -48,6 +53,12 @@ export function worked({ start, end }: Span, work: () => Quantity): Operand {
     throw new CalcError({ ...problemOf(error), span: { start, end } });
   }
 }
+
+/** Beside degrees, as in `90 - 22.5°`, a number that was written bare is in degrees too, if that is the angle mode. */
+export const valueBeside = ({ options }: Cursor, { value, parts }: Operand, unit: Unit): Quantity =>
+  unit === ANGLE_UNITS.deg && parts && value.kind === 'real' && options.settings.angle === 'deg'
+    ? quantityOf(value.magnitude, unit)
+    : value;
 
 function readBracket(cursor: Cursor, { depth, readSum }: Nesting): Operand {
   const open = cursor.take();
@@ -125,7 +136,17 @@ function withPower(cursor: Cursor, base: Operand, nesting: Nesting): Operand {
   return worked(cursor.spanFrom(base), () => power(base.value, exponent));
 }
 
-/** What may follow a plain number: `2π`, `(3 + 4) ft`, `10%`, "a third of". */
+/** Not after a fraction or divisor, where nobody agrees what `6/2(1+2)` is. A bracket must hold a sum, unlike `3(1/2)`. */
+function impliesProduct(cursor: Cursor, { parts }: Operand): boolean {
+  if (parts?.[0].amount.fraction) return false;
+  const { meaning, spaced } = cursor.peek();
+  if (meaning.constant?.magnitude === PI) return true;
+  if (!meaning.roles.open || spaced || cursor.peek(-1).type !== 'digits' || cursor.has('divide', -2)) return false;
+  const sign = cursor.tokens.slice(cursor.at).find((token) => plays(token, 'close') || isSumSign(token));
+  return sign !== undefined && isSumSign(sign);
+}
+
+/** What may follow a plain number: `2π`, `2(8' + 12')`, `(3 + 4) ft`, `10%`, "a third of". */
 function afterNumber(cursor: Cursor, number: Operand, nesting: Nesting): Operand {
   const unit = number.parts ? null : readUnit(cursor);
   if (unit) return worked(cursor.spanFrom(number), () => quantityOf(number.value.magnitude, unit));
@@ -133,8 +154,7 @@ function afterNumber(cursor: Cursor, number: Operand, nesting: Nesting): Operand
   const share = percent
     ? { ...worked(cursor.spanFrom(number), () => divide(number.value, plain(100))), percent }
     : number;
-  const timesPi = cursor.peek().meaning.constant?.magnitude === PI && !number.parts?.[0].amount.fraction;
-  if (!timesPi && !cursor.skip('of')) return share;
+  if (!impliesProduct(cursor, number) && !cursor.skip('of')) return share;
   const { value } = readOperand(cursor, nesting);
   return worked(cursor.spanFrom(number), () => multiply(share.value, value));
 }

@@ -19,6 +19,12 @@ export const loneFraction = ({ amount }: Part): Fraction | undefined =>
   amount.whole === undefined ? amount.fraction : undefined;
 
 export const METRE = parseUnit('m');
+const MIL = parseUnit('mil');
+const MILLILITRE = parseUnit('mL');
+/** No film or sheet is sold by more thousandths of an inch than this. */
+const THICKEST_IN_MILS = 250;
+
+export const hasSlang = (unit: Unit): boolean => unit === MIL || unit === MILLILITRE;
 
 /** After degrees, the marks for feet and inches and the words for times are minutes and seconds of arc. */
 const IN_AN_ANGLE = new Map([
@@ -40,10 +46,11 @@ function readLinkedUnit(cursor: Cursor): Unit | null {
 }
 
 /** A stacked fraction that is copied from a drawing loses its space: 3 1/2″ comes as `31/2"`. */
-function askIfRunTogether(cursor: Cursor, { whole, fraction }: Amount, span: Span): void {
+function askIfRunTogether(cursor: Cursor, { value, whole, fraction }: Amount, span: Span): void {
   if (!fraction || whole !== undefined || !cursor.options.typed) return;
   const { numerator, denominator } = fraction;
-  if (isProper(fraction)) return;
+  // Sixteenths are counted on past the inch, so 17/16″ is as likely meant as 13/16″ is.
+  if (isProper(fraction) || (Number(denominator) >= 16 && value.lessThan(2))) return;
   const mixed = [1, 2]
     .filter((length) => length < numerator.length && numerator.at(-length) !== '0')
     .map((length) => ({ front: numerator.slice(0, -length), rest: fractionOf(numerator.slice(-length), denominator) }))
@@ -52,6 +59,18 @@ function askIfRunTogether(cursor: Cursor, { whole, fraction }: Amount, span: Spa
   if (mixed.length === 0) return;
   const quotient = `${numerator} ÷ ${denominator}`;
   cursor.ask({ code: 'twoValues' }, span, [...mixed, cursor.reading(span, `(${quotient})`, quotient)]);
+}
+
+/** On site, "2440 mil" is millimetres, and a Spanish quote gives linear metres as `14,50 ml`. */
+function askIfSiteSlang(cursor: Cursor, { value, whole }: Amount, unit: Unit): void {
+  const word = cursor.peek(-1);
+  const { typed, settings } = cursor.options;
+  const isSlang =
+    unit === MIL
+      ? /^mils?$/.test(word.key) && value.greaterThan(THICKEST_IN_MILS)
+      : word.text === 'ml' && settings.locale === 'es' && whole === undefined;
+  if (!typed || !isSlang) return;
+  cursor.ask({ code: 'twoUnits' }, word, unit === MIL ? ['mm', 'thou'] : ['m', 'mL']);
 }
 
 /** `after` is the unit of the part before, if there is one. */
@@ -64,6 +83,7 @@ export function readPart(cursor: Cursor, after?: Unit): Part | null {
   let unit = cursor.tryTo(readLinkedUnit);
   if (unit && after?.angle === 1 && (marked || unit.dims[0] === 0)) unit = IN_AN_ANGLE.get(unit) ?? unit;
   if (unit === INCH) askIfRunTogether(cursor, amount, { start, end });
+  if (unit && hasSlang(unit)) askIfSiteSlang(cursor, amount, unit);
   return { amount, unit, marked, start, end: cursor.peek(-1).end };
 }
 

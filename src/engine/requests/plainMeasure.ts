@@ -6,6 +6,7 @@ import { realValue } from '../value';
 import type { Cursor } from './cursor';
 import { isWholeDigits, parseWhole } from './digits';
 import type { Measure } from './measure';
+import { hasSlang } from './part';
 import { unitFrom } from './unitPhrase';
 
 /** Any decimals but three, which Spanish could take for thousands. */
@@ -31,8 +32,8 @@ export function readPlainMeasure(cursor: Cursor): Measure | null {
   const { tokens, at } = cursor;
   if (tokens[at]?.type !== 'digits') return null;
   const word = tokens[at + 1]?.meaning;
-  if (word?.doubts || tokens[at + 1]?.text === 'mil') return null;
   const unit = word?.unit ? unitFrom(word.unit) : null;
+  if (word?.doubts || (unit && hasSlang(unit))) return null;
   const last = unit ? at + 1 : at;
   if (!endsMeasure(cursor, last + 1, unit)) return null;
 

@@ -46,7 +46,7 @@ function readInches(cursor: Cursor): Unit | null {
 }
 
 function readTarget(cursor: Cursor): Target | null {
-  cursor.skip('decimal');
+  cursor.skip('beforeTarget');
   const unit = readUnit(cursor);
   return unit && { unit, tape: unit === FOOT && cursor.tryTo(readInches) !== null };
 }

@@ -1,8 +1,8 @@
 import { findNamedUnit, namedUnit } from '../units/catalog';
 import { findConstant } from '../units/constants';
-import { sameDims, TEMPERATURE } from '../units/dims';
 import type { NamedUnit } from '../units/factors';
 import { parseUnit } from '../units/unit';
+import { settledByNeighbours } from './neighbours';
 import { scan, type Piece } from './scan';
 import { isEveryday, NO_MEANING, phraseAt, type Meaning, type Phrase } from './vocabulary';
 import type { Role } from './words/roles';
@@ -100,53 +100,4 @@ function lookUp(text: string, typed: boolean): Token[] {
   return tokens;
 }
 
-const isMeasureWord = ({ meaning: { unit, cardinal, scale, denominator, roles } }: Token): boolean =>
-  Boolean(unit ?? cardinal ?? scale ?? denominator) || roles.and || roles.article || roles.of || roles.squareBefore;
-
-/** The hyphens of "two-and-a-half" and "16-ft" are spelling, and say nothing. */
-function isSpellingHyphen(hyphen: Token, at: number, tokens: readonly Token[]): boolean {
-  if (hyphen.text !== '-' || hyphen.spaced || at === 0) return false;
-  const [before, after] = [tokens[at - 1], tokens[at + 1]];
-  if (after?.type !== 'word' || after.spaced) return false;
-  if (before.type === 'word') return isMeasureWord(before) && isMeasureWord(after);
-  const { unit, denominator, singular, roles } = after.meaning;
-  return before.type !== 'symbol' && Boolean(unit || (denominator && !singular) || roles.and);
-}
-
-/** `mil` is a thousand among Spanish numbers or before a unit, and otherwise a thousandth of an inch. */
-function settleMil(token: Token, at: number, tokens: readonly Token[]): Token {
-  const { meaning } = token;
-  if (!meaning.scale || !meaning.unit) return token;
-  const before = tokens[at - 1];
-  const after = tokens[at + 1]?.meaning ?? NO_MEANING;
-  const leads = after.cardinal !== undefined || (after.unit !== undefined && !after.roles.convert);
-  const follows = !before || (before.meaning.locale === 'es' && !before.meaning.roles.convert);
-  return tokenOf(token, leads || follows ? { ...meaning, unit: undefined } : { ...meaning, scale: undefined });
-}
-
-const isTemperature = ({ meaning: { unit } }: Token): boolean =>
-  unit !== undefined && sameDims(unit[0].named.dims, TEMPERATURE);
-
-/** `C` and `F` are the coulomb and the farad, except in `72 F to C`, which has no other sense. */
-function withDegreeSigns(tokens: Token[]): Token[] {
-  const letters = tokens.filter(({ key }) => key === 'c' || key === 'f');
-  if (letters.length === 0 || tokens.some(({ meaning }) => meaning.roles.per || meaning.roles.times)) return tokens;
-  const scales = new Set(letters.map(({ key }) => key)).size + tokens.filter(isTemperature).length;
-  if (scales < 2 || !tokens.some(({ meaning }) => meaning.roles.convert)) return tokens;
-  return tokens.map((token) =>
-    letters.includes(token)
-      ? tokenOf(token, { ...NO_MEANING, unit: parseUnit(`°${token.text.toUpperCase()}`).factors })
-      : token,
-  );
-}
-
-/** The tokens whose sense their neighbours settle. */
-const isUnsettled = ({ key }: Token): boolean => key === '-' || key === 'mil' || key === 'c' || key === 'f';
-
-export function tokenize(text: string, typed: boolean): Token[] {
-  const tokens = lookUp(text, typed);
-  if (!tokens.some(isUnsettled)) return tokens;
-  return withDegreeSigns(tokens)
-    .filter((token, at) => !isSpellingHyphen(token, at, tokens))
-    .map(settleMil);
-}
+export const tokenize = (text: string, typed: boolean): Token[] => settledByNeighbours(lookUp(text, typed));

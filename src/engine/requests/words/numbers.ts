@@ -72,13 +72,13 @@ export const DENOMINATOR_WORDS: Translated<readonly (readonly [value: number, si
     [16, 'dieciseisavo|dieciséis avo|16 avo|16avo', 'dieciseisavos|dieciséis avos|16 avos|16avos'],
     [
       32,
-      'treintaidosavo|treinta y dosavo|32 avo|32avo',
-      'treintaidosavos|treinta y dosavos|treinta y dos avos|32 avos|32avos',
+      'treintaidosavo|treintaydosavo|treinta y dosavo|32 avo|32avo',
+      'treintaidosavos|treintaydosavos|treinta y dosavos|treinta y dos avos|32 avos|32avos',
     ],
     [
       64,
-      'sesentaicuatroavo|sesenta y cuatroavo|64 avo|64avo',
-      'sesentaicuatroavos|sesenta y cuatroavos|sesenta y cuatro avos|64 avos|64avos',
+      'sesentaicuatroavo|sesentaycuatroavo|sesenta y cuatroavo|64 avo|64avo',
+      'sesentaicuatroavos|sesentaycuatroavos|sesenta y cuatroavos|sesenta y cuatro avos|64 avos|64avos',
     ],
     [100, 'centésimo|centésima', 'centésimos|centésimas'],
     [1000, 'milésimo|milésima', 'milésimos|milésimas'],

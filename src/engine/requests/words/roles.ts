@@ -4,11 +4,15 @@ interface Spellings {
   readonly es?: string;
 }
 
+/** A Spanish participle in each gender and number, before each of the links. */
+const participle = (stem: string, ...links: string[]): string =>
+  ['o', 'a', 'os', 'as'].flatMap((ending) => links.map((link) => stem + ending + link)).join('|');
+
 /** The part that each word or sign can play. One may play several, and the rules choose by its place. */
 export const ROLE_WORDS = {
   plus: { signs: '+', en: 'plus|add|added to', es: 'más' },
   minus: { signs: '-', en: 'minus|less|subtract|take away|take off', es: 'menos' },
-  times: { signs: '*|·', en: 'times|multiplied by', es: 'veces|multiplicado por' },
+  times: { signs: '*|·', en: 'times|multiplied by|lots of', es: `veces|${participle('multiplicad', ' por')}` },
   /** May stand between the sides of a size as well as after a count. */
   cross: { signs: 'x|×|✕', es: 'por' },
   /** Stands between the sides of a size. */
@@ -16,7 +20,7 @@ export const ROLE_WORDS = {
   divide: {
     signs: '/|÷',
     en: 'divided by|divide by|over',
-    es: 'entre|dividido|dividido entre|dividido por|dividido en|divididos entre|divididos por|dividida entre|divididas entre|partido por|sobre',
+    es: `entre|sobre|partido por|${participle('dividid', '', ' entre', ' por', ' en')}`,
   },
   power: { signs: '^|**', en: 'to the power of|to the power|raised to', es: 'elevado a|elevado a la' },
   squared: { en: 'squared', es: 'al cuadrado|elevado al cuadrado' },
@@ -46,7 +50,8 @@ export const ROLE_WORDS = {
   article: { en: 'a|an' },
   the: { en: 'the', es: 'el|la' },
   of: { en: 'of', es: 'de' },
-  about: { signs: '≈|~', en: 'about|approximately|approx|roughly', es: 'aproximadamente|aprox|unos|unas' },
+  /** Stands before a measure and leaves its size alone. */
+  about: { signs: '≈|~|Ø|⌀', en: 'about|approximately|approx|roughly', es: 'aproximadamente|aprox|unos|unas' },
 
   per: { signs: '/', en: 'per', es: 'por' },
   /** Means `per` before a unit of time. */
@@ -59,11 +64,11 @@ export const ROLE_WORDS = {
   belowZero: { en: 'below zero', es: 'bajo cero' },
   /** Follows a measure and says what was measured. */
   remark: {
-    en: 'long|wide|high|tall|deep|thick|on center|on centre|o.c.|oc|o/c|typ|waste|even|exactly',
-    es: 'de largo|de ancho|de alto|de altura|de fondo|de profundidad|de espesor|de grosor|de grueso|lineales|de desperdicio',
+    en: 'long|wide|high|tall|deep|thick|thk|dia|diameter|approx|on center|on centre|o.c.|oc|o/c|typ|waste|even|exactly',
+    es: 'de largo|de ancho|de alto|de altura|de fondo|de profundidad|de espesor|de grosor|de grueso|de diámetro|aprox|aproximadamente|lineal|lineales|de desperdicio',
   },
 
-  convert: { signs: '->|→|=', en: 'to|in|into|as|converted to|is what in', es: 'a|en' },
+  convert: { signs: '->|→|=', en: 'to|in|into|as|converted to|is what in|equal in|equals what in', es: 'a|en' },
   howMany: {
     en: 'how many|is how many|are how many|equals how many',
     es: 'cuántos|cuántas|a cuántos|a cuántas|son cuántos|son cuántas',
@@ -71,9 +76,10 @@ export const ROLE_WORDS = {
   /** Stands between the unit that is asked for and the quantity. */
   areIn: {
     en: 'in|is|are|is in|are in|are there in|is there in|is that|make|equal|equals|to',
-    es: 'son|es|en|hay en|tiene|tienen|mide|miden|equivale|equivalen|equivale a|equivalen a',
+    es: 'son|es|en|hay en|cabe en|caben en|tiene|tienen|mide|miden|equivale|equivalen|equivale a|equivalen a',
   },
-  decimal: { en: 'decimal' },
+  /** May stand before the unit that is asked for: "in decimal feet", `= ? ft`. */
+  beforeTarget: { signs: '?', en: 'decimal' },
   to: { en: 'to', es: 'a' },
   from: { en: 'from', es: 'de|a' },
   addVerb: { en: 'add', es: 'suma|sumar|súmale|añade|agrega' },
@@ -85,13 +91,13 @@ export const ROLE_WORDS = {
 
   opener: {
     signs: '¿|¡|=',
-    en: "what's|whats|what is|what are|how much is|how long is|how far is|convert|calculate|work out|tell me|can you|please|ok|okay|hey|so|um|uh",
-    es: 'cuánto es|cuánto son|cuántos son|cuánto da|cuánto mide|cuál es|qué es|a cuánto equivale|a cuánto equivalen|convierte|convierte de|conviérteme|convertir|convertir de|pasa|pasar|calcula|calcular|dime|por favor|oye|a ver',
+    en: "what's|whats|what is|what are|what does|how much is|how long is|how far is|convert|change|calculate|compute|find|work out|tell me|can you|could you|please|ok|okay|hey|so|um|uh",
+    es: 'cuánto es|cuánto son|cuántos son|cuánto da|cuánto mide|cuál es|qué es|a cuánto equivale|a cuánto equivalen|convierte|convierte de|conviérteme|convertir|convertir de|pasa|pasar|cambia|cambiar|transforma|calcula|calcular|dime|por favor|oye|a ver',
   },
   closer: {
     signs: '.|…|?|!|,|;|=',
-    en: 'equals|equals what|is what|please|thanks',
-    es: 'igual|es igual a|cuánto es|cuánto son|por favor|gracias',
+    en: 'equals|equals what|is what|please|pls|plz|thanks|thank you|thx',
+    es: 'igual|es igual a|cuánto es|cuánto son|por favor|porfa|porfavor|gracias',
   },
 } satisfies Record<string, Spellings>;
 
