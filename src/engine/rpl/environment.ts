@@ -20,6 +20,8 @@ export class Environment {
   opensPlot = false;
   /** The locals that every program sees, by name, the innermost last. */
   private readonly shared = new Map<string, Local[]>();
+  /** For each open run of `STR→`, what the locals from outside it held before it stored in them. */
+  private readonly texts: Map<Local, Local['value']>[] = [];
 
   constructor({ variables, slots, flags, settings, plot, seed, lastError }: Memory) {
     this.globals = new Globals(variables);
@@ -39,13 +41,15 @@ export class Environment {
   store(name: string | NameExpr, value: Value): void {
     const local = this.localNamed(name);
     const text = typeof name === 'string' ? name : name.name;
-    if (local) local.value = unlabelled(value);
-    else if (isSharedName(text) || isConstant(text)) fail('undefinedName', { code: 'onlyLocal', name: text });
+    if (local) {
+      this.save(local, local.value);
+      local.value = unlabelled(value);
+    } else if (isSharedName(text) || isConstant(text)) fail('undefinedName', { code: 'onlyLocal', name: text });
     else this.globals.set(text, unlabelled(value));
   }
 
   openLocal(name: string, value: Value, outer: Scope, isShared: boolean = isSharedName(name)): Local {
-    const local: Local = { name, value, outer };
+    const local: Local = { name, value, outer, texts: this.texts.length };
     if (isShared && !this.shared.get(name)?.push(local)) this.shared.set(name, [local]);
     return local;
   }
@@ -60,23 +64,22 @@ export class Environment {
     return outer;
   }
 
-  /** If what it starts fails, puts back every variable, local and mode that text in this scope could have changed. */
-  protected *undoneIfFailed(scope: Scope, start: () => void): Task<void> {
+  /** If what it starts fails, puts back every variable, local and mode. */
+  protected *undoneIfFailed(start: () => void): Task<void> {
     const { registers, opensPlot } = this;
     const messageCount = this.messages.length;
-    const locals = [...this.shared.values()].flatMap((namesakes) => namesakes.slice(-1));
-    for (let local = scope; local; local = local.outer) locals.push(local);
-    const values = locals.map((local) => local.value);
+    this.texts.push(new Map());
     this.globals.mark();
     try {
       yield start;
       this.globals.keep();
+      this.texts.pop()?.forEach((value, local) => this.save(local, value));
     } catch (error) {
       this.change(registers);
       this.opensPlot = opensPlot;
       this.globals.rewind();
       this.messages.length = messageCount;
-      locals.forEach((local, index) => (local.value = values[index]));
+      this.texts.pop()?.forEach((value, local) => (local.value = value));
       throw error;
     }
   }
@@ -84,5 +87,10 @@ export class Environment {
   protected localNamed(name: string | NameExpr): Local | undefined {
     if (typeof name === 'string') return this.shared.get(name)?.at(-1);
     return localOf(name) ?? this.localNamed(name.name);
+  }
+
+  private save(local: Local, value: Local['value']): void {
+    const saved = local.texts < this.texts.length ? this.texts.at(-1) : undefined;
+    if (saved && !saved.has(local)) saved.set(local, value);
   }
 }

@@ -1,6 +1,6 @@
 import { quantity } from '../commands/readers';
 import { findCommand } from '../commands/table';
-import { attempt, CalcError, fail, failPastLimit, problemOf, type Problem } from '../errors';
+import { CalcError, fail, failPastLimit, problemOf, type Problem } from '../errors';
 import type { Expr, NameExpr } from '../expr';
 import type { Job } from '../job';
 import { LIMITS } from '../limits';
@@ -11,11 +11,12 @@ import { Environment } from './environment';
 import { ExprFrame, type Evaluation } from './exprFrame';
 import type { Frame } from './frame';
 import { applyFunction } from './functions';
-import { asWritten, scopeOf, type Scope } from './locals';
+import { asWritten, findLocal, flattened, scopeOf, type Scope } from './locals';
 import type { Given, Machine, Task } from './machine';
 import { algebraicValue, isName, nameValue, unlabelled } from './objects';
 import { isConstant } from './operators';
-import { parseLine } from './parse';
+import { parsingLine } from './parse';
+import type { ProgramBody } from './program';
 import { ProgramFrame } from './programFrame';
 import { Stack } from './stack';
 import { TaskFrame } from './taskFrame';
@@ -119,11 +120,9 @@ export class Interpreter extends Environment implements Machine {
   }
 
   *runText(text: string): Task<void> {
-    const { result: body, problem } = attempt(() => parseLine(text, (name) => this.recall(name) !== undefined));
-    // Its span is a place in the string, not in the line.
-    if (problem) throw new CalcError({ ...problem, span: undefined });
-    const { scope } = this;
-    yield* this.undoneIfFailed(scope, () => this.enter(new ProgramFrame(this, body, scope, true)));
+    const scope = flattened(this.scope);
+    const body = yield* this.parsingText(text, scope);
+    yield* this.undoneIfFailed(() => this.enter(new ProgramFrame(this, body, scope, true)));
   }
 
   *resultsOf(value: Value, given: Given = {}, numeric: boolean = false): Task<Value[]> {
@@ -155,6 +154,15 @@ export class Interpreter extends Environment implements Machine {
     const result = value.kind === 'program' || value.kind === 'list' ? yield* this.evaluate(value, given) : value;
     if (result.kind !== 'algebraic') return quantity(result);
     return quantity(yield* this.evaluate(result, given, true));
+  }
+
+  private *parsingText(text: string, scope: Scope): Job<ProgramBody> {
+    try {
+      return yield* parsingLine(text, (name) => (findLocal(scope, name) ?? this.recall(name)) !== undefined);
+    } catch (error) {
+      // These would point into the string, not into the line.
+      throw new CalcError({ ...problemOf(error), span: undefined, readings: undefined });
+    }
   }
 
   private openGiven({ globals = [], locals = [] }: Given, outer: Scope): Scope {

@@ -8,6 +8,10 @@ export interface Local {
   /** Gone once its `→` or `FOR` has ended. */
   value: Value | undefined;
   readonly outer: Scope;
+  /** How many runs of `STR→` were open when it began. */
+  readonly texts: number;
+  /** In place of a name and an `outer`, all the locals that can be seen from here. */
+  readonly around?: ReadonlyMap<string, Local>;
 }
 
 /** The innermost of the locals that a piece of text can see. */
@@ -18,8 +22,18 @@ type LocalName = (NameExpr | CallExpr) & { readonly local?: Local };
 
 export function findLocal(scope: Scope, name: string): Local | undefined {
   let local = scope;
-  while (local && (local.name !== name || !local.value)) local = local.outer;
+  while (local && (local.name !== name || !local.value)) local = local.outer ?? local.around?.get(name);
   return local;
+}
+
+/** The same locals as one link, so that a recursion through `STR→` does not make an ever longer chain. */
+export function flattened(scope: Scope): Scope {
+  if (!scope?.outer) return scope;
+  const chain: Local[] = [];
+  for (let local: Scope = scope; local; local = local.outer) chain.push(local);
+  const around = new Map(chain[chain.length - 1].around);
+  for (const local of chain.reverse()) if (local.value) around.set(local.name, local);
+  return { name: '', value: undefined, outer: undefined, texts: 0, around };
 }
 
 export const localOf = ({ name, local }: LocalName): Local | undefined => findLocal(local, name);

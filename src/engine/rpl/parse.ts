@@ -1,18 +1,19 @@
 import { findCommand } from '../commands/table';
 import { failPastLimit } from '../errors';
+import { finish, type Job } from '../job';
 import { LIMITS } from '../limits';
 import type { AlgebraicValue, ListValue, ProgramValue, Quantity, Value } from '../value';
-import { withinLimits } from './extent';
+import { ListBuilder, withinLimits } from './extent';
 import { NUMBER, quantityLiteral } from './literals';
 import { isLocalName, nameFault } from './names';
-import { algebraicValue, listValue, nameValue, stringValue } from './objects';
+import { algebraicValue, nameValue, stringValue } from './objects';
 import { isConstant } from './operators';
-import { parseExpr } from './parseAlgebraic';
+import { parsingExpr } from './parseAlgebraic';
 import { commandValue, type Binding, type Instruction, type ProgramBody, type Word } from './program';
 import { standardSpelling } from './spellings';
 import { unescaped } from './strings';
 import { isStructureWord, Structures } from './structures';
-import { deeper, failSyntax, tokensOf, type Token } from './tokens';
+import { deeper, failSyntax, tokenAfter, TOKENS_PER_SLICE, tokensOf, type Token } from './tokens';
 
 const QUANTITY = new RegExp(`^([-+]?${NUMBER})(?:_(.+))?$`);
 
@@ -32,51 +33,53 @@ function nameIn(token: Token): string {
 
 class Parser {
   private readonly origin = Symbol();
-  private readonly tokens: readonly Token[];
-  private position = 0;
+  private offset = 0;
+  private itemsRead = 0;
   private written: ReadonlySet<string> | undefined = undefined;
   /** The names that each open `→` and loop has added to `locals`. */
   private readonly scopes: (readonly string[])[] = [];
   private readonly locals = new Set<string>();
 
   constructor(
-    line: string,
+    private readonly line: string,
     private readonly isStored: (name: string) => boolean,
   ) {
     if (line.length > LIMITS.textLength) failPastLimit('textLength');
-    this.tokens = tokensOf(line)
-      .filter((token) => token.type !== 'comment')
-      .map(({ type, text, start, end }) => ({
-        type,
-        text: type === 'word' ? standardSpelling(text) : text,
-        start,
-        end,
-      }));
   }
 
   /** Reads up to the `»` that closes `opener`, or with none to the end. */
-  body(depth: number, opener?: Token): ProgramBody {
+  *body(depth: number, opener?: Token): Job<ProgramBody> {
     const code: Instruction[] = [];
     const structures = new Structures(code);
     for (let token = this.nextIn(opener); token; token = this.nextIn(opener)) {
       const { type, text, start, end } = token;
       if (type !== 'word') {
-        code.push({ op: 'push', start, end, value: withinLimits(this.object(token, depth)) });
+        code.push({ op: 'push', start, end, value: withinLimits(yield* this.object(token, depth)) });
       } else if (text === '→') {
-        code.push(this.binding(token, depth));
+        code.push(yield* this.binding(token, depth));
       } else if (isStructureWord(text)) {
         structures.add(text, token, this.counter(token));
       } else {
         code.push(this.word(token));
       }
+      if (++this.itemsRead % TOKENS_PER_SLICE === 0) yield;
     }
     structures.finish();
     return { code, origin: this.origin };
   }
 
+  private next(): Token | undefined {
+    let token = tokenAfter(this.line, this.offset);
+    while (token?.type === 'comment') token = tokenAfter(this.line, token.end);
+    if (!token) return undefined;
+    const { type, text, start, end } = token;
+    this.offset = end;
+    return type === 'word' ? { type, text: standardSpelling(text), start, end } : token;
+  }
+
   /** The next token, or nothing once the bracket has closed. */
-  private nextIn(opener?: Token): Token | undefined {
-    const token = this.tokens.at(this.position++);
+  private nextIn(opener: Token | undefined): Token | undefined {
+    const token = this.next();
     if (!opener) return token;
     const closer = opener.type === '{' ? '}' : '»';
     if (!token) failSyntax({ code: 'neverClosed', opener: opener.type, closer }, opener);
@@ -85,7 +88,11 @@ class Parser {
 
   /** Whether the name stands on its own, bare or quoted, anywhere in the line. */
   private isWritten(name: string): boolean {
-    this.written ??= new Set(this.tokens.filter(({ type }) => type !== 'string').map(({ text }) => text));
+    this.written ??= new Set(
+      tokensOf(this.line)
+        .filter(({ type }) => type !== 'string')
+        .map(({ text }) => text),
+    );
     return this.written.has(name);
   }
 
@@ -113,22 +120,22 @@ class Parser {
     if (word.text === 'NEXT' || word.text === 'STEP') this.closeScope();
     if (word.text === 'START') this.openScope([]);
     if (word.text !== 'FOR') return undefined;
-    const token = this.nextIn();
+    const token = this.next();
     if (token?.type !== 'word' || QUANTITY.test(token.text)) failSyntax({ code: 'counterForm' }, word);
     this.openScope([nameIn(token)]);
     return { op: 'counter', start: token.start, end: token.end, word: token.text, target: 0 };
   }
 
-  private binding(arrow: Token, depth: number): Binding {
+  private *binding(arrow: Token, depth: number): Job<Binding> {
     const words: Token[] = [];
-    let token = this.nextIn();
-    for (; token?.type === 'word'; token = this.nextIn()) words.push(token);
+    let token = this.next();
+    for (; token?.type === 'word'; token = this.next()) words.push(token);
     if (words.length === 0 || (token?.type !== '«' && token?.type !== 'algebraic')) {
       failSyntax({ code: 'localsForm' }, arrow);
     }
     const names = words.map(nameIn);
     this.openScope(names);
-    const value = withinLimits(token.type === '«' ? this.program(token, depth) : this.algebraic(token, depth));
+    const value = withinLimits(yield* token.type === '«' ? this.program(token, depth) : this.algebraic(token, depth));
     this.closeScope();
     return {
       op: 'bind',
@@ -139,30 +146,33 @@ class Parser {
     };
   }
 
-  private object(token: Token, depth: number): Value {
+  private *object(token: Token, depth: number): Job<Value> {
     if (token.type === 'string') return stringValue(unescaped(token.text));
-    if (token.type === 'algebraic') return this.algebraic(token, depth);
-    if (token.type === '«') return this.program(token, depth);
-    if (token.type === '{') return this.list(token, depth);
+    if (token.type === 'algebraic') return yield* this.algebraic(token, depth);
+    if (token.type === '«') return yield* this.program(token, depth);
+    if (token.type === '{') return yield* this.list(token, depth);
     failSyntax({ code: 'outOfPlace', word: token.text }, token);
   }
 
-  private program(opener: Token, depth: number): ProgramValue {
-    return { kind: 'program', body: this.body(deeper(depth, opener), opener) };
+  private *program(opener: Token, depth: number): Job<ProgramValue> {
+    return { kind: 'program', body: yield* this.body(deeper(depth, opener), opener) };
   }
 
-  private algebraic({ text, start }: Token, depth: number): AlgebraicValue {
+  private *algebraic({ text, start }: Token, depth: number): Job<AlgebraicValue> {
     const isVariable = (name: string): boolean => this.isWritten(name) || this.isStored(name);
-    return algebraicValue(parseExpr(text, { offset: start + 1, depth, isVariable }));
+    return algebraicValue(yield* parsingExpr(text, { line: this.line, offset: start + 1, isVariable }, depth));
   }
 
-  private list(opener: Token, depth: number): ListValue {
+  private *list(opener: Token, depth: number): Job<ListValue> {
     const inner = deeper(depth, opener);
-    const items: Value[] = [];
+    const items = new ListBuilder();
     for (let token = this.nextIn(opener); token; token = this.nextIn(opener)) {
-      items.push(token.type === 'word' ? (quantityIn(token) ?? this.wordInList(token)) : this.object(token, inner));
+      items.add([
+        token.type === 'word' ? (quantityIn(token) ?? this.wordInList(token)) : yield* this.object(token, inner),
+      ]);
+      if (++this.itemsRead % TOKENS_PER_SLICE === 0) yield;
     }
-    return listValue(items);
+    return items.finish();
   }
 
   private wordInList(token: Token): Value {
@@ -175,8 +185,10 @@ class Parser {
 }
 
 /** `isStored` tells which names are variables, for a unit inside an algebraic could run on into one. */
-export const parseLine = (text: string, isStored: (name: string) => boolean = () => false): ProgramBody =>
+export const parsingLine = (text: string, isStored: (name: string) => boolean): Job<ProgramBody> =>
   new Parser(text, isStored).body(0);
+
+export const parseLine = (text: string): ProgramBody => finish(parsingLine(text, () => false));
 
 /** Reads exactly one object, and runs nothing. */
 export function parseObject(text: string): Value {

@@ -1,9 +1,11 @@
 import { findCommand } from '../commands/table';
 import { callExpr, isCall, nameExpr, type Expr } from '../expr';
-import { algebraicTokensOf, type AlgebraicToken, type Surroundings } from './algebraicTokens';
+import { finish, type Job } from '../job';
+import { algebraicTokensOf, type AlgebraicToken } from './algebraicTokens';
 import { isLocalName } from './names';
 import { BINDING, INFIX, isConstant } from './operators';
-import { deeper, failSyntax } from './tokens';
+import { deeper, failSyntax, TOKENS_PER_SLICE } from './tokens';
+import type { Surroundings } from './unitInAlgebraic';
 
 /** An operator that waits for its last operand. */
 interface Waiting {
@@ -15,18 +17,29 @@ interface Waiting {
 /** The minus of a subtraction covers the whole product after it. */
 const SUBTRACTED = (BINDING.sum + BINDING.product) / 2;
 
-const ALONE: Surroundings = { offset: 0, depth: 0, isVariable: () => false };
+/** `Σ(k=1,10,f)` writes its first two arguments as one. */
+const SUM_ARGUMENTS = 3;
+
+/** A name that is called, or a command that takes nothing. */
+function checkedCall(token: AlgebraicToken, args: readonly Expr[]): Expr {
+  const name = token.text;
+  const count = name === 'Σ' ? SUM_ARGUMENTS : (findCommand(name)?.takes.length ?? args.length);
+  if (name === 'Σ' && !(args.length === count && isCall(args[0], '='))) failSyntax({ code: 'sumForm' }, token);
+  if (args.length !== count) failSyntax({ code: 'callTakes', name, count }, token);
+  return callExpr(name, args);
+}
 
 class AlgebraicParser {
   private position = 0;
+  private pausedAt = 0;
 
   constructor(
     private readonly tokens: readonly AlgebraicToken[],
     private readonly end: AlgebraicToken,
   ) {}
 
-  whole(depth: number): Expr {
-    const expr = this.expression(depth);
+  *whole(depth: number): Job<Expr> {
+    const expr = yield* this.expression(depth);
     if (this.next !== this.end) this.failAtNext();
     return expr;
   }
@@ -47,11 +60,19 @@ class AlgebraicParser {
     failSyntax(isOperand ? { code: 'operatorMissing' } : { code: 'outOfPlace', word: text }, this.next);
   }
 
-  private expression(depth: number): Expr {
+  private *expression(depth: number): Job<Expr> {
     const waiting: Waiting[] = [];
     for (;;) {
+      if (this.position - this.pausedAt > TOKENS_PER_SLICE) {
+        this.pausedAt = this.position;
+        yield;
+      }
       this.prefixes(waiting);
-      let operand = this.atom(depth);
+      const first = this.next;
+      let operand =
+        first.text === '('
+          ? (yield* this.bracketed(depth, false))[0]
+          : (this.word() ?? checkedCall(first, yield* this.bracketed(depth, true)));
       while (this.skip('!')) operand = callExpr('!', [operand]);
 
       const written = this.next.text;
@@ -84,48 +105,44 @@ class AlgebraicParser {
     }
   }
 
-  private atom(depth: number): Expr {
-    const token = this.next;
-    if (token.text === '(') return this.bracketed(depth, false)[0];
-    if (token === this.end || token.text === ')' || token.text === ',') failSyntax({ code: 'operandMissing' }, token);
-    this.position++;
-    return token.literal ?? this.named(token, depth);
-  }
-
-  private bracketed(depth: number, commas: boolean): Expr[] {
+  private *bracketed(depth: number, commas: boolean): Job<Expr[]> {
     const opener = this.tokens[this.position++];
     const inner = deeper(depth, opener);
-    const args = [this.expression(inner)];
-    while (commas && this.skip(',')) args.push(this.expression(inner));
+    const args = [yield* this.expression(inner)];
+    while (commas && this.skip(',')) args.push(yield* this.expression(inner));
     if (this.next === this.end) failSyntax({ code: 'neverClosed', opener: '(', closer: ')' }, opener);
     if (!this.skip(')')) this.failAtNext();
     return args;
   }
 
-  private named(token: AlgebraicToken, depth: number): Expr {
-    const name = token.text;
+  /** Reads a number or a name. It gives nothing for the name of a call, whose arguments come next. */
+  private word(): Expr | undefined {
+    const token = this.next;
+    const { text: name, literal } = token;
+    if (token === this.end || name === ')' || name === ',') failSyntax({ code: 'operandMissing' }, token);
+    this.position++;
+    if (literal) return literal;
     if (isConstant(name)) return nameExpr(name);
+
     const command = findCommand(name);
     const isCalled = this.next.text === '(';
     if (!command) {
-      if (isLocalName(name)) return isCalled ? callExpr(name, this.bracketed(depth, true)) : nameExpr(name);
+      if (isLocalName(name)) return isCalled ? undefined : nameExpr(name);
       failSyntax(/^\p{L}/u.test(name) ? { code: 'nameRule' } : { code: 'outOfPlace', word: name }, token);
     }
-
     if (INFIX.has(name) && !(isCalled && name === 'MOD')) failSyntax({ code: 'operandMissing' }, token);
     if (!command.inAlgebraic) failSyntax({ code: 'notInAlgebraic', name }, token);
-    const args = isCalled ? this.bracketed(depth, true) : [];
-    const count = name === 'Σ' ? command.takes.length - 1 : command.takes.length;
-    if (name === 'Σ' && !(args.length === count && isCall(args[0], '='))) failSyntax({ code: 'sumForm' }, token);
-    if (args.length !== count) failSyntax({ code: 'callTakes', name, count }, token);
-    return callExpr(name, args);
+    return isCalled ? undefined : checkedCall(token, []);
   }
 }
 
-/** Reads what stands between the quotes of an algebraic. */
-export function parseExpr(text: string, surroundings: Surroundings = ALONE): Expr {
-  const tokens = algebraicTokensOf(text, surroundings);
+/** Reads what stands between the quotes of an algebraic, with `depth` brackets open around it. */
+export function* parsingExpr(text: string, surroundings: Surroundings, depth: number): Job<Expr> {
+  const tokens = yield* algebraicTokensOf(text, surroundings);
   // What is missing at the end is marked on the last thing written.
   const { start, end } = tokens.at(-1) ?? { start: surroundings.offset, end: surroundings.offset + text.length + 1 };
-  return new AlgebraicParser(tokens, { start, end, text: '' }).whole(surroundings.depth);
+  return yield* new AlgebraicParser(tokens, { start, end, text: '' }).whole(depth);
 }
+
+export const parseExpr = (text: string): Expr =>
+  finish(parsingExpr(text, { line: text, offset: 0, isVariable: () => false }, 0));

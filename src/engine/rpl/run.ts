@@ -5,7 +5,7 @@ import type { Host } from '../outcome';
 import type { Memory } from '../state';
 import { Interpreter } from './interpreter';
 import type { Machine, Task } from './machine';
-import { parseLine } from './parse';
+import { parsingLine } from './parse';
 import { commandValue, type ProgramBody } from './program';
 import { ProgramFrame } from './programFrame';
 import { findVariable } from './variables';
@@ -30,7 +30,7 @@ function* runBody(body: ProgramBody, memory: Memory, host: Host): Job<RunResult>
 }
 
 export function* runLine(text: string, memory: Memory, host: Host): Job<RunResult> {
-  const body = parseLine(text, (name) => findVariable(memory.variables, name) !== undefined);
+  const body = yield* parsingLine(text, (name) => findVariable(memory.variables, name) !== undefined);
   return yield* runBody(body, memory, host);
 }
 

@@ -11,6 +11,9 @@ export interface Token extends Span {
 /** The marks of no width that pasted text brings along count as spaces. */
 export const SPACE = String.raw`\s\u200b-\u200f\u2060`;
 
+/** How much is read between pauses. */
+export const TOKENS_PER_SLICE = 255;
+
 const START = new RegExp(`[^${SPACE}]`, 'g');
 const WORD_END = new RegExp(String.raw`[${SPACE}«»{}@"“”„'‘’]|\\?<<|\\>>|(?<![A-Z]-)>>`, 'g');
 const BRACKET = /[«»{}]|\\?<<|\\?>>/y;
@@ -67,10 +70,13 @@ function tokenAt(text: string, start: number): Token {
   return { type: 'word', text: text.slice(start, end), start, end };
 }
 
+export function tokenAfter(text: string, from: number): Token | undefined {
+  const found = matchAt(START, text, from);
+  return found ? tokenAt(text, found.index) : undefined;
+}
+
 export function tokensOf(text: string): Token[] {
   const tokens: Token[] = [];
-  for (let found = matchAt(START, text, 0); found; found = matchAt(START, text, tokens[tokens.length - 1].end)) {
-    tokens.push(tokenAt(text, found.index));
-  }
+  for (let token = tokenAfter(text, 0); token; token = tokenAfter(text, token.end)) tokens.push(token);
   return tokens;
 }
