@@ -9,6 +9,7 @@ import { BRACKET_PAIRS, type KeyAction } from './keys';
 type Place = 'line' | 'deferred' | 'algebraic' | 'string';
 
 const QUOTED = /["“”][^"“”]*["“”]?|['‘’][^'‘’]*['‘’]?/g;
+const REST_OF_ALGEBRAIC = /^[^'‘’]*['‘’]/;
 const LAST_NUMBER = /(^|[\s«{])(-?)([\d.]+(?:_\S*)?)?$/;
 const ENDS_IN_OPERAND = /(?:(?<![\p{L}\d.])(?:[\d.]+|[xπe])|[)!])$/u;
 
@@ -40,9 +41,23 @@ function insertName(entry: Entry, name: string, place: Place): Entry {
   return place === 'algebraic' ? insertOperand(entry, name) : insertWord(entry, `${name} `);
 }
 
+/** The key that opens a structure types the whole of it, so the keys of its later words step past them. */
+function insertStructure(entry: Entry, name: string, whole: string): Entry {
+  const after = afterCursor(entry);
+  const [ahead = '', closings = '', word] = /^([)'}\s]*)([A-Z]+) ?/.exec(after) ?? [];
+  if (word === name || (word === 'NEXT' && name === 'STEP')) {
+    return rewrite(
+      entry,
+      `${(beforeCursor(entry) + closings).trimEnd()} ${name} `,
+      after.slice(ahead.length).replace(/^(?=\S)/, ' '),
+    );
+  }
+  return insertWord(entry, `${name} `, whole.slice(name.length + 1));
+}
+
 function insertCommand(entry: Entry, name: string, place: Place): Entry | null {
   const structure = STRUCTURE_TEXT.get(name);
-  if (structure && place !== 'string') return insertWord(entry, `${name} `, structure.slice(name.length + 1));
+  if (structure && (place === 'line' || place === 'deferred')) return insertStructure(entry, name, structure);
   if (place !== 'algebraic') return place === 'line' ? null : insertName(entry, name, place);
 
   const command = findCommand(name);
@@ -58,7 +73,7 @@ function insertCommand(entry: Entry, name: string, place: Place): Entry | null {
       return insertOperand(entry, name);
     default: {
       // A command that no algebraic can hold, such as STO, belongs after the closing quote.
-      const outside = stepPast(entry, /^[^'‘’]*['‘’]/);
+      const outside = stepPast(entry, REST_OF_ALGEBRAIC);
       return outside && insertCommand(outside, name, placeOf(beforeCursor(outside)));
     }
   }
@@ -69,9 +84,15 @@ function stepPast(entry: Entry, closing: RegExp): Entry | null {
   return passed && { ...entry, cursor: entry.cursor + passed[0].length };
 }
 
-/** The key that opened quotes or brackets also steps out of them, and on to a function's next argument. */
+/** The key that opened quotes or brackets also steps out of them, on to a function's next argument, or into the body of `→`. */
 function insertBrackets(entry: Entry, open: string, close: string, place: Place): Entry {
-  if (place === 'algebraic' && open === "'") return stepPast(entry, /^[^'‘’]*['‘’]/) ?? insert(entry, close);
+  if (place === 'algebraic' && open === "'") return stepPast(entry, REST_OF_ALGEBRAIC) ?? insert(entry, close);
+  const after = afterCursor(entry);
+  // The body of `→` may be an algebraic, in place of the empty program that its key typed.
+  if (open === "'") return insertWord(rewrite(entry, beforeCursor(entry), after.replace(/^ *« +»/, '')), open, close);
+  if (open === '« ') return stepPast(entry, /^ *« (?= »)/) ?? insertWord(entry, open, close);
+  if (open === '{ ' && /[^\s{}] *$/.test(beforeCursor(entry)))
+    return stepPast(entry, /^ *\}/) ?? insertWord(entry, open, close);
   if (open !== '(') return insertWord(entry, open, close);
   const stepped = /[\p{L}\d.)!]$/u.test(beforeCursor(entry)) ? stepPast(entry, /^[,)]/) : null;
   return stepped ?? (place === 'algebraic' ? insertOperand : insert)(entry, open, close);

@@ -29,6 +29,11 @@ describe('the RPL keypad', () => {
     ["'' () x + 1 () yˣ 2 cmd:EXPAND", ["'x^2+2*x+1'"]],
     ['«» 2 × ENTER 4 SWAP cmd:EVAL', ['8']],
     ['2 ENTER ±', ['-2']],
+    ['cmd:IF 0 cmd:THEN 1 cmd:ELSE 2 cmd:END 5 × ENTER', ['10']],
+    ['1 SPC 5 cmd:FOR x x 2 cmd:STEP ENTER', ['1', '3', '5']],
+    ['3 cmd:→ x «» x x × ENTER', ['9']],
+    ["3 cmd:→ x '' x yˣ 2 ENTER", ['9']],
+    ['{} 1 SPC 2 {} 3 ×', ['{ 3 6 }']],
   ])('%s leaves %j', (ids, stack) => {
     expect(inRpl(ids)).toMatchObject({ entry: '', stack, error: null });
   });
