@@ -1,4 +1,4 @@
-import type { Translated } from '../engine/settings';
+import type { Locale, Translated } from '../engine/settings';
 import alg from './help/alg.json';
 import build from './help/build.json';
 import int from './help/int.json';
@@ -22,6 +22,8 @@ import unit from './help/unit.json';
 export interface CommandHelp extends Translated {
   /** What it takes and gives, deepest level first: `x y → z`. */
   readonly stack: string;
+  /** The same in Spanish, where it has words. */
+  readonly stackEs?: string;
 }
 
 const MENUS: readonly Record<string, CommandHelp>[] = [
@@ -49,3 +51,8 @@ const MENUS: readonly Record<string, CommandHelp>[] = [
 const byName = new Map(MENUS.flatMap((menu) => Object.entries(menu)));
 
 export const helpFor = (name: string): CommandHelp | undefined => byName.get(name);
+
+export function stackEffect(name: string, locale: Locale): string | undefined {
+  const help = helpFor(name);
+  return locale === 'es' ? (help?.stackEs ?? help?.stack) : help?.stack;
+}
