@@ -20,15 +20,14 @@ import {
   KeyCap,
   ListRow,
   Screen,
+  SectionHeading,
   Segmented,
   size,
   space,
-  Text,
   TextField,
   Touchable,
   useLocale,
   useStrings,
-  useTheme,
   useToast,
 } from '../ui';
 import { matchingChoices, primeKeyChoices } from './primeKeyChoices';
@@ -36,7 +35,6 @@ import { matchingChoices, primeKeyChoices } from './primeKeyChoices';
 const MODE_OPTIONS = MODES.map((value) => ({ value, label: value.toUpperCase() }));
 
 export function PrimeKeysScreen({ route, navigation }: ScreenProps<'PrimeKeys'>): ReactElement {
-  const { colors } = useTheme();
   const dispatch = useAppDispatch();
   const locale = useLocale();
   const strings = useStrings(primeKeysStrings);
@@ -112,16 +110,7 @@ export function PrimeKeysScreen({ route, navigation }: ScreenProps<'PrimeKeys'>)
         windowSize={5}
         ItemSeparatorComponent={Divider}
         ListEmptyComponent={<EmptyState icon={SearchX} title={strings.noMatch} message={strings.noMatchHelp} />}
-        renderSectionHeader={({ section }) => (
-          <Text
-            role="heading"
-            variant="label"
-            color="dim"
-            style={[styles.heading, { backgroundColor: colors.background }]}
-          >
-            {section.title}
-          </Text>
-        )}
+        renderSectionHeader={({ section }) => <SectionHeading title={section.title} />}
         renderItem={({ item: { id, label, description } }) => (
           <ListRow
             title={label}
@@ -141,5 +130,4 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: space.sm },
   key: { height: size.touch + space.xs },
   search: { flex: 2 },
-  heading: { paddingHorizontal: space.lg, paddingTop: space.md, paddingBottom: space.sm },
 });

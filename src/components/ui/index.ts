@@ -26,3 +26,4 @@ export { ConfirmDialog } from './ConfirmDialog';
 export { NewestFirstList } from './NewestFirstList';
 export { TitleBar } from './TitleBar';
 export { ButtonBar } from './ButtonBar';
+export { SectionHeading } from './SectionHeading';

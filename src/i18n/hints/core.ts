@@ -1,5 +1,6 @@
 import type { CoreHint } from '../../engine/errors';
 import { LIMITS, type Limit } from '../../engine/limits';
+import type { Locale } from '../../engine/settings';
 import { defineStrings, type HintWording } from '../strings';
 
 const counted = defineStrings<Record<Limit, string>>(
@@ -25,15 +26,18 @@ const counted = defineStrings<Record<Limit, string>>(
   },
 );
 
-const grouped = (limit: Limit, separator: string): string => String(LIMITS[limit]).replace(/\B(?=\d{3}$)/, separator);
+const thousands = defineStrings<string>(',', '\u00a0');
+
+export const limitText = (limit: Limit, locale: Locale): string =>
+  `${String(LIMITS[limit]).replace(/\B(?=\d{3}$)/, thousands[locale])} ${counted[locale][limit]}`;
 
 export const coreHints = defineStrings<HintWording<CoreHint>>(
   {
-    pastLimit: ({ limit }) => `The limit is ${grouped(limit, ',')} ${counted.en[limit]}.`,
+    pastLimit: ({ limit }) => `The limit is ${limitText(limit, 'en')}.`,
     ownMessage: ({ text }) => text,
   },
   {
-    pastLimit: ({ limit }) => `El límite es ${grouped(limit, '\u00a0')} ${counted.es[limit]}.`,
+    pastLimit: ({ limit }) => `El límite es ${limitText(limit, 'es')}.`,
     ownMessage: ({ text }) => text,
   },
 );
