@@ -3,15 +3,22 @@ import { solve } from '../cas/solve/solve';
 import { fail } from '../errors';
 import { algebraicValue, listValue } from '../rpl/objects';
 import { isQuantity, type Quantity, type Value } from '../value';
-import { defineTask, type Machine } from './declare';
-import { anything, expression, name, quantity, reference } from './readers';
+import { defineTask, type Machine, type Task } from './declare';
+import { anything, expression, name, reference } from './readers';
 
 const MOST_GUESSES = 3;
 
-function guesses(value: Value): Quantity[] {
-  if (value.kind !== 'list') return [quantity(value)];
+function guesses(value: Value): readonly Value[] {
+  if (value.kind !== 'list') return [value];
   if (value.items.length === 0 || value.items.length > MOST_GUESSES) fail('invalidDimension', { code: 'guessShape' });
-  return value.items.map(quantity);
+  return value.items;
+}
+
+/** A guess or a bound may be an algebraic, such as `'π/2'` or a stored name. */
+function* numbersOf(values: readonly Value[], machine: Machine): Task<Quantity[]> {
+  const numbers: Quantity[] = [];
+  for (const value of values) numbers.push(yield* machine.toNumber(value));
+  return numbers;
 }
 
 /** Another name stands for the equation or program that it holds, as in `'EQ' 'x' 1 ROOT`. */
@@ -34,7 +41,7 @@ export const ROOT_COMMAND = defineTask({
   takes: [anything, reference, guesses],
   example: ["'x^3+x=10' 'x' 1 ROOT", ['2']],
   *run(f, x, near, machine) {
-    const root = yield* rootOf(functionOf(f, x.name, machine), x.name, near, machine);
+    const root = yield* rootOf(functionOf(f, x.name, machine), x.name, yield* numbersOf(near, machine), machine);
     machine.store(x, root);
     return root;
   },
@@ -42,8 +49,11 @@ export const ROOT_COMMAND = defineTask({
 
 export const INTEGRAL_COMMAND = defineTask({
   name: '∫',
-  takes: [quantity, quantity, anything, name],
+  takes: [anything, anything, anything, name],
   inAlgebraic: { quoted: [2, 3] },
   example: ["0 3 'x^2' 'x' ∫", ['9']],
-  run: (from, to, f, x, machine) => integralOf(functionOf(f, x, machine), x, from, to, machine),
+  *run(from, to, f, x, machine) {
+    const [start, end] = yield* numbersOf([from, to], machine);
+    return yield* integralOf(functionOf(f, x, machine), x, start, end, machine);
+  },
 });
