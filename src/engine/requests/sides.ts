@@ -26,6 +26,8 @@ export interface Pass {
 }
 
 const SHORT_UNITS = ['in', 'cm', 'mm'].map(parseUnit);
+/** Up to here, `2 x 6"` is as likely a board's section as two pieces. */
+const WIDEST_BOARD = 12;
 const FEW = 20;
 const MANY = 100;
 
@@ -45,7 +47,8 @@ function plainReading(cursor: Cursor, number: Part, length: Part, unit: Unit): D
   const places = decimalPlaces(cursor, number);
   if (places > 0) return unit === METRE && places === decimalPlaces(cursor, length) ? 'side' : undefined;
   if (!bare.isInteger() || !SHORT_UNITS.includes(unit)) return undefined;
-  if (bare.lessThan(FEW)) return !size.isInteger() || size.greaterThan(bare.times(2)) ? 'count' : undefined;
+  const isPiece = !size.isInteger() || (size.greaterThan(bare.times(2)) && size.greaterThan(WIDEST_BOARD));
+  if (bare.lessThan(FEW)) return isPiece ? 'count' : undefined;
   return unit !== INCH && bare.greaterThanOrEqualTo(MANY) ? 'side' : undefined;
 }
 
