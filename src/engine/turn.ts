@@ -1,20 +1,12 @@
-import { CalcError, problemOf, type Problem } from './errors';
+import { fail, problemOf, type Problem } from './errors';
 import type { Job } from './job';
 import type { Action, Host, Outcome, Step } from './outcome';
 import { append, fromEnd, splitEnd, type Paged } from './paged';
-import { EMPTY_ENTRY, type CalcState, type Memory } from './state';
+import type { RunResult } from './rpl/run';
+import { EMPTY_ENTRY, type CalcState } from './state';
 import type { Value } from './value';
 
 export const LEVELS_IN_A_STEP = 8;
-
-export interface Change {
-  readonly memory: Memory;
-  /** How many levels it removed, and how many it left in their place. */
-  readonly took: number;
-  readonly gave: number;
-  readonly messages: readonly string[];
-  readonly opensPlot: boolean;
-}
 
 export function topLevels(stack: Paged<Value>, count: number): Value[] {
   const levels: Value[] = [];
@@ -64,12 +56,12 @@ export class Turn {
 
   replace(level: number, value: Value): void {
     const { rest, taken } = splitEnd(this.state.stack, level);
-    if (taken.length < level) throw new CalcError({ kind: 'tooFewArguments' });
+    if (taken.length < level) fail('tooFewArguments');
     this.update({ stack: append(rest, [value].concat(taken.slice(1))) });
     this.record({ type: 'edited', level }, [taken[0]], [value]);
   }
 
-  *run(action: Action, job: Job<Change>, before: Paged<Value> = this.state.stack): Job<void> {
+  *run(action: Action, job: Job<RunResult>, before: Paged<Value> = this.state.stack): Job<void> {
     this.begin(action);
     const { memory, took, gave, messages, opensPlot } = yield* job;
     const { stack, variables, slots, flags, settings, plot, seed, lastError } = memory;

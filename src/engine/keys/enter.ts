@@ -22,12 +22,15 @@ function* enterRequest(turn: Turn): Job<void> {
     turn.push({ type: request.workedOut ? 'workedOut' : 'entered', text: entry.text }, request.value);
 }
 
-const ONE_OBJECT = /^\s*(?:-?[\d.]\S*|'[^']*'|"[^"]*"|\{[^{}]*\}|«.*»)\s*$/s;
+const OBJECT = /(?<!\S)-?[\d.]\S*|'[^']*'|"[^"]*"|«[^«»]*»|[{}]/g;
+
+/** Such a line works nothing out, so it is narrated as an entry and kept out of the history. */
+const holdsOnlyObjects = (text: string): boolean => /^\s*«.*»\s*$/s.test(text) || !text.replace(OBJECT, '').trim();
 
 function enterRpl(turn: Turn): Job<void> {
   const { text } = turn.state.entry;
   return turn.run(
-    { type: ONE_OBJECT.test(text) ? 'entered' : 'workedOut', text },
+    { type: holdsOnlyObjects(text) ? 'entered' : 'workedOut', text },
     runLine(text, turn.state, turn.host),
   );
 }
