@@ -1,8 +1,6 @@
 import { findCommand } from '../../engine/commands/table';
-import { attempt } from '../../engine/errors';
 import { isCall, nameExpr, type CallExpr, type Expr } from '../../engine/expr';
-import { formatReal } from '../../engine/numbers/format';
-import { parseReal } from '../../engine/numbers/real';
+import { shortened } from '../../engine/numbers/format';
 import { BINDING, INFIX } from '../../engine/rpl/operators';
 import type { Settings } from '../../engine/settings';
 import { formatQuantity } from '../../engine/units/format';
@@ -50,12 +48,6 @@ const FORMS = new Map<string, (args: readonly Phrase[]) => Phrase>([
 ]);
 
 const isWholeNumber = (expr: Expr): boolean => expr.type === 'number' && /^\d+$/.test(expr.text);
-
-/** A decimal takes the display format where that makes it shorter. */
-function shortened(written: string, settings: Settings): string {
-  const shown = attempt(() => formatReal(parseReal(written), settings)).result ?? written;
-  return shown.length < written.length ? shown : written;
-}
 
 /** How an expression is written on paper. */
 export function notationOf(whole: Expr, settings: Settings): Row {

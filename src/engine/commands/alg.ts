@@ -1,25 +1,51 @@
 import { differentiated, expanded, factored, simplified, taylorPolynomial } from '../cas/algebra';
 import { substitute } from '../cas/substitute';
-import { callExpr, isCall } from '../expr';
+import { callExpr } from '../expr';
 import { realOf, ZERO } from '../numbers/real';
 import { withinLimits } from '../rpl/extent';
+import type { Bindings } from '../rpl/machine';
 import { algebraicValue } from '../rpl/objects';
-import { add } from '../units/arithmetic';
-import { isQuantity, realValue, type Quantity } from '../value';
+import { isQuantity, realValue, type Value } from '../value';
 import {
   assignment,
   eachExpression,
   namesAndValues,
-  plainestValue,
   polynomialAt,
   sideOfEquation,
+  sidesOf,
   withFractions,
 } from './algebraValues';
-import { defineCommand, defineTask, type Command } from './declare';
+import { defineCommand, defineTask, type Command, type Machine, type Task } from './declare';
+import { eachItem } from './eachItem';
 import { anything, expression, list, name, wholeBetween } from './readers';
 import { INTEGRAL_COMMAND, ROOT_COMMAND, SOLVE_COMMAND } from './solvers';
+import { workedOut } from './workedOut';
 
 const index = wholeBetween(-Number.MAX_SAFE_INTEGER, Number.MAX_SAFE_INTEGER);
+
+/** A longer sum is not written out, so each of its names needs a value. */
+const MOST_WRITTEN_TERMS = 100;
+
+function evaluatedWith(f: Value, values: Bindings, machine: Machine): Task<Value> {
+  // As locals, quantities keep the guard digits that they would lose as text.
+  if (values.every(([, value]) => isQuantity(value)))
+    return machine.evaluate(algebraicValue(expression(f)), { locals: values });
+  const exprs = new Map(values.map(([key, value]) => [key, sideOfEquation(value)]));
+  return machine.evaluate(withinLimits(algebraicValue(substitute(expression(f), exprs))));
+}
+
+function* sum(k: string, first: Value, last: Value, f: Value, machine: Machine): Task<Value> {
+  const from = index(yield* workedOut(first, machine));
+  const to = index(yield* workedOut(last, machine));
+  const mayHaveNames = f.kind === 'algebraic' && to - from < MOST_WRITTEN_TERMS;
+  let total: Value | undefined;
+  for (let count = from; count <= to; count++) {
+    const locals: Bindings = [[k, realValue(realOf(count))]];
+    const term = yield* mayHaveNames ? machine.evaluate(f, { locals }) : machine.toNumber(f, { locals });
+    total = total ? yield* machine.apply('ADD', [total, term]) : term;
+  }
+  return total ?? realValue(ZERO);
+}
 
 export const ALG_COMMANDS: readonly Command[] = [
   defineTask({
@@ -55,29 +81,23 @@ export const ALG_COMMANDS: readonly Command[] = [
   }),
   defineTask({
     name: '|',
-    takes: [expression, namesAndValues],
+    takes: [anything, namesAndValues],
     example: ["'x^2+y' { x 3 y 4 } |", ['13']],
-    run(f, values, machine) {
-      // As locals, quantities keep the guard digits that they would lose as text.
-      if (values.every(([, value]) => isQuantity(value)))
-        return machine.evaluate(algebraicValue(f), { locals: values });
-      const exprs = new Map(values.map(([key, value]) => [key, sideOfEquation(value)]));
-      return machine.evaluate(withinLimits(algebraicValue(substitute(f, exprs))));
-    },
+    run: (f, values, machine) => eachItem(f, (item) => evaluatedWith(item, values, machine)),
   }),
   defineTask({
     name: '→NUM',
     takes: [anything],
     example: ["'3/8' →NUM", ['0.375']],
-    run: (value, machine) => machine.toNumber(value),
+    run: (value, machine) => eachItem(value, (item) => machine.toNumber(item)),
   }),
-  defineCommand({
+  defineTask({
     name: '→Q',
     takes: [anything],
     example: ['0.75 →Q', ["'3/4'"]],
     run: (x, { settings }) => withFractions(x, settings, false),
   }),
-  defineCommand({
+  defineTask({
     name: '→Qπ',
     takes: [anything],
     example: ['135 D→R →Qπ', ["'3*π/4'"]],
@@ -93,17 +113,10 @@ export const ALG_COMMANDS: readonly Command[] = [
   INTEGRAL_COMMAND,
   defineTask({
     name: 'Σ',
-    takes: [name, index, index, anything],
+    takes: [name, anything, anything, anything],
     inAlgebraic: { quoted: [0, 3] },
     example: ["'k' 1 10 'k^2' Σ", ['385']],
-    *run(k, from, to, f, machine) {
-      let total: Quantity | undefined;
-      for (let count = from; count <= to; count++) {
-        const term = yield* machine.toNumber(f, { locals: [[k, realValue(realOf(count))]] });
-        total = total ? add(total, term) : term;
-      }
-      return total ?? ZERO;
-    },
+    run: sum,
   }),
   defineCommand({
     name: '=',
@@ -113,14 +126,14 @@ export const ALG_COMMANDS: readonly Command[] = [
   }),
   defineCommand({
     name: 'EQ→',
-    takes: [expression],
+    takes: [anything],
     example: ["'x^2=9' EQ→", ["'x^2'", '9']],
-    run: (f) => (isCall(f, '=') ? f.args.map(plainestValue) : [plainestValue(f), ZERO]),
+    run: sidesOf,
   }),
-  defineCommand({
+  defineTask({
     name: 'PEVAL',
     takes: [list, anything],
     example: ['{ 2 0 -1 } 5 PEVAL', ['49']],
-    run: (coefficients, x, { settings }) => polynomialAt(coefficients, x, settings.angle),
+    run: (coefficients, x, { settings }) => eachItem(x, (item) => polynomialAt(coefficients, item, settings.angle)),
   }),
 ];

@@ -5,13 +5,14 @@ import { nearestFraction } from '../cas/nearestFraction';
 import { fail } from '../errors';
 import { callExpr, isCall, numberExpr, type Expr } from '../expr';
 import type { Job } from '../job';
-import { isWhole, parseReal } from '../numbers/real';
-import { ListBuilder } from '../rpl/extent';
+import { isWhole, parseReal, ZERO } from '../numbers/real';
+import { reduced } from '../numbers/statistics';
 import { foldExpr } from '../rpl/foldExpr';
 import { algebraicValue, exprOf, listValue } from '../rpl/objects';
 import type { AngleMode, NumberFormat } from '../settings';
 import { add, multiply, negate } from '../units/arithmetic';
 import { isQuantity, realValue, type Quantity, type Value } from '../value';
+import { eachItem } from './eachItem';
 import { expression, list, name, real } from './readers';
 
 // How the commands of the ALG menu read their arguments, and treat objects that are not plain expressions.
@@ -38,21 +39,14 @@ export function sideOfEquation(value: Value): Expr {
 }
 
 /** Changes an expression, each side of an equation, or each element of a list. */
-export function* eachExpression(value: Value, change: (expr: Expr) => Job<Expr>): Job<Value> {
-  if (value.kind === 'list') {
-    const results = new ListBuilder();
-    for (const item of value.items) {
-      results.add([yield* eachExpression(item, change)]);
-      yield;
-    }
-    return results.finish();
-  }
-  const expr = expression(value);
-  if (isCall(expr, '='))
-    return algebraicValue(callExpr('=', [yield* change(expr.args[0]), yield* change(expr.args[1])]));
-  const result = yield* change(expr);
-  return isQuantity(value) ? (quantityIn(result) ?? value) : algebraicValue(result);
-}
+export const eachExpression = (value: Value, change: (expr: Expr) => Job<Expr>): Job<Value> =>
+  eachItem(value, function* (item) {
+    const expr = expression(item);
+    if (isCall(expr, '='))
+      return algebraicValue(callExpr('=', [yield* change(expr.args[0]), yield* change(expr.args[1])]));
+    const result = yield* change(expr);
+    return isQuantity(item) ? (quantityIn(result) ?? item) : algebraicValue(result);
+  });
 
 function quantityIn(expr: Expr): Quantity | undefined {
   if (expr.type === 'number') return realValue(parseReal(expr.text));
@@ -62,11 +56,25 @@ function quantityIn(expr: Expr): Quantity | undefined {
 }
 
 /** A lone number as a real or a unit object, and anything else as an algebraic. */
-export const plainestValue = (expr: Expr): Value => quantityIn(expr) ?? algebraicValue(expr);
+const plainestValue = (expr: Expr): Value => quantityIn(expr) ?? algebraicValue(expr);
+
+/** The sides of an equation, or for a list of equations a list of each side. */
+export function sidesOf(value: Value): Value[] {
+  if (value.kind === 'list') {
+    const pairs = value.items.map(sidesOf);
+    return [0, 1].map((side) => listValue(pairs.map((pair) => pair[side])));
+  }
+  const expr = expression(value);
+  return isCall(expr, '=') ? expr.args.map(plainestValue) : [plainestValue(expr), realValue(ZERO)];
+}
 
 /** A real as a fraction, or each number in a list or an algebraic. */
-export function withFractions(value: Value, format: NumberFormat, withPi: boolean): Value {
-  if (value.kind === 'list') return listValue(value.items.map((item) => withFractions(item, format, withPi)));
+export const withFractions = (value: Value, format: NumberFormat, withPi: boolean): Job<Value> =>
+  eachItem(value, function* (item) {
+    return asFractions(item, format, withPi);
+  });
+
+function asFractions(value: Value, format: NumberFormat, withPi: boolean): Value {
   if (value.kind === 'algebraic') {
     const leaf = (expr: Expr): Expr =>
       expr.type === 'number' && /\D/.test(expr.text)
@@ -78,10 +86,10 @@ export function withFractions(value: Value, format: NumberFormat, withPi: boolea
   return plainestValue(toExpr(nearestFraction(real(value), format, withPi)));
 }
 
-export function polynomialAt(coefficients: readonly Value[], x: Value, angle: AngleMode): Value {
+export function* polynomialAt(coefficients: readonly Value[], x: Value, angle: AngleMode): Job<Value> {
   if (coefficients.length === 0) fail('invalidDimension');
   if (isQuantity(x) && coefficients.every(isQuantity)) {
-    return coefficients.reduce((total, coefficient) => add(multiply(total, x), coefficient));
+    return yield* reduced(coefficients.slice(1), (total, next) => add(multiply(total, x), next), coefficients[0]);
   }
   const power = (place: number): Expr => callExpr('^', [exprOf(x), numberExpr(`${coefficients.length - 1 - place}`)]);
   const polynomial = callExpr(

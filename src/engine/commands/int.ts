@@ -13,7 +13,8 @@ import { refuseReading } from '../units/products';
 import { quantityOf, unitOfQuantity, withMagnitude } from '../units/quantity';
 import type { Unit } from '../units/unit';
 import type { Quantity, Value } from '../value';
-import { defineCommand, defineFunction, defineTask, valueOf, type Command } from './declare';
+import { defineFunction, defineTask, valueOf, type Command } from './declare';
+import { eachItem } from './eachItem';
 import { anything, quantity, wholeReal } from './readers';
 
 function integer(value: Value): bigint {
@@ -44,19 +45,12 @@ function moduloOfQuantities(x: Quantity, y: Quantity): Quantity {
   return withMagnitude(x, magnitudeIn(remainder, own));
 }
 
-/** Factoring can take long, so these are tasks, and the dispatcher maps only functions over lists. */
-function* forEachInteger(value: Value, work: (n: bigint) => Job<bigint | (bigint | number)[]>): Job<Value> {
-  if (value.kind !== 'list') {
-    const result = yield* work(integer(value));
-    return Array.isArray(result) ? listValue(result.map((item) => valueOf(item))) : valueOf(result);
-  }
-  const results: Value[] = [];
-  for (const item of value.items) {
-    results.push(yield* forEachInteger(item, work));
-    yield;
-  }
-  return listValue(results);
-}
+/** Factoring can take long, so its commands are tasks. */
+const forEachInteger = (value: Value, work: (n: bigint) => Job<bigint | (bigint | number)[]>): Job<Value> =>
+  eachItem(value, function* (item) {
+    const result = yield* work(integer(item));
+    return Array.isArray(result) ? listValue(result.map((number) => valueOf(number))) : valueOf(result);
+  });
 
 function* factorList(n: bigint): Job<(bigint | number)[]> {
   return (yield* primePowers(sizeOfNonZero(n))).flat();
@@ -77,11 +71,13 @@ export const INT_COMMANDS: readonly Command[] = [
     example: ['17 5 IREMAINDER', ['2']],
     run: remainderOf,
   }),
-  defineCommand({
+  defineTask({
     name: 'IDIV2',
-    takes: [integer, integer],
+    takes: [anything, anything],
     example: ['-17 5 IDIV2', ['-4', '3']],
-    run: (m, n) => [quotientOf(m, n), remainderOf(m, n)],
+    *run(m, n, machine) {
+      return [yield* machine.apply('IQUOT', [m, n]), yield* machine.apply('IREMAINDER', [m, n])];
+    },
   }),
   defineFunction({ name: 'GCD', takes: [integer, integer], example: ['48 180 GCD', ['12']], run: gcd }),
   defineFunction({ name: 'LCM', takes: [integer, integer], example: ['16 24 LCM', ['48']], run: lcm }),

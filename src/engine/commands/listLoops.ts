@@ -1,5 +1,5 @@
 import { fail } from '../errors';
-import { plus, type Real } from '../numbers/real';
+import { plus } from '../numbers/real';
 import { isPastEnd } from '../rpl/counting';
 import { ListBuilder } from '../rpl/extent';
 import { namedInputs } from '../rpl/program';
@@ -7,7 +7,7 @@ import { realValue, type ProgramValue, type Value } from '../value';
 import { objectOrContents } from './contents';
 import { defineCommand, defineTask, type Command, type Machine, type Outputs, type Task } from './declare';
 import { anything, list, name, real, wholeBetween } from './readers';
-import { truthOf } from './truth';
+import { truthOf, workedOut } from './workedOut';
 
 function programIn(value: Value, machine: Machine): ProgramValue {
   const program = objectOrContents(value, machine);
@@ -37,10 +37,6 @@ function* gathered(runs: number, run: (index: number) => Task<Value[]>): Task<Ou
   for (let index = 0; index < runs; index++) results.add(yield* run(index));
   const all = results.finish();
   return all.items.length > 0 ? all : [];
-}
-
-function* bound(value: Value, machine: Machine): Task<Real> {
-  return real(value.kind === 'algebraic' ? yield* machine.toNumber(value) : value);
 }
 
 const sublistOf = ({ sublist }: Machine): NonNullable<Machine['sublist']> =>
@@ -135,9 +131,9 @@ export const LOOP_COMMANDS: readonly Command[] = [
     takes: [anything, name, anything, anything, anything],
     example: ["'k^2' 'k' 1 4 1 SEQ", ['{ 1 4 9 16 }']],
     *run(term, counter, from, to, by, machine) {
-      let count = yield* bound(from, machine);
-      const end = yield* bound(to, machine);
-      const step = yield* bound(by, machine);
+      let count = real(yield* workedOut(from, machine));
+      const end = real(yield* workedOut(to, machine));
+      const step = real(yield* workedOut(by, machine));
       if (step.isZero()) fail('badArgumentValue');
       const terms = new ListBuilder();
       do {

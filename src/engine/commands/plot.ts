@@ -1,10 +1,14 @@
 import { fail } from '../errors';
 import { EQ, plottable } from '../plot/equation';
+import { withLocalValues } from '../plot/localValues';
 import { rangeOf } from '../plot/range';
+import { withinLimits } from '../rpl/extent';
 import type { PlotSetup } from '../state';
 import type { Value } from '../value';
-import { defineCommand, type Command, type Machine } from './declare';
-import { name, real } from './readers';
+import { defineCommand, defineTask, type Command, type Machine, type Task } from './declare';
+import { areSame } from './order';
+import { anything, name, real } from './readers';
+import { workedOut } from './workedOut';
 
 const setUp = (machine: Machine, changes: Partial<PlotSetup>): void =>
   machine.change({ plot: { ...machine.registers.plot, ...changes } });
@@ -12,15 +16,27 @@ const setUp = (machine: Machine, changes: Partial<PlotSetup>): void =>
 const storedEquation = (machine: Machine): Value =>
   machine.recall(EQ) ?? fail('undefinedName', { code: 'nothingInEq' });
 
+function* range(from: Value, to: Value, machine: Machine): Task<PlotSetup['xRange']> {
+  return rangeOf(real(yield* workedOut(from, machine)), real(yield* workedOut(to, machine)));
+}
+
+function draw(machine: Machine): void {
+  const equation = plottable(storedEquation(machine));
+  const { variable } = machine.registers.plot;
+  const lasting = withLocalValues(equation, variable ? [variable] : ['x', 'X']);
+  if (!areSame(withinLimits(lasting), equation)) machine.store(EQ, lasting);
+  machine.opensPlot = true;
+}
+
 export const PLOT_COMMANDS: readonly Command[] = [
-  defineCommand({
+  defineTask({
     name: 'PLOT',
-    takes: [plottable, real, real],
+    takes: [plottable, anything, anything],
     example: ["'SIN(x)' 0 360 PLOT", []],
-    run: (equation, from, to, machine) => {
-      setUp(machine, { xRange: rangeOf(from, to), yRange: null });
+    *run(equation, from, to, machine) {
+      setUp(machine, { xRange: yield* range(from, to, machine), yRange: null });
       machine.store(EQ, equation);
-      machine.opensPlot = true;
+      draw(machine);
     },
   }),
   defineCommand({
@@ -36,26 +52,27 @@ export const PLOT_COMMANDS: readonly Command[] = [
     example: ["'t' INDEP '16*t^2' 0 5 PLOT", []],
     run: (variable, machine) => setUp(machine, { variable }),
   }),
-  defineCommand({
+  defineTask({
     name: 'XRNG',
-    takes: [real, real],
+    takes: [anything, anything],
     example: ['-5 5 XRNG', []],
-    run: (from, to, machine) => setUp(machine, { xRange: rangeOf(from, to) }),
+    *run(from, to, machine) {
+      setUp(machine, { xRange: yield* range(from, to, machine) });
+    },
   }),
-  defineCommand({
+  defineTask({
     name: 'YRNG',
-    takes: [real, real],
+    takes: [anything, anything],
     example: ['0 100 YRNG', []],
-    run: (from, to, machine) => setUp(machine, { yRange: rangeOf(from, to) }),
+    *run(from, to, machine) {
+      setUp(machine, { yRange: yield* range(from, to, machine) });
+    },
   }),
   defineCommand({ name: 'AUTO', takes: [], example: ['AUTO', []], run: (machine) => setUp(machine, { yRange: null }) }),
   defineCommand({
     name: 'DRAW',
     takes: [],
     example: ["'x^3-x' STEQ -2 2 XRNG DRAW", []],
-    run: (machine) => {
-      plottable(storedEquation(machine));
-      machine.opensPlot = true;
-    },
+    run: draw,
   }),
 ];

@@ -45,9 +45,11 @@ const withOperand = (operator: string, example: Example): Command =>
     takes: [anything, anything],
     example,
     run(left, right, machine) {
-      const variable = reference(isName(right) ? right : left);
+      // Of two names, the one on level 1 is the variable, unless it has no value.
+      const isOnTop = isName(right) && !(isName(left) && !machine.recall(right.expr));
+      const variable = reference(isOnTop ? right : left);
       const contents = contentsOf(variable, machine);
-      storeResult(variable, operator, isName(right) ? [left, contents] : [contents, right], machine);
+      storeResult(variable, operator, isOnTop ? [left, contents] : [contents, right], machine);
     },
   });
 

@@ -1,5 +1,6 @@
 import { compareStrings } from '../rpl/characters';
 import { isName } from '../rpl/objects';
+import { isConstant } from '../rpl/operators';
 import { compare } from '../units/arithmetic';
 import { isQuantity, type Value } from '../value';
 import { defineCommand, defineFunction, type Command, type Machine } from './declare';
@@ -86,7 +87,7 @@ export const TEST_COMMANDS: readonly Command[] = [
     name: 'TYPE',
     takes: [anything],
     example: ['3_ft TYPE', ['13']],
-    run: (value) => TYPE_NUMBERS[isName(value) ? 'name' : value.kind],
+    run: (value) => TYPE_NUMBERS[isName(value) && !isConstant(value.expr.name) ? 'name' : value.kind],
   }),
   defineCommand({
     name: 'SF',

@@ -1,5 +1,6 @@
+import { attempt } from '../errors';
 import type { Notation, NumberFormat } from '../settings';
-import { DIGITS, settled, type Real } from './real';
+import { DIGITS, parseReal, settled, type Real } from './real';
 
 const SMALLEST_PLAIN_EXPONENT = -6;
 const LARGEST_PLAIN_EXPONENT = 11;
@@ -37,6 +38,12 @@ const WRITERS: Record<Notation, (x: Real, format: NumberFormat) => string> = {
 };
 
 export const formatReal = (x: Real, format: NumberFormat): string => WRITERS[format.notation](settled(x), format);
+
+/** A number written in an algebraic takes the display format where that makes it shorter. */
+export function shortened(written: string, format: NumberFormat): string {
+  const shown = attempt(() => formatReal(parseReal(written), format)).result ?? written;
+  return shown.length < written.length ? shown : written;
+}
 
 /** All 32 digits, as text that reads back the same. */
 export function realSource(x: Real): string {

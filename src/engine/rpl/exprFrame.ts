@@ -2,6 +2,7 @@ import type { Command, FunctionCommand } from '../commands/declare';
 import { indexIn, quantity, truth } from '../commands/readers';
 import { fail, type Problem } from '../errors';
 import { callExpr, type CallExpr, type Expr, type NameExpr } from '../expr';
+import type { Job } from '../job';
 import { E, PI } from '../numbers/real';
 import { subtract } from '../units/arithmetic';
 import type { AlgebraicValue, Value } from '../value';
@@ -15,7 +16,7 @@ import { asWritten, enclosed, findLocal, localOf, scopeOf, type Scope } from './
 import { algebraicValue, exprOf, unlabelled } from './objects';
 import { standingFor, formOf, plainValue, resultOf, type Operand } from './operands';
 import { asTest, isConstant } from './operators';
-import { stepsOf, type Application, type Choice, type Step } from './postfix';
+import { knownSteps, layingOut, type Application, type Choice, type Step } from './postfix';
 import { namedInputs } from './program';
 import { takeLast } from './stack';
 import { withValuesPutIn } from './substitution';
@@ -29,7 +30,9 @@ export interface Evaluation {
 
 /** An algebraic that is being evaluated. */
 export class ExprFrame implements Frame {
-  private readonly steps: readonly Step[];
+  private steps: readonly Step[];
+  /** Until the steps are known. */
+  private layout: Job<readonly Step[]> | undefined;
   private position = 0;
   private readonly operands: Operand[] = [];
   /** The stack's depth without the result of the program or command that it waits for. */
@@ -42,10 +45,13 @@ export class ExprFrame implements Frame {
     private readonly evaluation: Evaluation,
     readonly isCall: boolean = false,
   ) {
-    this.steps = stepsOf(expr);
+    const steps = knownSteps(expr);
+    this.steps = steps ?? [];
+    this.layout = steps ? undefined : layingOut(expr);
   }
 
   advance(): boolean {
+    if (this.layout) return this.layOutMore(this.layout);
     const { machine, steps } = this;
     while (this.awaitedAt !== undefined || this.position < steps.length) {
       if (machine.fuel-- <= 0) return false;
@@ -53,7 +59,8 @@ export class ExprFrame implements Frame {
       else this.collect(this.awaitedAt);
       if (machine.frame !== this) return false;
     }
-    const result = withinLimits(plainValue(this.operands[0]));
+    const last = this.operands[0];
+    const result = last.kind === 'real' ? plainValue(last) : withinLimits(last);
     const { level } = this.evaluation;
     if (level) machine.stack.set(level, result);
     else machine.stack.push(result);
@@ -61,20 +68,31 @@ export class ExprFrame implements Frame {
   }
 
   blame(problem: Problem): Problem {
-    const step = this.steps[this.position - 1];
-    if (problem.command || step.op !== 'apply') return problem;
+    const step = this.steps.at(this.position - 1);
+    if (problem.command || step?.op !== 'apply') return problem;
     return { ...problem, command: (step.command ?? step.call).name };
   }
 
   /** A sum or integral that meets a name with no value stays as it is written. */
   recover(problem: Problem): boolean {
-    const step = this.steps[this.position - 1];
+    const step = this.steps.at(this.position - 1);
     if (this.awaitedAt !== undefined) this.machine.stack.rewind();
     this.awaitedAt = undefined;
-    const isSumOrIntegral = step.op === 'apply' && (step.call.name === 'Σ' || step.call.name === '∫');
+    const isSumOrIntegral = step?.op === 'apply' && (step.call.name === 'Σ' || step.call.name === '∫');
     if (!isSumOrIntegral || problem.kind !== 'undefinedName' || this.evaluation.numeric) return false;
     this.leaveUnworked(step.call);
     return true;
+  }
+
+  private layOutMore(layout: Job<readonly Step[]>): false {
+    const turn = layout.next();
+    if (turn.done) {
+      this.steps = turn.value;
+      this.layout = undefined;
+    } else {
+      this.machine.fuel = 0;
+    }
+    return false;
   }
 
   private execute(step: Step): void {
@@ -112,7 +130,12 @@ export class ExprFrame implements Frame {
 
   private apply({ call, command, count }: Application): void {
     const operands = takeLast(this.operands, count);
-    if (command?.shape === 'function') return this.applyFunction(command, operands);
+    if (command?.shape === 'function') {
+      if (!areQuantities(operands)) return this.applyToObjects(command, operands);
+      const value = command.apply(operands, this.machine.settings);
+      this.operands.push(this.evaluation.numeric ? value : resultOf(command, operands, value));
+      return;
+    }
     if (!command) return this.applyStored(call, operands);
     const quoted = command.inAlgebraic?.quoted;
     if (call.name === '=') this.equate(operands);
@@ -126,16 +149,10 @@ export class ExprFrame implements Frame {
     else this.operands.push(algebraicValue(callExpr('=', sides.map(exprOf))));
   }
 
-  private applyFunction(command: FunctionCommand, operands: readonly Operand[]): void {
-    const { settings } = this.machine;
-    if (areQuantities(operands)) {
-      const value = command.apply(operands, settings);
-      this.operands.push(this.evaluation.numeric ? value : resultOf(command, operands, value));
-      return;
-    }
+  private applyToObjects(command: FunctionCommand, operands: readonly Operand[]): void {
     const staysExact = operands.some(({ kind }) => kind === 'algebraic');
     const args = operands.map((each) => (staysExact && each.from ? algebraicValue(formOf(each)) : plainValue(each)));
-    const value = applyAtOnce(command, args, settings);
+    const value = applyAtOnce(command, args, this.machine.settings);
     if (value) this.operands.push(value);
     else this.run(command, args);
   }

@@ -68,13 +68,15 @@ function callExtent(call: CallExpr, parts: readonly Extent[]): Extent {
 const knownExtent = (object: (CallExpr | ListValue) & MaybeMeasured): Extent | undefined =>
   object.extent ?? measured.get(object);
 
-function exprExtent(root: Expr): Extent {
-  if (root.type !== 'call') return flat(leafSource(root).length);
+function treeExtent(root: CallExpr): Extent {
   // A small tree that shares its parts can have more leaves than there is time to visit.
   let leaves = 0;
   const leaf = (expr: Expr): Extent => (++leaves > LIMITS.textLength ? failPastLimit('textLength') : exprExtent(expr));
-  return knownExtent(root) ?? remembered(root, foldExpr(root, { leaf, call: callExtent, known: knownExtent }));
+  return remembered(root, foldExpr(root, { leaf, call: callExtent, known: knownExtent }));
 }
+
+const exprExtent = (root: Expr): Extent =>
+  root.type === 'call' ? (knownExtent(root) ?? treeExtent(root)) : flat(leafSource(root).length);
 
 function quantityLength(quantity: Quantity): number {
   const { kind, magnitude } = quantity;
@@ -106,16 +108,17 @@ function check({ length, depth }: Extent): void {
   if (depth > LIMITS.nesting) failPastLimit('nesting');
 }
 
-/** Tells at a glance that an expression is nowhere near a limit, as nearly all are. */
-function isSmall(root: Expr): boolean {
-  let nodes = 0;
-  const fits = (expr: Expr, depth: number): boolean => {
-    if (++nodes > SMALL.nodes || depth > SMALL.depth) return false;
-    if (expr.type === 'call') return expr.args.every((arg) => fits(arg, depth + 1));
-    return leafSource(expr).length <= SMALL.leafLength;
-  };
-  return !(root instanceof MeasuredCall) && fits(root, 0);
+/** How many of the nodes are left after this expression's, or less than 0 where it is not small. */
+function nodesLeft(expr: Expr, nodes: number, depth: number): number {
+  if (expr.type !== 'call') return leafSource(expr).length <= SMALL.leafLength ? nodes - 1 : -1;
+  let left = depth < SMALL.depth ? nodes - 1 : -1;
+  for (let place = 0; place < expr.args.length && left >= 0; place++)
+    left = nodesLeft(expr.args[place], left, depth + 1);
+  return left;
 }
+
+/** Tells at a glance that an expression is nowhere near a limit, as nearly all are. */
+const isSmall = (root: Expr): boolean => !(root instanceof MeasuredCall) && nodesLeft(root, SMALL.nodes, 0) >= 0;
 
 export function withinLimits<Kind extends Value>(value: Kind): Kind {
   if (isQuantity(value) || (value.kind === 'algebraic' && isSmall(value.expr))) return value;

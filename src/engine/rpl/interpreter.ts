@@ -82,11 +82,11 @@ export class Interpreter extends Environment implements Machine {
     if (value.kind === 'program') return this.enter(new ProgramFrame(this, value.body, value.body.scope, true));
     if (value.kind === 'list') return this.enter(new TaskFrame(this, this.runEach(value.items), true));
     if (value.kind !== 'algebraic') return this.stack.push(value);
-    const isVariable = asWritten(value).type === 'name' && isName(value) && !isConstant(value.expr.name);
-    if (isVariable) return this.startName(value.expr);
+    const expr = asWritten(value);
+    if (expr.type === 'name' && isName(value) && !isConstant(expr.name)) return this.startName(value.expr);
     // It waits on level 1, where a handler finds it if it fails.
     this.stack.push(value);
-    this.startExpr(asWritten(value), scopeOf(value), IN_PLACE);
+    this.startExpr(expr, scopeOf(value), IN_PLACE);
   }
 
   startName(first: string | NameExpr): void {

@@ -25,10 +25,11 @@ export function unlabelled<Kind extends Value>(value: Kind): Kind {
 export function exprOf(value: Value): Expr {
   if (value.kind === 'algebraic') return value.expr;
   if (!isQuantity(value)) fail('badArgumentType', { code: 'needsKind', kind: 'algebraic' });
-  const magnitude = settled(value.magnitude).abs();
+  const isNegative = value.magnitude.isNegative() && !value.magnitude.isZero();
+  const magnitude = settled(isNegative ? value.magnitude.negated() : value.magnitude);
   const size: Expr =
     value.kind === 'real'
       ? numberExpr(realSource(magnitude))
       : { type: 'quantity', quantity: { kind: 'unit', magnitude, unit: value.unit } };
-  return value.magnitude.lt(0) ? callExpr('NEG', [size]) : size;
+  return isNegative ? callExpr('NEG', [size]) : size;
 }

@@ -1,7 +1,8 @@
 import type { Command } from '../commands/declare';
 import { findCommand } from '../commands/table';
 import { isCall, type CallExpr, type Expr, type NameExpr } from '../expr';
-import { numberOperand, type Operand } from './operands';
+import type { Job } from '../job';
+import { exactResult, writtenNumber, type WrittenNumber } from './exactNumbers';
 
 export interface Application {
   readonly op: 'apply';
@@ -21,7 +22,7 @@ export interface Choice {
 
 /** An algebraic in the order in which it is worked out. */
 export type Step =
-  | { readonly op: 'operand'; readonly operand: Operand }
+  | (WrittenNumber & { readonly op: 'operand' })
   | { readonly op: 'name'; readonly name: NameExpr }
   | { readonly op: 'quoted'; readonly expr: Expr }
   | { readonly op: 'chosen'; readonly choice: Choice }
@@ -30,6 +31,8 @@ export type Step =
 
 /** Something still to be laid out, or to be told the position that comes next. */
 type Work = Expr | Step | ((position: number) => void);
+
+const WORK_PER_SLICE = 500;
 
 const application = (call: CallExpr, count: number, name: string = call.name): Application => ({
   op: 'apply',
@@ -68,23 +71,37 @@ function callWork(call: CallExpr): Work[] {
   return [...work, application(call, work.length)];
 }
 
-function layOutSteps(root: Expr): Step[] {
-  const steps: Step[] = [];
-  const waiting: Work[] = [root];
-  for (let work = waiting.pop(); work; work = waiting.pop()) {
-    if (typeof work === 'function') work(steps.length);
-    else if ('op' in work) steps.push(work);
-    else if (work.type === 'call') for (const part of callWork(work).reverse()) waiting.push(part);
-    else if (work.type === 'name') steps.push({ op: 'name', name: work });
-    else steps.push({ op: 'operand', operand: work.type === 'number' ? numberOperand(work) : work.quantity });
-  }
-  return steps;
+/** Puts the result in place of the last steps, if they are exact numbers. Tells whether they were all numbers. */
+function addApplication(steps: Step[], application: Application, firstFree: number): boolean {
+  const { command, count } = application;
+  const from = steps.length - count;
+  const numbers = from < firstFree ? [] : steps.slice(from).filter((step) => step.op === 'operand');
+  const areNumbers = numbers.length > 0 && numbers.length === count;
+  const result = areNumbers && command && exactResult(command, numbers);
+  if (result) steps.splice(from, count, { op: 'operand', ...result });
+  else steps.push(application);
+  return areNumbers;
 }
 
 const laidOut = new WeakMap<Expr, readonly Step[]>();
 
-export function stepsOf(expr: Expr): readonly Step[] {
-  let steps = laidOut.get(expr);
-  if (!steps) laidOut.set(expr, (steps = layOutSteps(expr)));
+export const knownSteps = (expr: Expr): readonly Step[] | undefined => laidOut.get(expr);
+
+export function* layingOut(root: Expr): Job<readonly Step[]> {
+  const steps: Step[] = [];
+  const waiting: Work[] = [root];
+  /** A jump lands here, so the steps before it stay as they are. */
+  let firstFree = 0;
+  for (let work = waiting.pop(), done = 1; work; work = waiting.pop(), done++) {
+    if (done % WORK_PER_SLICE === 0) yield;
+    if (typeof work === 'function') work((firstFree = steps.length));
+    else if ('op' in work) {
+      if (work.op !== 'apply') steps.push(work);
+      else if (addApplication(steps, work, firstFree)) yield;
+    } else if (work.type === 'call') for (const part of callWork(work).reverse()) waiting.push(part);
+    else if (work.type === 'name') steps.push({ op: 'name', name: work });
+    else steps.push({ op: 'operand', ...(work.type === 'number' ? writtenNumber(work) : { operand: work.quantity }) });
+  }
+  laidOut.set(root, steps);
   return steps;
 }

@@ -27,7 +27,9 @@ function factorial(x: Rational): Rational | undefined {
   return Q.isNegative(x) ? fail('undefinedResult') : permutations(x.numerator, x.numerator);
 }
 
-const FUNCTIONS = new Map<string, (x: Rational, y: Rational) => Rational | undefined>([
+export type NumberFunction = (x: Rational, y: Rational) => Rational | undefined;
+
+export const NUMBER_FUNCTIONS: ReadonlyMap<string, NumberFunction> = new Map<string, NumberFunction>([
   ['FLOOR', (x) => Q.of(Q.floor(x))],
   ['CEIL', (x) => Q.of(-Q.floor(Q.negate(x)))],
   ['IP', truncated],
@@ -46,6 +48,6 @@ const FUNCTIONS = new Map<string, (x: Rational, y: Rational) => Rational | undef
 /** The exact value of a rounding or counting function whose arguments are all numbers. */
 export function atNumbers(name: string, args: readonly Sum[]): Sum | undefined {
   const numbers = args.map(asRational).filter((number) => number !== undefined);
-  const value = numbers.length === args.length ? FUNCTIONS.get(name)?.(numbers[0], numbers[1]) : undefined;
+  const value = numbers.length === args.length ? NUMBER_FUNCTIONS.get(name)?.(numbers[0], numbers[1]) : undefined;
   return value && constant(value);
 }

@@ -8,3 +8,8 @@ import { truth } from './readers';
 export function* truthOf(test: Value, machine: Machine): Task<boolean> {
   return truth(test.kind === 'algebraic' ? yield* machine.toNumber(algebraicValue(asTest(test.expr))) : test);
 }
+
+/** So does a bound or a step. */
+export function* workedOut(value: Value, machine: Machine): Task<Value> {
+  return value.kind === 'algebraic' ? yield* machine.toNumber(value) : value;
+}
