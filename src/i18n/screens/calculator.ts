@@ -5,7 +5,7 @@ export const calculatorStrings = defineStrings(
     mode: 'Calculator',
     links: { Feed: 'Help feed', Examples: 'Examples', Tools: 'Tools', Settings: 'Settings' },
     welcome: 'Numbers first, then the operator. Try',
-    firstSum: { ft: '5  ft  ENTER  8  in  +', rpl: '2  ENTER  3  +' },
+    firstSum: { ft: '5 ft 3 in  ENTER  8 in  +', rpl: '2  ENTER  3  +' },
     level: (level: number): string => `Level ${level}`,
     listOf: (count: number): string => `List of ${count}`,
     about: 'about',
