@@ -1,7 +1,9 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { useFonts } from 'expo-font';
 import { getLocales } from 'expo-localization';
+import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { AppState } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -13,16 +15,25 @@ import { Navigator } from './components/navigation/Navigator';
 import { LocaleContext, ServicesContext, useTheme } from './components/ui';
 import { fontFiles } from './components/ui/fontFiles';
 import { LOCALES, type Locale } from './engine/settings';
-import type { Services } from './services/services';
-import { retrySave } from './store/actions';
-import { useAppSelector } from './store/hooks';
+import type { KeyValueStore, Services } from './services/services';
+import { finishLoading, retrySave } from './store/actions';
+import { useAppDispatch, useAppSelector } from './store/hooks';
 import { selectLocale } from './store/selectors';
 import { createAppStore } from './store/store';
+
+// Otherwise a blank page would show until the fonts and the stored data are in.
+void SplashScreen.preventAutoHideAsync();
 
 const deviceLocale = (): Locale =>
   getLocales().flatMap(({ languageCode }) => LOCALES.filter((locale) => locale === languageCode))[0] ?? 'en';
 
+/** Android mounts the app anew when the text size changes, and two stores would write over each other's pages. */
+const storeOn = weakMapMemoize((storage: KeyValueStore) => createAppStore({ storage, locale: deviceLocale() }));
+
 function Screens(): ReactElement {
+  useEffect(() => SplashScreen.hide(), []);
+  const dispatch = useAppDispatch();
+  useEffect(() => void dispatch(finishLoading()), [dispatch]);
   return (
     <LocaleContext value={useAppSelector(selectLocale)}>
       <ErrorBoundary FallbackComponent={CrashScreen}>
@@ -35,7 +46,7 @@ function Screens(): ReactElement {
 export function App({ services }: { services: Services }): ReactElement {
   const { colors } = useTheme();
   const [fontsLoaded, fontError] = useFonts(fontFiles);
-  const [{ store, persistor }] = useState(() => createAppStore({ storage: services.storage, locale: deviceLocale() }));
+  const { store, persistor } = storeOn(services.storage);
 
   useEffect(() => {
     const subscription = AppState.addEventListener('change', () => store.dispatch(retrySave()));

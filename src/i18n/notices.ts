@@ -7,7 +7,8 @@ export const noticeStrings = defineStrings(
     notSaved: 'Your latest changes are not saved. The device may be full.',
     newerFormat: 'Your data comes from a newer Tapestack. Update the app to open it. Until then nothing is saved.',
     unavailable: 'Your data could not be opened. Close the app and open it again. Until then nothing is saved.',
-    damaged: (parts: string): string => `Some saved data was damaged and starts empty: ${parts}. The rest is kept.`,
+    damaged: (parts: string): string => `Some saved data was damaged and is left out: ${parts}. The rest is kept.`,
+    untoldStep: 'This step was saved in a form that can no longer be read.',
     sections: {
       stack: 'stack',
       slots: 'memory slots',
@@ -30,7 +31,8 @@ export const noticeStrings = defineStrings(
     newerFormat:
       'Tus datos son de un Tapestack más nuevo. Actualiza la app para abrirlos. Mientras, no se guarda nada.',
     unavailable: 'No se pudieron abrir tus datos. Cierra la app y ábrela de nuevo. Mientras, no se guarda nada.',
-    damaged: (parts) => `Parte de lo guardado estaba dañado y empieza de cero: ${parts}. Lo demás se conserva.`,
+    damaged: (parts) => `Parte de lo guardado estaba dañado y se omitió: ${parts}. Lo demás se conserva.`,
+    untoldStep: 'Este paso se guardó de una forma que ya no se puede leer.',
     sections: {
       stack: 'pila',
       slots: 'memorias',

@@ -76,15 +76,16 @@ const hintsIn = (locale: Locale): HintWording<Hint> => ({
 
 const hints = defineStrings(hintsIn('en'), hintsIn('es'));
 
-function describeHint(hint: Hint, locale: Locale): string {
-  const wording = hints[locale][hint.code] as string | ((hint: Hint) => string);
-  return typeof wording === 'string' ? wording : wording(hint);
+function describeHint(hint: Hint, locale: Locale): string | undefined {
+  const wording = hints[locale][hint.code] as string | ((hint: Hint) => string) | undefined;
+  return typeof wording === 'function' ? wording(hint) : wording;
 }
 
+/** A stored help line may hold a kind or a hint that this version no longer has. */
 export function describeProblem({ kind, hint, command }: Problem, locale: Locale): string {
   const advice = hint && describeHint(hint, locale);
   if (kind === 'raised' && advice) return advice;
-  const headline = (command ? `${command}: ` : '') + headlines[locale][kind];
+  const headline = (command ? `${command}: ` : '') + (headlines[locale][kind] ?? headlines[locale].noResult);
   if (!advice) return headline;
   return `${headline}${headline.endsWith('?') ? '' : '.'} ${advice}`;
 }

@@ -8,6 +8,6 @@ export { cancelRun } from './thunks/queue';
 export { changePlot, changeSettings } from './thunks/settings';
 export { setSlot } from './thunks/slots';
 export { submitSpoken } from './thunks/speech';
-export { retrySave } from './thunks/storage';
+export { finishLoading, retrySave } from './thunks/storage';
 export { submit } from './thunks/submit';
 export { redo, undo } from './thunks/undo';

@@ -2,6 +2,7 @@ import { createAction, isAnyOf } from '@reduxjs/toolkit';
 import type { Problem } from '../engine/errors';
 import type { CalcState } from '../engine/state';
 import type { Change } from './changes';
+import type { SectionName, SectionPages } from './persistence/sections';
 import type { Records } from './records';
 import type { HelpLine } from './slices/feed';
 import type { HistoryEntry } from './slices/history';
@@ -28,5 +29,10 @@ export const travelled = createAction<Commit & { readonly timeline: Timeline }>(
 
 /** A change from a screen, such as a setting or a saved program, which undo leaves alone. */
 export const adjusted = createAction<Commit>('calculator/adjusted');
+
+/** The older pages of the history and the feed have been read, and go before those that are there. */
+export const backlogRead = createAction<{ pages: Partial<SectionPages>; damaged: readonly SectionName[] }>(
+  'storage/backlogRead',
+);
 
 export const isCommit = isAnyOf(evaluated, travelled, adjusted);

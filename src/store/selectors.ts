@@ -18,6 +18,7 @@ export const selectTopValue = (state: RootState): Value | undefined => fromEnd(s
 export const selectEntry = (state: RootState): Entry => state.calculator.entry;
 export const selectVariables = (state: RootState): readonly Variable[] => state.calculator.variables;
 export const selectHistory = (state: RootState): Paged<HistoryEntry> => state.history;
+export const selectHasBacklog = (state: RootState): boolean => state.storage.hasBacklog;
 
 export const selectPrimeKeys = (state: RootState): Preferences['primeKeys'] => state.preferences.primeKeys;
 export const selectUnitOrders = (state: RootState): Preferences['unitOrders'] => state.preferences.unitOrders;

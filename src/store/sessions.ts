@@ -3,6 +3,7 @@ import type { Paged } from '../engine/paged';
 import type { Settings } from '../engine/settings';
 import { narrate } from '../i18n/narration';
 import type { Narration } from '../i18n/narration/told';
+import { noticeStrings } from '../i18n/notices';
 import { readMention } from './payloads';
 import type { RootState } from './reducer';
 import type { HelpLine } from './slices/feed';
@@ -22,5 +23,16 @@ export const selectSessions = createSelector([(state: RootState) => state.feed.l
   });
 });
 
-export const narrateLine = (line: HelpLine, settings: Settings): Narration =>
-  narrate({ ...line, took: line.took.map(readMention), gave: line.gave.map(readMention) }, settings);
+/** A line outlives the version that wrote it, and one that cannot be told must not take its session with it. */
+export function narrateLine(line: HelpLine, settings: Settings): Narration {
+  try {
+    return narrate({ ...line, took: line.took.map(readMention), gave: line.gave.map(readMention) }, settings);
+  } catch {
+    return {
+      sentence: noticeStrings[settings.locale].untoldStep,
+      results: [],
+      notes: [],
+      failed: Boolean(line.problem),
+    };
+  }
+}

@@ -18,10 +18,10 @@ interface StoreOptions {
 }
 
 export function createAppStore({ storage, locale }: StoreOptions): { store: AppStore; persistor: Persistor } {
-  const { config, save } = createPersistence(storage, locale, (failed) => {
+  const { config, save, readBacklog } = createPersistence(storage, locale, (failed) => {
     if (failed !== store.getState().storage.lastWriteFailed) store.dispatch(writeSettled({ failed }));
   });
-  const context: ThunkContext = { queue: [], save };
+  const context: ThunkContext = { queue: [], save, readBacklog };
   const store = configureStore({
     reducer: persistReducer(config, rootReducer),
     // The checks and the developer tools would walk the whole history on every key.

@@ -3,7 +3,7 @@ import { toPayload } from '../../src/engine/payload';
 import { sourceOf } from '../../src/engine/rpl/source';
 import type { Locale } from '../../src/engine/settings';
 import type { KeyValueStore } from '../../src/services/services';
-import { retrySave, submit } from '../../src/store/actions';
+import { finishLoading, retrySave, submit } from '../../src/store/actions';
 import type { StoredState } from '../../src/store/persistence/sections';
 import { createAppStore } from '../../src/store/store';
 
@@ -28,8 +28,8 @@ export function lastingPart({ calculator, records, history, feed, preferences }:
   return JSON.parse(JSON.stringify(lasting)) as typeof lasting;
 }
 
-/** Starts the app's store on `storage`, and waits until it has loaded. */
-export async function openStore(storage: KeyValueStore, locale: Locale = 'en') {
+/** Starts the app's store on `storage`, and waits until the keypad would show. */
+export async function startStore(storage: KeyValueStore, locale: Locale = 'en') {
   const { store, persistor } = createAppStore({ storage, locale });
   await new Promise<void>((loaded) => persistor.subscribe(() => persistor.getState().bootstrapped && loaded()));
   const { dispatch, getState } = store;
@@ -51,6 +51,13 @@ export async function openStore(storage: KeyValueStore, locale: Locale = 'en') {
     variables: () =>
       Object.fromEntries(getState().calculator.variables.map(({ name, value }) => [name, sourceOf(value)])),
   };
+}
+
+/** The same, once the whole history and feed are there. */
+export async function openStore(storage: KeyValueStore, locale?: Locale) {
+  const app = await startStore(storage, locale);
+  await app.dispatch(finishLoading());
+  return app;
 }
 
 export type OpenStore = Awaited<ReturnType<typeof openStore>>;

@@ -20,6 +20,7 @@ import { ValueScreen } from '../value/ValueScreen';
 import { WorkspaceScreen } from '../workspace/WorkspaceScreen';
 import { ToastProvider, useTheme } from '../ui';
 import type { Routes } from './routes';
+import { WhenLoaded } from './WhenLoaded';
 
 const Stack = createNativeStackNavigator<Routes>();
 
@@ -31,18 +32,22 @@ export function Navigator(): ReactElement {
       {/* From iOS 26 a swipe back could start anywhere, and would fight every sideways drag. */}
       <Stack.Navigator
         screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
-        layout={({ state, children }) => (
-          <ToastProvider screen={state.routes[state.index].key}>{children}</ToastProvider>
+        layout={({ state: { routes, index }, children }) => (
+          <ToastProvider screen={routes[index].key} atTop={routes[index].name === 'Home'}>
+            {children}
+          </ToastProvider>
         )}
       >
         <Stack.Screen name="Home" component={HomeScreen} />
         <Stack.Screen name="Tools" component={ToolsScreen} />
         <Stack.Screen name="Converter" component={ConverterScreen} />
         <Stack.Screen name="Memory" component={MemoryScreen} />
-        <Stack.Screen name="History" component={HistoryScreen} />
-        <Stack.Screen name="Feed" component={FeedScreen} />
-        <Stack.Screen name="Sessions" component={SessionsScreen} />
-        <Stack.Screen name="Session" component={SessionScreen} />
+        <Stack.Group screenLayout={({ children }) => <WhenLoaded>{children}</WhenLoaded>}>
+          <Stack.Screen name="History" component={HistoryScreen} />
+          <Stack.Screen name="Feed" component={FeedScreen} />
+          <Stack.Screen name="Sessions" component={SessionsScreen} />
+          <Stack.Screen name="Session" component={SessionScreen} />
+        </Stack.Group>
         <Stack.Screen name="Programs" component={ProgramsScreen} />
         <Stack.Screen name="ProgramEditor" component={ProgramEditorScreen} />
         <Stack.Screen name="ModuleExport" component={ModuleExportScreen} />
@@ -51,6 +56,12 @@ export function Navigator(): ReactElement {
           name="ConstructionKeyboard"
           component={ConstructionKeyboardScreen}
           options={{ presentation: 'transparentModal', animation: 'fade' }}
+          // On iOS this sheet lies over the navigator's own toast.
+          layout={({ route, children }) => (
+            <ToastProvider atTop screen={route.key}>
+              {children}
+            </ToastProvider>
+          )}
         />
         <Stack.Screen name="Value" component={ValueScreen} />
         <Stack.Screen name="Workspace" component={WorkspaceScreen} />

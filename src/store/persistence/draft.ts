@@ -27,7 +27,7 @@ export type PlacedPage = Omit<SavedPage, 'listingEnd'>;
 export const EMPTY_SECTION: SavedSection = { source: [], pages: [], listing: '' };
 
 /** The first `shared` pages of `saved`, and then `added`. Its cost does not grow with the shared pages' listing. */
-export function extendSection(
+function extendSection(
   saved: SavedSection,
   shared: number,
   added: readonly PlacedPage[],
@@ -40,6 +40,11 @@ export function extendSection(
     pages.push({ ...page, listingEnd: listing.length });
   }
   return { source, pages, listing };
+}
+
+export function sectionOf(pages: readonly PlacedPage[]): SavedSection {
+  const source = pages.map(({ items }) => items);
+  return extendSection(EMPTY_SECTION, 0, pages, source);
 }
 
 const sameItems = (a: readonly unknown[], b: readonly unknown[]): boolean =>

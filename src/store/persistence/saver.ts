@@ -1,5 +1,6 @@
 import type { KeyValueStore } from '../../services/services';
-import { Draft, EMPTY_SECTION, type SavedPage, type SavedSection } from './draft';
+import type { Backlog, OlderPages } from './backlog';
+import { Draft, EMPTY_SECTION, sectionOf, type SavedPage, type SavedSection } from './draft';
 import { SECTION_NAMES, SECTIONS, type Section, type SectionName, type StoredState } from './sections';
 import { indexKey, indexText } from './storageIndex';
 import { chunkKey } from './texts';
@@ -9,18 +10,20 @@ export interface Baseline {
   /** `null` until there is an index. */
   revision: number | null;
   sections: ReadonlyMap<SectionName, SavedSection>;
-  readonly spared: readonly number[];
+  /** Every index lists these before the pages of `sections`. */
+  backlog: Backlog;
+  spared: readonly number[];
   /** Chunks that at most the older index names. They can go once it is replaced. */
   stale: readonly number[];
   nextChunk: number;
 }
 
 /** The chunks of replaced pages, less the long texts that other pages still refer to. */
-function chunksFreed(replaced: readonly SavedPage[], { sections, spared }: Baseline): number[] {
+function chunksFreed(replaced: readonly SavedPage[], { sections, backlog, spared }: Baseline): number[] {
   const chunks = replaced.flatMap(({ address }) => address.flat());
   if (replaced.every(({ longTexts }) => longTexts.length === 0)) return chunks;
   const sharing = [...sections.values()].flatMap(({ pages }) => pages.filter(({ longTexts }) => longTexts.length > 0));
-  const inUse = new Set(sharing.flatMap(({ address }) => address.flat()).concat(spared));
+  const inUse = new Set(sharing.flatMap(({ address }) => address.flat()).concat(spared, [...backlog.values()].flat(3)));
   return [...new Set(chunks)].filter((chunk) => !inUse.has(chunk));
 }
 
@@ -42,6 +45,24 @@ export class Saver {
     this.unsaved = true;
     this.writing ??= Promise.resolve().then(() => this.drain());
     return this.writing;
+  }
+
+  /**
+   * Takes the backlog in as saved pages. `putInState` runs in the same moment, between two writes, since a state that
+   * lacked the pages would now delete them.
+   */
+  async adopt(found: readonly OlderPages[], putInState: () => void): Promise<void> {
+    while (this.writing) await this.writing;
+    const { baseline } = this;
+    const sections = new Map(baseline.sections);
+    for (const { name, pages: older } of found) {
+      sections.set(name, sectionOf(older.concat(sections.get(name)?.pages ?? [])));
+    }
+    baseline.sections = sections;
+    baseline.spared = baseline.spared.concat(found.flatMap(({ damaged }) => damaged.flat(2)));
+    baseline.backlog = new Map();
+    this.latest = undefined;
+    putInState();
   }
 
   private async drain(): Promise<void> {
@@ -88,7 +109,10 @@ export class Saver {
 
   private async writeIndex(sections: Baseline['sections']): Promise<void> {
     const revision = this.nextRevision();
-    const listings = [...sections].map(([name, { listing }]): [string, string] => [name, listing]);
+    const listings = [...sections].map(([name, { listing }]): [string, string] => {
+      const unread = JSON.stringify(this.baseline.backlog.get(name) ?? []).slice(1, -1);
+      return [name, unread && listing ? `${unread},${listing}` : unread + listing];
+    });
     await this.storage.setItem(indexKey(revision), indexText(revision, this.baseline.spared, listings));
     this.baseline.revision = revision;
     this.baseline.sections = sections;

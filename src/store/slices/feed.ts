@@ -1,7 +1,7 @@
 import { createAction, type UnknownAction } from '@reduxjs/toolkit';
 import { append, fromEnd, type Paged } from '../../engine/paged';
 import type { Told } from '../../i18n/narration/told';
-import { evaluated } from '../events';
+import { backlogRead, evaluated } from '../events';
 import type { Mention } from '../payloads';
 
 const SESSION_IDLE_MS = 4 * 60 * 60 * 1000;
@@ -37,6 +37,7 @@ function withLines(feed: Feed, added: readonly HelpLine[]): Feed {
 
 export function feedReducer(state: Feed = { lines: [], sessionId: null }, action: UnknownAction): Feed {
   if (evaluated.match(action)) return withLines(state, action.payload.helpLines);
+  if (backlogRead.match(action)) return { ...state, lines: (action.payload.pages.feed ?? []).concat(state.lines) };
   if (endSession.match(action)) return { ...state, sessionId: null };
   if (deleteSession.match(action)) {
     return { ...state, lines: state.lines.filter(([first]) => first.sessionId !== action.payload) };

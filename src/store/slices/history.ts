@@ -2,7 +2,7 @@ import { createAction, type UnknownAction } from '@reduxjs/toolkit';
 import { append, type Paged } from '../../engine/paged';
 import type { Mode } from '../../engine/settings';
 import type { Summary } from '../../i18n/narration/told';
-import { evaluated } from '../events';
+import { backlogRead, evaluated } from '../events';
 
 export interface HistoryEntry {
   readonly id: string;
@@ -38,6 +38,7 @@ function restored(pages: Paged<HistoryEntry>, entry: HistoryEntry, older: number
 
 export function historyReducer(state: Paged<HistoryEntry> = [], action: UnknownAction): Paged<HistoryEntry> {
   if (evaluated.match(action)) return append(state, action.payload.historyEntries);
+  if (backlogRead.match(action)) return (action.payload.pages.history ?? []).concat(state);
   if (deleteHistoryEntry.match(action)) return without(state, action.payload);
   if (restoreHistoryEntry.match(action)) return restored(state, action.payload.entry, action.payload.older);
   return clearHistory.match(action) ? [] : state;

@@ -11,6 +11,7 @@ export interface ThunkContext {
   readonly queue: QueuedTask[];
   /** Writes whatever is not yet stored, and settles when that has succeeded or failed. */
   save(): Promise<void>;
+  readBacklog(dispatch: (action: UnknownAction) => void): Promise<void>;
 }
 
 export type AppThunk<Result = void> = ThunkAction<Result, RootState, ThunkContext, UnknownAction>;

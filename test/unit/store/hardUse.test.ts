@@ -34,7 +34,7 @@ test('random use, with failing writes and restarts, throws nothing and loses not
     // Lets the old store's timers end, so that it can be freed.
     await setTimeout();
     app = await openStore(storage);
-    expect(app.getState().storage).toEqual({ lock: null, damaged: [], lastWriteFailed: false });
+    expect(app.getState().storage).toEqual({ lock: null, damaged: [], lastWriteFailed: false, hasBacklog: false });
     expect(app.lasting()).toEqual(expected);
 
     const { feed, history, calculator } = app.getState();

@@ -157,7 +157,7 @@ describe('damage', () => {
     spoil(storage, firstChunkOf(storage, 'history'));
     const again = await openStore(storage);
     expect(again.lasting()).toEqual({ ...app.lasting(), history: [] });
-    expect(selectDamageNotice(again.getState())).toMatch(/starts empty: history\./);
+    expect(selectDamageNotice(again.getState())).toMatch(/left out: history\./);
     again.dispatch(dismissDamage());
     expect(selectDamageNotice(again.getState())).toBeNull();
   });
