@@ -81,29 +81,29 @@ export function valueOf(output: Output): Value {
   return realValue(new Real(output));
 }
 
+type Body<Last, Result> = (values: readonly Value[], settings: Settings, last: Last) => Result;
+
 /** The declaring functions below have already matched the body's parameters to the readers. */
-function callBody<Result>(
-  { takes, run }: { takes: Readers; run: (...args: never) => Result },
-  values: readonly Value[],
-  settings: Settings,
-  last: Settings | Machine,
-): Result {
+function bodyOf<Last, Result>({ takes, run }: { takes: Readers; run: (...args: never) => Result }): Body<Last, Result> {
   const body = run as (...args: unknown[]) => Result;
+  const [first, second] = takes;
   // Spelt out for the usual counts, because a spread call costs as much as an addition.
-  if (takes.length === 1) return body(takes[0](values[0], settings), last);
-  if (takes.length === 2) return body(takes[0](values[0], settings), takes[1](values[1], settings), last);
-  return body(...takes.map((read, place) => read(values[place], settings)), last);
+  if (takes.length === 1) return (values, settings, last) => body(first(values[0], settings), last);
+  if (takes.length === 2)
+    return (values, settings, last) => body(first(values[0], settings), second(values[1], settings), last);
+  return (values, settings, last) => body(...takes.map((read, place) => read(values[place], settings)), last);
 }
 
 /** A function of quantities. The dispatcher maps it over lists and builds algebraics with it. */
 export function defineFunction<const Takes extends Readers>(row: FunctionRow<Takes>): FunctionCommand {
+  const body = bodyOf<Settings, Numeric>(row);
   return {
     shape: 'function',
     name: row.name,
     takes: row.takes,
     example: row.example,
     inAlgebraic: row.inAlgebraic ?? {},
-    apply: (values, settings) => valueOf(callBody(row, values, settings, settings)),
+    apply: (values, settings) => valueOf(body(values, settings, settings)),
     double: row.double as FunctionCommand['double'],
     onObjects: row.onObjects,
   };
@@ -112,13 +112,15 @@ export function defineFunction<const Takes extends Readers>(row: FunctionRow<Tak
 /** A command that is over at once. It must do whatever can fail before it changes anything. */
 export function defineCommand<const Takes extends Readers>(row: MachineRow<Takes, Outputs>): PlainCommand {
   const { name, takes, example, inAlgebraic } = row;
-  const apply: PlainCommand['apply'] = (values, machine) => callBody(row, values, machine.settings, machine);
+  const body = bodyOf<Machine, Outputs>(row);
+  const apply: PlainCommand['apply'] = (values, machine) => body(values, machine.settings, machine);
   return { shape: 'plain', name, takes, example, inAlgebraic, apply };
 }
 
 /** A command whose body is a generator, so that it can `yield*` a job or an evaluation. */
 export function defineTask<const Takes extends Readers>(row: MachineRow<Takes, Task<Outputs>>): TaskCommand {
   const { name, takes, example, inAlgebraic } = row;
-  const apply: TaskCommand['apply'] = (values, machine) => callBody(row, values, machine.settings, machine);
+  const body = bodyOf<Machine, Task<Outputs>>(row);
+  const apply: TaskCommand['apply'] = (values, machine) => body(values, machine.settings, machine);
   return { shape: 'task', name, takes, example, inAlgebraic, apply };
 }

@@ -23,8 +23,11 @@ const ONE = realValue(new Real(1));
 const HUNDRED = realValue(new Real(100));
 
 /** Either may be the percentage, but one of them must be a plain number. */
-const percentOf = (x: Quantity, y: Quantity): Quantity =>
-  divide(multiply(x, x.kind === 'real' ? y : realValue(real(y))), HUNDRED);
+function percentOf(x: Quantity, y: Quantity): Quantity {
+  const other = x.kind === 'real' ? y : realValue(real(y));
+  // Dividing the larger one first keeps every step in range.
+  return x.magnitude.e > other.magnitude.e ? multiply(divide(x, HUNDRED), other) : multiply(x, divide(other, HUNDRED));
+}
 
 function inPercent(part: Quantity, total: Quantity): Quantity {
   requireSameDims(unitOfQuantity(total), unitOfQuantity(part));

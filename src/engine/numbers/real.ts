@@ -24,8 +24,7 @@ export const settled = (x: Real): Real => (x.d.length <= SHORT_WORDS ? x : x.toS
 
 /** Refuses a result that is out of range, and turns -0 into 0. */
 export function checked(x: Real): Real {
-  if (x.isZero()) return ZERO;
-  if (Math.abs(x.e) < MAX_EXPONENT) return x;
+  if (x.e < MAX_EXPONENT && x.e > -MAX_EXPONENT) return x.e === 0 && x.isZero() ? ZERO : x;
   if (x.isNaN()) fail('undefinedResult');
   if (!x.isFinite() || settled(x).e > MAX_EXPONENT) fail('overflow');
   if (settled(x).e < -MAX_EXPONENT) fail('underflow');

@@ -1,4 +1,4 @@
-import { valueOf, type Command, type Outputs } from '../commands/declare';
+import { valueOf, type Command, type FunctionCommand, type Outputs, type TaskCommand } from '../commands/declare';
 import type { Value } from '../value';
 import { withinLimits } from './extent';
 import { applyAtOnce, applyToItems, areQuantities } from './functions';
@@ -6,7 +6,6 @@ import type { Interpreter } from './interpreter';
 import { withLocalsOf } from './locals';
 import type { Task } from './machine';
 import { unlabelled } from './objects';
-import type { Stack } from './stack';
 
 /** Work on a list or a string may be long, so a slice holds less of it. */
 const FUEL_FOR_OBJECTS = 20;
@@ -18,11 +17,13 @@ function valuesOf(outputs: Outputs): Value[] {
   return (isSeveral(outputs) ? outputs : [outputs]).map((output) => withinLimits(unlabelled(valueOf(output))));
 }
 
-function* allOrNothing(stack: Stack, count: number, work: (args: Value[]) => Task<Outputs>): Task<void> {
+function* allOrNothing(command: TaskCommand | FunctionCommand, machine: Interpreter): Task<void> {
+  const { stack, settings } = machine;
   stack.mark();
   try {
-    const args = stack.take(count);
-    stack.pushAll(valuesOf(yield* work(args)).map((result) => withLocalsOf(result, args)));
+    const args = stack.take(command.takes.length);
+    const work = command.shape === 'task' ? command.apply(args, machine) : applyToItems(command, args, settings);
+    stack.pushAll(valuesOf(yield* work).map((result) => withLocalsOf(result, args)));
   } catch (error) {
     stack.rewind();
     throw error;
@@ -33,11 +34,9 @@ function* allOrNothing(stack: Stack, count: number, work: (args: Value[]) => Tas
 /** Runs a command on the stack, or starts it in a frame. If it fails, its arguments are back where they were. */
 export function dispatch(command: Command, machine: Interpreter): void {
   const { stack, settings } = machine;
-  const count = command.takes.length;
-  if (command.shape === 'task')
-    return machine.startTask(allOrNothing(stack, count, (args) => command.apply(args, machine)));
+  if (command.shape === 'task') return machine.startTask(allOrNothing(command, machine));
 
-  const args = stack.take(count);
+  const args = stack.take(command.takes.length);
   try {
     if (command.shape === 'plain') {
       const outputs = command.apply(args, machine);
@@ -54,5 +53,5 @@ export function dispatch(command: Command, machine: Interpreter): void {
     throw error;
   }
   stack.pushAll(args);
-  machine.startTask(allOrNothing(stack, count, () => applyToItems(command, args, settings)));
+  machine.startTask(allOrNothing(command, machine));
 }

@@ -130,13 +130,14 @@ export class ExprFrame implements Frame {
 
   private apply({ call, command, count }: Application): void {
     const operands = takeLast(this.operands, count);
-    if (command?.shape === 'function') {
-      if (!areQuantities(operands)) return this.applyToObjects(command, operands);
-      const value = command.apply(operands, this.machine.settings);
-      this.operands.push(this.evaluation.numeric ? value : resultOf(command, operands, value));
-      return;
-    }
     if (!command) return this.applyStored(call, operands);
+    if (command.shape !== 'function') return this.applyCommand(command, call, operands);
+    if (!areQuantities(operands)) return this.applyToObjects(command, operands);
+    const value = command.apply(operands, this.machine.settings);
+    this.operands.push(this.evaluation.numeric ? value : resultOf(command, operands, value));
+  }
+
+  private applyCommand(command: Command, call: CallExpr, operands: readonly Operand[]): void {
     const quoted = command.inAlgebraic?.quoted;
     if (call.name === '=') this.equate(operands);
     else if (operands.some(({ kind }, place) => kind === 'algebraic' && !quoted?.includes(place)))

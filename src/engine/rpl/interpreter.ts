@@ -42,6 +42,8 @@ export class Interpreter extends Environment implements Machine {
   frame: Frame | undefined = undefined;
   private readonly outerFrames: Frame[] = [];
   private calls = 0;
+  /** A loop or a recursion runs the same text again and again. */
+  private lastRead: { readonly text: string; readonly body: ProgramBody } | undefined = undefined;
 
   constructor(
     memory: Memory,
@@ -121,7 +123,8 @@ export class Interpreter extends Environment implements Machine {
 
   *runText(text: string): Task<void> {
     const scope = flattened(this.scope);
-    const body = yield* this.parsingText(text, scope);
+    if (this.lastRead?.text !== text) this.lastRead = { text, body: yield* this.parsingText(text, scope) };
+    const { body } = this.lastRead;
     yield* this.undoneIfFailed(() => this.enter(new ProgramFrame(this, body, scope, true)));
   }
 

@@ -22,25 +22,24 @@ const EVERYDAY_PREFIXED = /^(?:[kcmμµn]m|[kmμµ]g|[mμµn]s|[dm][lL]|[km](?:m
 
 /** Most letters are some unit's symbol, so one carries a unit on only to give it one of these endings. */
 const USUAL_ENDINGS = [
-  /(?:[*/][m°]|\/[shK])$/,
-  /(?:[JNAVWmg]|Pa|lbf)\*s$/,
-  /(?:[WA]|hp)\*h$/,
-  /(?:V[*/]A|N\/C|J\/C|[AC]\/V|[KCF]\/W|lm\/W)$/,
-  /m(?:\^2)?\*K$/,
-  /(?:J|cal)\/(?:g|\(g\*(?:K|°C)\))$/,
-  /(?:g|mol|km)\/[lL]$/,
-  /(?:s\^\d\/A|\(s\^\d\*A(?:\^2)?\)|W\*h\)|\(V\*s\))$/,
-];
+  '*m /m /s /h /K *° /°',
+  'J*s N*s A*s V*s W*s m*s g*s Pa*s lbf*s W*h A*h hp*h m*K m^2*K',
+  'V*A V/A A/V N/C J/C C/V Hz/V N/A^2 T*m/A s^2/A s^3/A s^3/A^2 K/W °C/W lm/W',
+  'J/g cal/g g/L g/l mol/L mol/l km/L km/l',
+  '(g*K) (g*°C) W*h) (V*s) (s^2*A) (s^3*A) (s^2*A^2) (s^3*A^2)',
+].flatMap((endings) => endings.split(' '));
+
+const LONGEST_ENDING = Math.max(...USUAL_ENDINGS.map(({ length }) => length));
 
 function isEverydayUnit(symbol: string): boolean {
   const named = symbol.length > 1 ? findNamedUnit(symbol) : undefined;
   return named !== undefined && (named.prefix === '' || EVERYDAY_PREFIXED.test(symbol));
 }
 
-/** `symbols` are those of the last factor, or of the last group of divisors, in `unit`. */
-const readsAsUnit = (unit: string, symbols: readonly string[]): boolean =>
+/** `symbols` are those of the last factor, or of the last group of divisors, in `unit`. The `power` follows that. */
+const readsAsUnit = (unit: string, power: string, symbols: readonly string[]): boolean =>
   symbols.every((symbol) => isEverydayUnit(symbol) || (symbols.length > 1 && /^[mshK°]$/.test(symbol))) ||
-  USUAL_ENDINGS.some((ending) => ending.test(unit));
+  USUAL_ENDINGS.some((ending) => unit.endsWith(ending) || (unit + power).endsWith(ending));
 
 function afterBrackets(text: string, start: number): number {
   let end = start;
@@ -63,17 +62,22 @@ function longestUnit(text: string, start: number, { isVariable }: Surroundings):
   let end = start;
   let doubt: Doubt | undefined;
   let divided = false;
-  for (let from = start, previous = start; ; previous = from, from = end + 1) {
+  for (let from = start; ; from = end + 1) {
     const factor = matchAt(divided && text[from] === '(' ? UNIT_GROUP : UNIT_SYMBOL, text, from)?.[0];
     if (!factor) break;
     const after = from + factor.length;
+    const power = matchAt(UNIT_POWER, text, after)?.[0] ?? '';
     if (from > start) {
       const symbols = factor.split(/[()*²³]|\^\d+/).filter((symbol) => symbol !== '');
-      if (text[after] === '(' || !readsAsUnit(text.slice(previous, after), symbols)) break;
+      if (
+        text[after] === '(' ||
+        !readsAsUnit(text.slice(Math.max(start, after - LONGEST_ENDING), after), power, symbols)
+      )
+        break;
       const name = symbols.find(isVariable);
       if (name) doubt ??= { name, start: from, end: after };
     }
-    end = after + (matchAt(UNIT_POWER, text, after)?.[0].length ?? 0);
+    end = after + power.length;
     divided ||= text[end] === '/';
     if (text[end] !== (divided ? '/' : '*')) break;
   }

@@ -1,5 +1,7 @@
 import { expect, test } from 'vitest';
-import { failureOf, run, stackOf } from './support';
+import { runLine } from '../../../src/engine/rpl/run';
+import { FRESH_STATE } from '../../../src/engine/state';
+import { failureOf, host, run, stackOf } from './support';
 
 const nested = (open: string, inside: string, close: string, depth: number) =>
   open.repeat(depth) + inside + close.repeat(depth);
@@ -20,6 +22,7 @@ test.each([
   ['endless pushing', 'DO 1 UNTIL 0 END', '100,000 stack levels'],
   ['one level too many', '0 100000 NDUPN', '100,000 stack levels'],
   ['endless recursion, trapped', "« IFERR R THEN R END » 'R' STO R", '100,000 program calls'],
+  ['recursion through text, with a local each time', `"1 → a « S STR→ »" 'S' STO S STR→`, '100,000 program calls'],
   ['a name that holds itself', "'A' 'A' STO A", '100,000 program calls'],
   ['an algebraic that holds itself', "'x+1' 'x' STO x EVAL", '100,000 program calls'],
 ])('refuses %s', { timeout: 30_000 }, (_, line, limit) => expect(failureOf(line).message).toContain(limit));
@@ -36,4 +39,12 @@ test.each([
 test('the limit on levels is for each line, not for the stack', () => {
   const { memory } = run('0 99999 NDUPN');
   expect(run('0 99999 NDUPN', memory).memory.stack.flat()).toHaveLength(200_000);
+});
+
+test.each([
+  ['list', `{ ${'1 '.repeat(10_000)}}`],
+  ['program', `« ${'a '.repeat(10_000)}»`],
+  ['algebraic', `'${'x²+'.repeat(3_000)}x'`],
+])('reading a long %s pauses for the screen', (_, line) => {
+  expect([...runLine(line, FRESH_STATE, host)].length).toBeGreaterThan(30);
 });

@@ -76,3 +76,28 @@ test('of two blocks with one name, the second is skipped', () => {
 test('a module past the limit is refused', () => {
   expect(() => readModule(' '.repeat(500_001))).toThrow('tooLarge');
 });
+
+test('whatever stands before a good block, that block comes in, and all that came in exports again', () => {
+  const lines = fc.constantFrom(
+    '@A',
+    '@B',
+    '@end',
+    '@',
+    '@9',
+    '> @A',
+    '« 1 »',
+    '« "a',
+    'b" »',
+    "« 'x",
+    '»',
+    '“',
+    '',
+    'Hi',
+  );
+  const property = fc.property(fc.array(lines), fc.constantFrom('\n', '\r\n', '\r'), (before, lineEnd) => {
+    const { programs } = readModule([...before, '@GOOD', '« 2 »', '@end'].join(lineEnd));
+    expect(summary(programs)).toContain('GOOD « 2 »');
+    expect(summary(readModule(writeModule(programs)).programs)).toEqual(summary(programs));
+  });
+  fc.assert(property, { seed: 48, numRuns: 500 });
+});

@@ -4,7 +4,7 @@ import { attempt } from '../../../src/engine/errors';
 import { callExpr, nameExpr, numberExpr, type Expr } from '../../../src/engine/expr';
 import { extentAfter } from '../../../src/engine/rpl/extent';
 import { nameFault } from '../../../src/engine/rpl/names';
-import { algebraicValue, listValue, stringValue } from '../../../src/engine/rpl/objects';
+import { algebraicValue, exprOf, listValue, stringValue } from '../../../src/engine/rpl/objects';
 import { parseLine, parseObject } from '../../../src/engine/rpl/parse';
 import { parseExpr } from '../../../src/engine/rpl/parseAlgebraic';
 import { exprSource, sourceOf } from '../../../src/engine/rpl/source';
@@ -52,8 +52,14 @@ test.each([
   expect(failure.message).toContain('Invalid syntax');
 });
 
-test('a divisor that is both a unit and a variable is not guessed at', () => {
-  expect(failureOf("2_m → h '100_km/h'")).toEqual({ message: expect.stringContaining('(1_m)/h'), marked: 'h' });
+test('a symbol that is both a unit and a variable is not guessed at, and each reading runs', () => {
+  const line = "2 → h '100_km/h*3'";
+  expect(failureOf(line)).toEqual({ message: expect.stringContaining('(1_m)/h'), marked: 'h' });
+  const readings = attempt(() => parseLine(line)).problem?.readings ?? [];
+  expect(readings.map((reading) => [reading.label, 'text' in reading && stackOf(reading.text)])).toEqual([
+    ['100_(km/h)', '300_km/h'],
+    ['(100_km)/h', '150_km'],
+  ]);
 });
 
 test.each(
@@ -112,4 +118,21 @@ test('any text is read, or refused with a place inside it', () => {
     return !problem || (problem.span!.start < problem.span!.end && problem.span!.end <= text.length);
   });
   fc.assert(property, SEEDED);
+});
+
+test('any algebraic is refused, or reads back the same even where each of its letters is a variable', () => {
+  const operand = fc.constantFrom(
+    ...'2 .5 1E3 3_m 5_kW 1_V 1_1 20_°C m s h A K dt π (m*K) (2_m/s) SIN(s) Σ(m=1,2,m) ( _'.split(' '),
+  );
+  const operator = fc.constantFrom(...'* * * / / / + - ^ ^- ! !* ² ) , = == · _'.split(' '), ' MOD ', ' AND NOT ');
+  let read = 0;
+  const property = fc.property(operand, fc.array(fc.tuple(operator, operand), { maxLength: 4 }), (first, rest) => {
+    const { result, problem } = attempt(() => parseExpr(first + rest.flat().join('')));
+    if (problem) return problem.span !== undefined;
+    const [again] = parseLine(`'${exprSource(result)}' m s h A K`).code;
+    expect(again.op === 'push' && inPairs(exprOf(again.value))).toEqual(inPairs(result));
+    read++;
+  });
+  fc.assert(property, SEEDED);
+  expect(read).toBeGreaterThan(300);
 });
