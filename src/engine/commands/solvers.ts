@@ -1,6 +1,7 @@
 import { integralOf, rootOf } from '../cas/numeric/ofQuantities';
 import { solve } from '../cas/solve/solve';
-import { fail } from '../errors';
+import { fail, failPastLimit } from '../errors';
+import { LIMITS } from '../limits';
 import { algebraicValue, listValue } from '../rpl/objects';
 import { isQuantity, type Quantity, type Value } from '../value';
 import { defineTask, type Machine, type Task } from './declare';
@@ -27,6 +28,20 @@ function functionOf(f: Value, variable: string, machine: Machine): Value {
   return stored && !isQuantity(stored) ? stored : f;
 }
 
+const openSearches = new WeakMap<Machine, number>();
+
+/** Each holds so much that an endless recursion through it would fill the memory before it met the limit on calls. */
+function* nested(search: Task<Quantity>, machine: Machine): Task<Quantity> {
+  const depth = openSearches.get(machine) ?? 0;
+  if (depth >= LIMITS.nesting) failPastLimit('nesting');
+  openSearches.set(machine, depth + 1);
+  try {
+    return yield* search;
+  } finally {
+    openSearches.set(machine, depth);
+  }
+}
+
 export const SOLVE_COMMAND = defineTask({
   name: 'SOLVE',
   takes: [expression, name],
@@ -41,7 +56,10 @@ export const ROOT_COMMAND = defineTask({
   takes: [anything, reference, guesses],
   example: ["'x^3+x=10' 'x' 1 ROOT", ['2']],
   *run(f, x, near, machine) {
-    const root = yield* rootOf(functionOf(f, x.name, machine), x.name, yield* numbersOf(near, machine), machine);
+    const root = yield* nested(
+      rootOf(functionOf(f, x.name, machine), x.name, yield* numbersOf(near, machine), machine),
+      machine,
+    );
     machine.store(x, root);
     return root;
   },
@@ -54,6 +72,6 @@ export const INTEGRAL_COMMAND = defineTask({
   example: ["0 3 'x^2' 'x' ∫", ['9']],
   *run(from, to, f, x, machine) {
     const [start, end] = yield* numbersOf([from, to], machine);
-    return yield* integralOf(functionOf(f, x, machine), x, start, end, machine);
+    return yield* nested(integralOf(functionOf(f, x, machine), x, start, end, machine), machine);
   },
 });

@@ -19,6 +19,8 @@ test.each([
   ['a list wrapped again and again', '{ } DO 1 →LIST UNTIL 0 END', '200 brackets'],
   ['a function applied again and again', "'x' DO SIN UNTIL 0 END", '200 brackets'],
   ['brackets of mixed kinds', nested('{«', "'(1)'", '»}', 100), '200 brackets'],
+  ['an integral of itself', "'∫(0,1,A*x,x)' 'A' STO A EVAL", '200 brackets'],
+  ['a root of itself', "« « R » 'x' 1 ROOT » 'R' STO R", '200 brackets'],
   ['endless pushing', 'DO 1 UNTIL 0 END', '100,000 stack levels'],
   ['one level too many', '0 100000 NDUPN', '100,000 stack levels'],
   ['endless recursion, trapped', "« IFERR R THEN R END » 'R' STO R", '100,000 program calls'],
