@@ -1,5 +1,5 @@
 import type { ConfigContext, ExpoConfig } from 'expo/config';
-import { withGradleProperties } from 'expo/config-plugins';
+import { AndroidConfig, withAndroidManifest, withGradleProperties } from 'expo/config-plugins';
 
 /** Libraries and Expo's template ask for these, and the app uses none. */
 const UNUSED_PERMISSIONS = [
@@ -8,6 +8,7 @@ const UNUSED_PERMISSIONS = [
   'DOWNLOAD_WITHOUT_NOTIFICATION',
   'READ_EXTERNAL_STORAGE',
   'SYSTEM_ALERT_WINDOW',
+  'VIBRATE',
   'WAKE_LOCK',
   'WRITE_EXTERNAL_STORAGE',
   // A debug build needs the network to reach the bundler.
@@ -23,7 +24,16 @@ const withRoomyStorage = (config: ExpoConfig): ExpoConfig =>
     return { ...gradle, modResults: [...others, { type: 'property', key: DATABASE_SIZE, value: '512' }] };
   });
 
+/** The entry line keeps the focus for a hardware keyboard, so Android would raise its own at each return to the app. */
+const withKeyboardDown = (config: ExpoConfig): ExpoConfig =>
+  withAndroidManifest(config, (manifest) => {
+    const activity = AndroidConfig.Manifest.getMainActivityOrThrow(manifest.modResults);
+    activity.$['android:windowSoftInputMode'] = 'adjustResize|stateAlwaysHidden';
+    return manifest;
+  });
+
 export default function appConfig({ config }: ConfigContext): ExpoConfig {
   const blockedPermissions = UNUSED_PERMISSIONS.map((name) => `android.permission.${name}`);
-  return withRoomyStorage({ ...(config as ExpoConfig), android: { ...config.android, blockedPermissions } });
+  const android = { ...config.android, blockedPermissions };
+  return withKeyboardDown(withRoomyStorage({ ...(config as ExpoConfig), android }));
 }
