@@ -11,5 +11,8 @@ jest.mock(
 // These two ship no mock, and throw at import where their native half is missing.
 jest.mock('react-native-blob-util', () => ({}));
 jest.mock('expo-speech-recognition', () => ({
-  ExpoSpeechRecognitionModule: { getSupportedLocales: async () => ({ installedLocales: [] }) },
+  ExpoSpeechRecognitionModule: {
+    addListener: () => ({ remove() {} }),
+    getSupportedLocales: async () => ({ installedLocales: [] }),
+  },
 }));
