@@ -12,6 +12,11 @@ const CURVE_WIDTH = 2.25;
 const COLORS: readonly ColorName[] = ['mark', 'ink', 'dim'];
 const DASHES = [undefined, '9 6', '0.5 5', '12 5 0.5 5'];
 
+/** In widths or heights of the graph. Android's path parser crashes on a number too large for a float. */
+const FARTHEST = 100;
+
+const near = (share: number): number => Math.max(-FARTHEST, Math.min(FARTHEST, share));
+
 export function CurvePath({ path, index }: { path: string; index: number }): ReactElement {
   const { colors } = useTheme();
   return (
@@ -33,7 +38,7 @@ export function Curves({ plot, frame }: { plot: Plot; frame: Frame }): ReactElem
   const { width, height } = frame.area;
 
   const placeOf = ({ x, y }: Point): string =>
-    `${(shareOf(x, plot.xRange) * width).toFixed(1)} ${((1 - shareOf(y, plot.yRange)) * height).toFixed(1)}`;
+    `${(near(shareOf(x, plot.xRange)) * width).toFixed(1)} ${((1 - near(shareOf(y, plot.yRange))) * height).toFixed(1)}`;
   // A stroke starts with a line to its own first point, so that a lone point shows as a dot.
   const pathOf = ({ strokes }: Curve): string =>
     strokes.map((stroke) => `M${placeOf(stroke[0])}L${stroke.map(placeOf).join(' ')}`).join('');

@@ -1,6 +1,6 @@
-import { selectionAsync } from 'expo-haptics';
+import { AndroidHaptics, performAndroidHapticsAsync, selectionAsync } from 'expo-haptics';
 import { useMemo, type ReactElement } from 'react';
-import { StyleSheet, View, type GestureResponderEvent, type ViewProps } from 'react-native';
+import { Platform, StyleSheet, View, type GestureResponderEvent, type ViewProps } from 'react-native';
 import { Gesture, GestureDetector, type ComposedGesture, type GestureType } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { useTheme } from './theme';
@@ -8,6 +8,8 @@ import { useTheme } from './theme';
 const HOLD_MS = 450;
 const LONGEST_TAP_MS = 60_000;
 const THUMB_SLIP = 24;
+/** TalkBack's double tap is an action. VoiceOver's is `onAccessibilityTap`. */
+const TAP_ACTIONS = Platform.OS === 'android' ? [{ name: 'activate' }] : [];
 
 /** The key that is down and has yet to act. The next touch settles it, so that two thumbs keep their order. */
 let waiting: { key: SharedValue<number>; press: () => void } | null = null;
@@ -20,7 +22,8 @@ function settleWaiting(): void {
 
 const withTick = (act: () => void) => (): void => {
   act();
-  void selectionAsync();
+  // On Android a selection is a buzz of the motor, whatever the phone's own setting.
+  void (Platform.OS === 'android' ? performAndroidHapticsAsync(AndroidHaptics.Keyboard_Tap) : selectionAsync());
 };
 
 function keyGesture(
@@ -89,7 +92,8 @@ function LiveSurface(props: KeySurfaceProps & { onPress: () => void }): ReactEle
         accessible
         role="button"
         onTouchEnd={stopLateClick}
-        accessibilityActions={[{ name: 'activate' }, ...(onHold ? [{ name: 'hold', label: holdName }] : [])]}
+        onAccessibilityTap={onPress}
+        accessibilityActions={[...TAP_ACTIONS, ...(onHold ? [{ name: 'hold', label: holdName }] : [])]}
         onAccessibilityAction={({ nativeEvent }) => (nativeEvent.actionName === 'hold' ? onHold?.() : onPress())}
         {...view}
       >
