@@ -10,6 +10,8 @@ import { notationOf } from './notation';
 import { spokenFormula } from './spoken';
 
 const LARGEST_FONT_SCALE = 1.5;
+/** It shrinks this far to stay on one line. */
+const LEAST_SHRINK = 0.8;
 const ALIGN_ITEMS = { left: 'flex-start', center: 'center', right: 'flex-end' } as const;
 
 interface TypesetProps {
@@ -31,13 +33,14 @@ export const Typeset = memo(function Typeset(props: TypesetProps): ReactElement 
   const window = useWindowDimensions();
   const size = props.size * Math.min(window.fontScale, LARGEST_FONT_SCALE);
 
-  const row = useMemo(() => notationOf(expr, settings), [expr, settings]);
+  const row = useMemo(() => notationOf(expr, { ...settings, locale }), [expr, settings, locale]);
   const unbroken = useMemo(() => layOut(row, { size, strong }, Infinity, 'left'), [row, size, strong]);
   const wanted = Math.min(Math.ceil(unbroken.width), window.width);
   // Known only once the parent has given less than was wanted.
   const [granted, setGranted] = useState(Infinity);
   const room = Math.min(wanted, granted);
-  const { width, height, ink } = room >= unbroken.width ? unbroken : layOut(row, { size, strong }, room, align);
+  const { width, height, ink } =
+    room >= unbroken.width * LEAST_SHRINK ? unbroken : layOut(row, { size, strong }, room, align);
   const shrink = Math.min(1, room / width);
   const [upright, italic] = strong ? [fonts.bold, fonts.boldItalic] : [fonts.regular, fonts.italic];
 

@@ -64,13 +64,18 @@ function lineEnd(boxes: readonly Box[], start: number, room: number): number {
   return boxes.length;
 }
 
-/** Sets boxes in as many lines as they need. It stands on the baseline of the first. */
+/** Sets boxes in as many lines as they need. */
 export function wrapped(boxes: readonly Box[], room: number, leading: number, align: Alignment): Box {
   const lines: Box[] = [];
   for (let start = 0, end; start < boxes.length; start = end + 1) {
     end = lineEnd(boxes, start, room);
     lines.push(beside(boxes.slice(start, end)));
   }
+  return stacked(lines, leading, align);
+}
+
+/** Lines one under another, on the baseline of the first. */
+export function stacked(lines: readonly Box[], leading: number, align: Alignment): Box {
   const width = lines.reduce((widest, line) => Math.max(widest, line.width), 0);
   let y = 0;
   return group(

@@ -54,6 +54,16 @@ function boxesOfPart(part: Part, previous: Box, style: Style): Box[] {
       return [shapes.raised(block(part.body, smaller(inset(style, 2)), 'left'), previous, style)];
     case 'subscript':
       return [shapes.lowered(block(part.body, smaller(style)), style)];
+    case 'cases':
+      return [
+        shapes.cases(
+          part.cases.map(([value, when]) => [
+            block(value, inset(style, 6), 'left'),
+            block(when, inset(style, 6), 'left'),
+          ]),
+          style,
+        ),
+      ];
     case 'limits':
       return [shapes.withLimits(part.sign, block(part.from, smaller(style)), block(part.to, smaller(style)), style)];
   }

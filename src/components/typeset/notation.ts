@@ -4,7 +4,8 @@ import { shortened } from '../../engine/numbers/format';
 import { BINDING, INFIX } from '../../engine/rpl/operators';
 import type { Settings } from '../../engine/settings';
 import { formatQuantity } from '../../engine/units/format';
-import { text, type Phrase, type Row } from './parts';
+import { formulaStrings } from '../../i18n/screens/formula';
+import { gap, text, type Case, type Phrase, type Row } from './parts';
 import * as write from './phrases';
 
 /** Past this many numbers, names and operators, the rest of an expression is left out. */
@@ -16,6 +17,8 @@ const MOST_EXACT_DIGITS = 120;
 
 /** No form below takes a fixed number of arguments that is greater. */
 const MOST_FIXED_ARGUMENTS = 4;
+
+const WORD_GAP = 0.3;
 
 const ELLIPSIS = nameExpr('…');
 
@@ -51,6 +54,7 @@ const isWholeNumber = (expr: Expr): boolean => expr.type === 'number' && /^\d+$/
 
 /** How an expression is written on paper. */
 export function notationOf(whole: Expr, settings: Settings): Row {
+  const words = formulaStrings[settings.locale];
   let nodesLeft = MOST_NODES;
   let depth = 0;
 
@@ -70,6 +74,14 @@ export function notationOf(whole: Expr, settings: Settings): Row {
     return results;
   }
 
+  /** A chain of IFTE is one list of cases. */
+  function casesOf(expr: Expr): Case[] {
+    if (!isCall(expr, 'IFTE')) return [[phraseOf(expr).row, [text(words.otherwise)]]];
+    const [condition, value, rest] = expr.args;
+    const first: Case = [phraseOf(value).row, [text(words.if), gap(WORD_GAP), ...phraseOf(condition).row]];
+    return [first, ...casesOf(nodesLeft > 0 ? rest : ELLIPSIS)];
+  }
+
   function callPhrase(expr: CallExpr): Phrase {
     const { name, args } = expr;
     const [first, second] = args;
@@ -82,6 +94,13 @@ export function notationOf(whole: Expr, settings: Settings): Row {
     if (name === '^' && first.type === 'call' && ELEMENTARY.test(first.name) && isWholeNumber(second)) {
       return elementary(first, second);
     }
+    if (name === 'IFTE')
+      return {
+        row: [{ type: 'cases', cases: casesOf(expr) }],
+        binding: BINDING.comparison,
+        starts: 'bracket',
+        ends: 'open',
+      };
     if (name === 'CONST' && first.type === 'name')
       return { ...write.symbol(first.name, false), starts: 'word', ends: 'word' };
 
@@ -89,7 +108,8 @@ export function notationOf(whole: Expr, settings: Settings): Row {
     const form = FORMS.get(name);
     if (form) return form(phrases);
     const binding = INFIX.get(name);
-    if (binding) return write.relation(name.toLowerCase(), binding, phrases);
+    const sign = name === 'AND' || name === 'OR' ? words.connectives[name] : name.toLowerCase();
+    if (binding) return write.relation(sign, binding, phrases);
     if (!findCommand(name)) return write.call(write.symbol(name, true), phrases);
     const head = write.atom([text(name.replace(/[A-Z]/g, (letter) => letter.toLowerCase()))], 'word');
     return args.length === 0 ? head : write.call(head, phrases);

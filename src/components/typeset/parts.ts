@@ -8,7 +8,11 @@ export type Part =
   | { readonly type: 'brackets' | 'bars'; readonly body: Row }
   /** Raised or lowered beside the part before it. */
   | { readonly type: 'power' | 'subscript'; readonly body: Row }
-  | { readonly type: 'limits'; readonly sign: 'Σ' | '∫'; readonly from: Row; readonly to: Row };
+  | { readonly type: 'limits'; readonly sign: 'Σ' | '∫'; readonly from: Row; readonly to: Row }
+  /** Values one under another, each with the words that say when it holds. */
+  | { readonly type: 'cases'; readonly cases: readonly Case[] };
+
+export type Case = readonly [value: Row, when: Row];
 
 export type Row = readonly Part[];
 

@@ -1,4 +1,4 @@
-import { at, beside, group, type Box, type Placed } from './boxes';
+import { at, beside, group, stacked, type Box, type Placed } from './boxes';
 import glyphWidths from './glyphWidths.json';
 
 /** The type in which a part is set. The bare numbers below are shares of its size, chosen for Inter. */
@@ -43,12 +43,12 @@ const centred = (box: Box, width: number, y: number): Placed<Box> => at(box, (wi
 export function fraction(top: Box, bottom: Box, type: Type): Box {
   const { size } = type;
   const width = Math.max(top.width, bottom.width) + 0.4 * size;
-  const stacked = group([
+  const quotient = group([
     centred(top, width, -(AXIS + 0.1) * size - top.below),
     at(stroke(`M0 0H${width}`, blank(width), type), 0, -AXIS * size),
     centred(bottom, width, (0.14 - AXIS) * size + bottom.above),
   ]);
-  return beside([blank(0.08 * size), stacked, blank(0.08 * size)]);
+  return beside([blank(0.08 * size), quotient, blank(0.08 * size)]);
 }
 
 export function radical(body: Box, index: Box | undefined, type: Type): Box {
@@ -80,6 +80,23 @@ export function bars({ above, below }: Box, type: Type): [Box, Box] {
   const extent = { width: 0.34 * size, above: above + 0.06 * size, below: below + 0.06 * size };
   const bar = stroke(`M${0.17 * size} ${-above}V${below}`, extent, type);
   return [bar, bar];
+}
+
+/** Two columns behind a brace, whose point is level with a minus sign. */
+export function cases(lines: readonly (readonly [Box, Box])[], type: Type): Box {
+  const { size } = type;
+  const tab = Math.max(...lines.map(([value]) => value.width)) + 0.8 * size;
+  const table = stacked(
+    lines.map(([value, when]) => group([at(value, 0, 0), at(when, tab, 0)])),
+    0.3 * size,
+    'left',
+  );
+  const half = (table.above + table.below) / 2;
+  const [point, stem, tip, bend] = [0.05, 0.28, 0.5, 0.25].map((share) => share * size);
+  const arm = (side: number): string =>
+    `M${point} 0Q${stem} 0 ${stem} ${side * bend}V${side * (half - bend)}Q${stem} ${side * half} ${tip} ${side * half}`;
+  const brace = stroke(arm(1) + arm(-1), { width: 0.7 * size, above: half, below: half }, type);
+  return group([at(brace, 0, -AXIS * size), at(table, brace.width, table.above - half - AXIS * size)]);
 }
 
 export const raised = (power: Box, base: Box, { size }: Type): Box =>

@@ -35,6 +35,8 @@ export function spokenFormula(formula: Row, locale: Locale): string {
         return ` ${sayPower(sayAsOne(part.body))}`;
       case 'subscript':
         return ` ${say(part.body)}`;
+      case 'cases':
+        return part.cases.map(([value, when]) => `${say(value)} ${say(when)}, `).join('');
       case 'limits':
         return words.limits(sayText(part.sign), say(part.from), say(part.to));
     }

@@ -1,6 +1,6 @@
 import { defineStrings } from '../strings';
 
-/** How a screen reader says a formula. */
+/** The words in a formula, and how a screen reader says the rest. */
 export const formulaStrings = defineStrings(
   {
     signs: {
@@ -14,6 +14,9 @@ export const formulaStrings = defineStrings(
       Σ: 'the sum',
       '∫': 'the integral',
     },
+    connectives: { AND: 'and', OR: 'or' },
+    if: 'if',
+    otherwise: 'otherwise',
     squared: 'squared',
     cubed: 'cubed',
     over: (top: string, bottom: string) => `${top} over ${bottom}`,
@@ -21,7 +24,7 @@ export const formulaStrings = defineStrings(
     power: (exponent: string) => `to the power ${exponent},`,
     squareRoot: (body: string) => `square root of ${body},`,
     root: (index: string, body: string) => `root ${index} of ${body},`,
-    brackets: (body: string) => `open bracket ${body} close bracket`,
+    brackets: (body: string) => `open parenthesis ${body} close parenthesis`,
     bars: (body: string) => `absolute value of ${body},`,
     limits: (sign: string, from: string, to: string) => `${sign} from ${from} to ${to} of`,
   },
@@ -37,6 +40,9 @@ export const formulaStrings = defineStrings(
       Σ: 'la suma',
       '∫': 'la integral',
     },
+    connectives: { AND: 'y', OR: 'o' },
+    if: 'si',
+    otherwise: 'si no',
     squared: 'al cuadrado',
     cubed: 'al cubo',
     over: (top, bottom) => `${top} sobre ${bottom}`,

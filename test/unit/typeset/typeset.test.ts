@@ -21,6 +21,7 @@ const SKETCHES = {
   bars: ({ body }) => `|${sketch(body)}|`,
   power: ({ body }) => `^{${sketch(body)}}`,
   subscript: ({ body }) => `_{${sketch(body)}}`,
+  cases: ({ cases }) => `{${cases.map((line) => line.map(sketch).join(' ')).join('; ')}}`,
   limits: ({ sign, from, to }) => `${sign}{${sketch(from)} to ${sketch(to)}}`,
 };
 const sketch = (row) => row.map((part) => SKETCHES[part.type](part)).join('');
@@ -41,6 +42,8 @@ const { expression } = fc.letrec((tie) => ({
 
 describe('notation', () => {
   test.each([
+    ['y=IFTE(x>2,a,IFTE(x>1,b,c))', 'y = {a if x > 2; b if x > 1; c otherwise}'],
+    ['IFTE(x>1,a,b)+1', '({a if x > 1; b otherwise}) + 1'],
     ['x^3+3*x^2-3*x+1', 'x^{3} + 3x^{2} − 3x + 1'],
     ['(x*COS(x)-SIN(x))/x^2', '{x cos x − sin x over x^{2}}'],
     ['x=(1-√(5))/2', 'x = {1 − √{5} over 2}'],
@@ -115,7 +118,7 @@ describe('notation', () => {
 
   test('a screen reader says it in words', () => {
     expect(spokenFormula(rowOf('c=√(a^2+b^2)'), 'en')).toBe(
-      'c equals square root of open bracket a squared plus b squared close bracket',
+      'c equals square root of open parenthesis a squared plus b squared close parenthesis',
     );
     expect(spokenFormula(rowOf('(x-1)/2+y^5'), 'es')).toBe(
       'fracción x menos 1 sobre 2, fin de la fracción, más y elevado a 5',
