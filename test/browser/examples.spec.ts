@@ -80,6 +80,16 @@ for (const [device, viewport] of Object.entries(SIZES)) {
   });
 }
 
+test('a formula that a step gives is typeset in its caption', async ({ app, page }) => {
+  await app.open('Examples');
+  await searchFor(app, 'pendulum');
+  await app.byId('example-clock-pendulum-length').tap();
+  await page.getByRole('button', { name: /^Step \d+: SOLVE/ }).tap();
+  const caption = app.byId('step-caption');
+  await expect(caption.getByRole('img', { name: /^L equals .*T squared/ })).toBeInViewport({ ratio: 0.98 });
+  await expect(caption).not.toContainText('^');
+});
+
 async function takeTap(app, { keyId, text }) {
   if (text !== undefined) {
     if (await app.byId('entry-text').isVisible()) await app.byId('entry-text').tap();

@@ -43,7 +43,7 @@ test('an export that fails says so', async ({ app }) => {
   await app.open('Help feed');
   await app.page.evaluate('delete URL.createObjectURL');
   await app.button('Export PDF').tap();
-  await expect(app.page.getByRole('alert')).toContainText('could not be made');
+  await expect(app.page.getByRole('alert')).toContainText('Couldn’t make');
   await expect(app.button('Export PDF')).toBeEnabled();
 });
 
@@ -63,4 +63,14 @@ test('a session survives a restart, and an earlier one can be opened, exported a
   await app.button(/^Delete the session/).tap();
   await app.button('Delete').tap();
   await expect(app.page.getByText('No earlier sessions')).toBeVisible();
+});
+
+test('a result of 32 digits wraps within its row', async ({ app, page }) => {
+  await app.open('Settings');
+  await page.getByRole('radio', { name: '32', exact: true }).tap();
+  await app.back();
+  await app.press('STAIRS 9 ft ENTER 7 3/4 ENTER 1 0 in ENTER');
+  await app.open('Help feed');
+  // The angle is atan(108 ÷ 14 ÷ 10).
+  await expect(app.byId('help-line').getByText(/^37\.6476\d{26}°$/)).toBeInViewport({ ratio: 1 });
 });

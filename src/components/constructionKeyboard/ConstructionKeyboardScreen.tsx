@@ -30,7 +30,7 @@ function Sheet({ level, original, onClose }: SheetProps): ReactElement {
   const { colors } = useTheme();
   const { bottom } = useSafeAreaInsets();
   const strings = useStrings(keyboardStrings);
-  const { cancel } = useStrings(commonStrings);
+  const common = useStrings(commonStrings);
   const dispatch = useAppDispatch();
   const settings = useAppSelector(selectSettings);
   const { width, sideBySide, keypadWidth, keys } = useLayout();
@@ -68,11 +68,11 @@ function Sheet({ level, original, onClose }: SheetProps): ReactElement {
       ]}
     >
       <View style={styles.header}>
-        <Button label={cancel} onPress={onClose} />
+        <Button label={common.cancel} onPress={onClose} />
         <Text role="heading" variant="heading" align="center" maxFontSizeMultiplier={1.2} style={styles.fill}>
           {strings.title(level)}
         </Text>
-        <Button kind="primary" label={strings.save} onPress={save} />
+        <Button kind="primary" label={common.save} onPress={save} />
       </View>
       <View style={[styles.fill, sideBySide && styles.beside]}>
         <View style={styles.fill}>

@@ -3,10 +3,11 @@ import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import { shownQuantity } from '../../engine/keys/preview';
 import { unitColumn, type UnitColumn, type ColumnRow } from '../../engine/units/column';
+import { commonStrings } from '../../i18n/screens/common';
 import { converterStrings } from '../../i18n/screens/converter';
 import { useAppSelector } from '../../store/hooks';
 import { selectCalculator, selectUnitOrders } from '../../store/selectors';
@@ -30,36 +31,42 @@ import {
   useTheme,
 } from '../ui';
 
+/** The most characters that a value has room for beside its unit's name, with text of the usual size. */
+const LONGEST_BESIDE_NAME = 18;
+
 function Row({ row, children }: { row: ColumnRow; children: ReactNode }): ReactElement {
   const { colors } = useTheme();
   const words = describeKey(`unit:${row.unit}`, useLocale());
+  const text = `${row.value}${row.label === '°' ? '' : ' '}${row.label}`;
+  const beside = text.length * useWindowDimensions().fontScale <= LONGEST_BESIDE_NAME;
   return (
     <View
       testID="converter-row"
       style={[styles.row, { backgroundColor: row.current ? colors.highlight : colors.panel, borderColor: colors.line }]}
     >
-      <Text variant="caption" color="dim" style={styles.words}>
-        {words}
-      </Text>
-      <FittedText
-        text={`${row.value}${row.label === '°' ? '' : ' '}${row.label}`}
-        variant={row.current ? 'title' : 'value'}
-        align="right"
-        scale={1.2}
-        minimumFontScale={0.7}
-        style={styles.value}
-      />
+      <View style={[styles.fill, beside && styles.beside]}>
+        <Text variant="caption" color="dim" maxFontSizeMultiplier={1.3} style={beside && styles.words}>
+          {words}
+        </Text>
+        <FittedText
+          text={text}
+          variant={row.current ? 'title' : 'value'}
+          align="right"
+          scale={1.2}
+          minimumFontScale={0.7}
+          style={[styles.value, beside && styles.fill]}
+        />
+      </View>
       {children}
     </View>
   );
 }
 
-const draggableRow = (row?: ColumnRow): ReactNode =>
-  row && (
-    <Row row={row}>
-      <Icon icon={GripVertical} color="dim" size={size.smallIcon} />
-    </Row>
-  );
+const draggableRow = (row: ColumnRow): ReactNode => (
+  <Row row={row}>
+    <Icon icon={GripVertical} color="dim" size={size.smallIcon} />
+  </Row>
+);
 
 /** The way to reorder without dragging. */
 function RowsWithArrows({ column }: { column: UnitColumn }): ReactNode {
@@ -85,6 +92,7 @@ function RowsWithArrows({ column }: { column: UnitColumn }): ReactNode {
 
 export function ConverterScreen({ navigation }: ScreenProps<'Converter'>): ReactElement {
   const strings = useStrings(converterStrings);
+  const common = useStrings(commonStrings);
   const state = useAppSelector(selectCalculator);
   const orders = useAppSelector(selectUnitOrders);
   const scroller = useAnimatedRef<Animated.ScrollView>();
@@ -104,7 +112,7 @@ export function ConverterScreen({ navigation }: ScreenProps<'Converter'>): React
   const toggle = (
     <Button
       kind={showsArrows ? 'primary' : 'secondary'}
-      label={showsArrows ? strings.done : strings.reorder}
+      label={showsArrows ? common.done : strings.reorder}
       onPress={() => setShowsArrows(!showsArrows)}
     />
   );
@@ -137,7 +145,9 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radius.md,
   },
-  words: { maxWidth: '35%' },
-  value: { flex: 1, marginHorizontal: space.xs },
+  fill: { flex: 1 },
+  beside: { flexDirection: 'row', alignItems: 'center' },
+  words: { maxWidth: '45%' },
+  value: { marginHorizontal: space.xs },
   hint: { padding: space.md },
 });

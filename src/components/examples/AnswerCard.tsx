@@ -10,8 +10,8 @@ import { exampleStrings } from '../../i18n/screens/examples';
 import { useAppNavigation } from '../navigation/routes';
 import { ExpressionGraph } from '../plot/ExpressionGraph';
 import type { GraphSpec } from '../plot/request';
-import { Button, Card, Text, useLocale } from '../ui';
-import { Prose } from './Prose';
+import { ResultProse } from '../typeset/ResultProse';
+import { Button, Card, Divider, Prose, Text, useLocale } from '../ui';
 
 function graphOf({ variables, plot, settings }: CalcState): GraphSpec | undefined {
   const equation = findVariable(variables, EQ);
@@ -45,7 +45,8 @@ export const AnswerCard = memo(function AnswerCard({ example, solved }: AnswerCa
         </Card>
       )}
       <Card title={strings.answer}>
-        <Prose testID="example-answer" text={withResults(example.answer[locale], solved)} />
+        <ResultProse testID="example-answer" text={withResults(example.answer[locale], solved)} />
+        <Divider />
         <Text role="heading" variant="label" color="dim">
           {strings.assumes}
         </Text>

@@ -16,28 +16,29 @@ import { usePlayback } from './usePlayback';
 
 /** The height that the title takes, and on a phone the chips and caption too, so that all are in view together. */
 const AROUND_PINNED = 76;
-const AROUND_IN_PLAYER = 256;
+const AROUND_IN_PLAYER = 248;
 /** The width of the margins and controls beside the picture on a phone. */
-const BESIDE_IN_PLAYER = 112;
+const BESIDE_IN_PLAYER = 128;
 
-function usePictureRoom(): { pinned: boolean; width: number } {
+function usePictureRoom(): { pinned: boolean; cramped: boolean; width: number } {
   const frame = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const pinned = layoutFor(frame.width, frame.height).sideBySide;
   const height = frame.height - insets.top - insets.bottom - (pinned ? AROUND_PINNED : AROUND_IN_PLAYER);
   const widest = pinned ? frame.width * 0.42 : frame.width - BESIDE_IN_PLAYER;
-  return { pinned, width: Math.floor(Math.min(widest, (height * SMALL_PHONE.width) / SMALL_PHONE.height)) };
+  const cramped = !pinned || frame.height < SMALL_PHONE.height;
+  return { pinned, cramped, width: Math.floor(Math.min(widest, (height * SMALL_PHONE.width) / SMALL_PHONE.height)) };
 }
 
 export function ExampleScreen({ route }: ScreenProps<'Example'>): ReactElement {
   const example = exampleById(route.params.id);
   const locale = useLocale();
-  const { pinned, width } = usePictureRoom();
+  const { pinned, cramped, width } = usePictureRoom();
   const page = useRef<ScrollView>(null);
   const playerTop = useRef(0);
   const frames = useMemo(() => replay(example, locale), [example, locale]);
   const playback = usePlayback(frames, () => {
-    if (!pinned) page.current?.scrollTo({ y: playerTop.current });
+    if (cramped) page.current?.scrollTo({ y: playerTop.current });
   });
 
   const { shown, keyId } = frames[playback.step];
@@ -51,6 +52,7 @@ export function ExampleScreen({ route }: ScreenProps<'Example'>): ReactElement {
           <ProblemCard example={example} />
           <Player
             playback={playback}
+            cramped={cramped}
             picture={!pinned && picture}
             onLayout={({ nativeEvent }) => (playerTop.current = nativeEvent.layout.y)}
           />

@@ -8,10 +8,12 @@ import type { Locale } from '../../engine/settings';
 import { keyName, menuLabel } from '../../i18n/keys';
 import { exampleStrings } from '../../i18n/screens/examples';
 import { CalculatorKey } from '../calculator/keys/CalculatorKey';
-import { Icon, KeyCap, radius, size, space, Text, useLocale, useTheme } from '../ui';
+import { fonts, Icon, KeyCap, radius, size, space, Text, useLocale, useTheme } from '../ui';
 
 const CHARACTER_WIDTH = 10;
 const WIDEST_TEXT = 290;
+/** Longer text is set smaller, so that two lines of it are as high as a key. */
+const LONGEST_LINE = 26;
 
 const widthFor = (label: string): number => Math.max(size.touch, label.length * CHARACTER_WIDTH + space.lg);
 
@@ -38,7 +40,11 @@ export const KeyChip = memo(function KeyChip({ tap }: { tap: Tap }): ReactElemen
     return (
       <View style={[styles.typed, { borderColor: colors.line }]}>
         <Icon icon={Keyboard} color="dim" size={size.smallIcon} />
-        <Text variant="mono" style={styles.text}>
+        <Text
+          variant={tap.text.length > LONGEST_LINE ? 'caption' : 'mono'}
+          maxFontSizeMultiplier={1.3}
+          style={styles.text}
+        >
           {tap.text}
         </Text>
       </View>
@@ -63,5 +69,5 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radius.md,
   },
-  text: { flexShrink: 1 },
+  text: { flexShrink: 1, fontFamily: fonts.mono },
 });

@@ -4,8 +4,7 @@ import { DIAGRAMS } from '../../content/diagrams';
 import type { Example } from '../../content/examples/example';
 import { exampleStrings } from '../../i18n/screens/examples';
 import { DiagramView } from '../diagram/DiagramView';
-import { Card, space, useLocale } from '../ui';
-import { Prose } from './Prose';
+import { Card, Prose, space, useLocale } from '../ui';
 
 export const ProblemCard = memo(function ProblemCard({ example }: { example: Example }): ReactElement {
   const locale = useLocale();

@@ -1,12 +1,14 @@
 import type { ReactElement } from 'react';
 import { programOf, type Example } from '../../content/examples/example';
 import { exampleStrings } from '../../i18n/screens/examples';
+import { editorStrings } from '../../i18n/screens/programs';
 import { useSubmitAtHome } from '../navigation/useSubmitAtHome';
 import { useProgramArrival } from '../programs/useProgramArrival';
 import { Button, useStrings, useToast } from '../ui';
 
 export function StoreButton({ example }: { example: Example }): ReactElement {
   const strings = useStrings(exampleStrings);
+  const { saved } = useStrings(editorStrings);
   const toast = useToast();
   const submitAtHome = useSubmitAtHome();
   const { receive, dialog } = useProgramArrival();
@@ -14,7 +16,7 @@ export function StoreButton({ example }: { example: Example }): ReactElement {
   async function store(): Promise<void> {
     const { stored, same } = await receive([programOf(example)]);
     const [name] = [...stored, ...same];
-    if (name) toast(strings.stored(name), { label: strings.run, onPress: () => submitAtHome({ key: `var:${name}` }) });
+    if (name) toast(saved(name), { label: strings.run, onPress: () => submitAtHome({ key: `var:${name}` }) });
   }
 
   return (

@@ -4,7 +4,7 @@ import { useAppSelector } from '../../store/hooks';
 import { selectSettings } from '../../store/selectors';
 import { narrateLine } from '../../store/sessions';
 import type { HelpLine } from '../../store/slices/feed';
-import { space, Text } from '../ui';
+import { Prose, space, Text } from '../ui';
 
 interface HelpLineRowProps {
   line: HelpLine;
@@ -19,7 +19,7 @@ export const HelpLineRow = memo(function HelpLineRow({ line, number }: HelpLineR
         {number}
       </Text>
       <View style={styles.words}>
-        <Text color={failed ? 'mark' : 'ink'}>{sentence}</Text>
+        <Prose color={failed ? 'mark' : 'ink'} text={sentence} />
         {results.map(({ label, text }, place) => (
           <View key={place} style={styles.result}>
             <Text color="dim">{label}</Text>
@@ -43,5 +43,5 @@ const styles = StyleSheet.create({
   number: { minWidth: space.xl, paddingTop: space.xs },
   words: { flex: 1, gap: space.xs },
   result: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md },
-  figure: { flexGrow: 1, flexShrink: 1 },
+  figure: { flexGrow: 1, maxWidth: '100%' },
 });

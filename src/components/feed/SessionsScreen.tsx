@@ -3,6 +3,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { countOf } from '../../engine/paged';
 import { formatMoment } from '../../i18n/dates';
+import { commonStrings } from '../../i18n/screens/common';
 import { feedStrings } from '../../i18n/screens/feed';
 import { deleteSession } from '../../store/actions';
 import { useAppDispatch } from '../../store/hooks';
@@ -13,6 +14,7 @@ import { useSessions } from './useSessions';
 
 export function SessionsScreen({ navigation }: ScreenProps<'Sessions'>): ReactElement {
   const strings = useStrings(feedStrings);
+  const common = useStrings(commonStrings);
   const locale = useLocale();
   const dispatch = useAppDispatch();
   const { earlier } = useSessions();
@@ -48,7 +50,7 @@ export function SessionsScreen({ navigation }: ScreenProps<'Sessions'>): ReactEl
         <ConfirmDialog
           title={strings.deleteTitle}
           message={strings.deleteMessage(formatMoment(deleting.startedAt, locale))}
-          label={strings.delete}
+          label={common.delete}
           onConfirm={() => dispatch(deleteSession(deleting.id))}
           onClose={() => setDeleting(null)}
         />

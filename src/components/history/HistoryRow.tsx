@@ -3,7 +3,8 @@ import { memo, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { formatMoment } from '../../i18n/dates';
-import { labelText, spokenText, valueText, withLengthsUnbroken } from '../../i18n/narration/values';
+import { labelText, spokenText, valueText } from '../../i18n/narration/values';
+import { commonStrings } from '../../i18n/screens/common';
 import { historyStrings } from '../../i18n/screens/history';
 import { deleteHistoryEntry, restoreHistoryEntry } from '../../store/actions';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
@@ -11,7 +12,7 @@ import { readMention } from '../../store/payloads';
 import { selectSettings } from '../../store/selectors';
 import type { HistoryEntry } from '../../store/slices/history';
 import { useSubmitAtHome } from '../navigation/useSubmitAtHome';
-import { FittedText, IconButton, space, Text, Touchable, useStrings, useTheme, useToast } from '../ui';
+import { FittedText, IconButton, Prose, space, Text, Touchable, useStrings, useTheme, useToast } from '../ui';
 
 /** How far a row must be swiped to be deleted. */
 const DELETING_SWIPE = 90;
@@ -23,6 +24,7 @@ interface HistoryRowProps {
 
 export const HistoryRow = memo(function HistoryRow({ entry, older }: HistoryRowProps): ReactElement {
   const strings = useStrings(historyStrings);
+  const common = useStrings(commonStrings);
   const settings = useAppSelector(selectSettings);
   const dispatch = useAppDispatch();
   const submitAtHome = useSubmitAtHome();
@@ -41,13 +43,13 @@ export const HistoryRow = memo(function HistoryRow({ entry, older }: HistoryRowP
 
   function remove(): void {
     dispatch(deleteHistoryEntry(entry.id));
-    toast(strings.deleted, { label: strings.undo, onPress: () => dispatch(restoreHistoryEntry({ entry, older })) });
+    toast(strings.deleted, { label: common.undo, onPress: () => dispatch(restoreHistoryEntry({ entry, older })) });
   }
 
   const behind = (): ReactElement => (
     <View aria-hidden style={[styles.behind, { backgroundColor: colors.mark }]}>
       <Text variant="button" color="onMark">
-        {strings.delete}
+        {common.delete}
       </Text>
     </View>
   );
@@ -62,7 +64,7 @@ export const HistoryRow = memo(function HistoryRow({ entry, older }: HistoryRowP
       <View testID="history-entry" style={[styles.row, { backgroundColor: colors.panel }]}>
         <Touchable aria-label={strings.use(name, spokenText(shown, settings))} onPress={push} style={styles.entry}>
           {label && <Text variant="label">{label}</Text>}
-          <Text color="dim">{withLengthsUnbroken(entry.expression)}</Text>
+          <Prose color="dim" text={entry.expression} />
           <FittedText variant="title" minimumFontScale={0.8} text={valueText(shown, settings)} />
           <Text variant="caption" color="dim">
             {entry.mode.toUpperCase()} · {formatMoment(entry.createdAt, settings.locale)}

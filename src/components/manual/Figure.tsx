@@ -5,9 +5,8 @@ import { tapsOf, type Keystrokes, type PictureBlock } from '../../content/manual
 import { CalculatorPicture, DisplayPicture } from '../calculator/CalculatorPicture';
 import { SMALL_PHONE } from '../calculator/layout';
 import { DiagramView } from '../diagram/DiagramView';
-import { Prose } from '../examples/Prose';
 import { ExpressionGraph } from '../plot/ExpressionGraph';
-import { Card, space, useLocale } from '../ui';
+import { Card, Prose, space, useLocale } from '../ui';
 
 /** At this width the whole calculator and its caption fit between the reader's bars on the smallest phone. */
 const CALCULATOR_WIDTH = 264;

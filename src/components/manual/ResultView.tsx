@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Result } from '../../content/manual/chapter';
 import { describeProblem } from '../../i18n/problems';
 import { manualStrings } from '../../i18n/screens/manual';
-import { Prose } from '../examples/Prose';
+import { ResultProse } from '../typeset/ResultProse';
 import { radius, space, Text, useLocale, useTheme } from '../ui';
 
 /** What a sum leaves, set at the right as on the stack. */
@@ -29,7 +29,9 @@ export function ResultView({ result }: { result: Result }): ReactElement {
                 {label}
               </Text>
             )}
-            <Prose variant="heading" align="right" text={value} style={styles.fill} />
+            <View style={styles.fill}>
+              <ResultProse align="right" text={['', value]} />
+            </View>
           </View>
         );
       })}
@@ -53,7 +55,7 @@ export function ResultView({ result }: { result: Result }): ReactElement {
 
 const styles = StyleSheet.create({
   result: { gap: space.xs },
-  row: { flexDirection: 'row', alignItems: 'baseline', gap: space.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   fill: { flex: 1 },
   offers: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: space.xs },
   tape: { flexShrink: 1, paddingHorizontal: space.sm, paddingVertical: space.xxs, borderRadius: radius.sm },

@@ -6,8 +6,7 @@ import type { Locale } from '../../engine/settings';
 import { manualStrings } from '../../i18n/screens/manual';
 import { buildLabel } from '../../i18n/values';
 import { chipName, KeyChip } from '../examples/KeyChip';
-import { Prose } from '../examples/Prose';
-import { Card, Divider, space, Text, useLocale, useTheme } from '../ui';
+import { Card, Divider, Prose, space, Text, useLocale, useTheme } from '../ui';
 import { ResultView } from './ResultView';
 
 const modesTitle = ({ mode = 'ft', angle }: Modes, locale: Locale): string =>

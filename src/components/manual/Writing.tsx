@@ -1,8 +1,7 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Prose } from '../examples/Prose';
-import { Icon, radius, space, Text, useTheme } from '../ui';
+import { Icon, Prose, radius, space, Text, useTheme } from '../ui';
 
 export function Heading({ text }: { text: string }): ReactElement {
   return (

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Quantity } from '../../engine/value';
 import { labelText, valueText } from '../../i18n/narration/values';
+import { commonStrings } from '../../i18n/screens/common';
 import { memoryStrings } from '../../i18n/screens/memory';
 import { spokenQuantity } from '../../i18n/spoken';
 import { setSlot } from '../../store/actions';
@@ -20,6 +21,7 @@ interface SlotRowProps {
 
 export function SlotRow({ index, held, top }: SlotRowProps): ReactElement {
   const strings = useStrings(memoryStrings);
+  const common = useStrings(commonStrings);
   const settings = useAppSelector(selectSettings);
   const running = useAppSelector(selectRunning);
   const dispatch = useAppDispatch();
@@ -29,7 +31,7 @@ export function SlotRow({ index, held, top }: SlotRowProps): ReactElement {
 
   function change(quantity: Quantity | null, message: string): void {
     dispatch(setSlot(index, quantity));
-    toast(message, held ? { label: strings.undo, onPress: () => dispatch(setSlot(index, held)) } : undefined);
+    toast(message, held ? { label: common.undo, onPress: () => dispatch(setSlot(index, held)) } : undefined);
   }
 
   return (
@@ -43,7 +45,7 @@ export function SlotRow({ index, held, top }: SlotRowProps): ReactElement {
           onPress={() => submitAtHome({ push: held })}
           style={styles.value}
         >
-          <FittedText variant="title" text={valueText(held, settings)} />
+          <FittedText variant="title" minimumFontScale={0.8} text={valueText(held, settings)} />
           {label && (
             <Text variant="caption" color="dim">
               {label}

@@ -7,6 +7,7 @@ import { moved } from '../../engine/plot/range';
 import { ANGLE_MODES } from '../../engine/settings';
 import { commonStrings } from '../../i18n/screens/common';
 import { plotStrings } from '../../i18n/screens/plot';
+import { settingsStrings } from '../../i18n/screens/settings';
 import type { ScreenProps } from '../navigation/routes';
 import { Button, Card, EmptyState, Screen, Segmented, size, space, Text, useStrings } from '../ui';
 import { Graph } from './Graph';
@@ -28,6 +29,7 @@ function blankReason({ curves, yRange: [low, high] }: Plot, fitted: boolean): 'n
 
 export function PlotScreen({ route }: ScreenProps<'Plot'>): ReactElement {
   const strings = useStrings(plotStrings);
+  const settingsWords = useStrings(settingsStrings);
   const common = useStrings(commonStrings);
   const window = useWindowDimensions();
   const sideBySide = window.width > Math.max(window.height, 2 * SIDE_FORM_WIDTH);
@@ -44,8 +46,12 @@ export function PlotScreen({ route }: ScreenProps<'Plot'>): ReactElement {
 
   const angleSwitch = (
     <Segmented
-      label={strings.angleMode}
-      options={ANGLE_MODES.map((mode) => ({ value: mode, label: mode.toUpperCase(), name: strings.angles[mode] }))}
+      label={settingsWords.angle}
+      options={ANGLE_MODES.map((mode) => ({
+        value: mode,
+        label: mode.toUpperCase(),
+        name: settingsWords.angleModes[mode],
+      }))}
       value={settings.angle}
       onChange={(angle) => change({ angle })}
       style={styles.angleSwitch}

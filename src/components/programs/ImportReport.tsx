@@ -3,12 +3,12 @@ import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import type { SkippedBlock, SkipReason } from '../../engine/rpl/module';
 import type { Locale } from '../../engine/settings';
 import { describeProblem } from '../../i18n/problems';
+import { commonStrings } from '../../i18n/screens/common';
 import { nameFaultStrings, programsStrings } from '../../i18n/screens/programs';
 import { Button, Card, space, Text, useAnnouncement, useLocale, useStrings } from '../ui';
 import type { Report } from './useModuleImport';
 
 const MOST_LISTED = 50;
-const SAMPLE_BLOCK = '@DOUBLE\n« 2 * »\n@end';
 
 function reasonText(reason: SkipReason, locale: Locale): string {
   if (reason.type === 'badName') return nameFaultStrings[locale][reason.fault];
@@ -30,6 +30,7 @@ function headlineOf(report: Report, locale: Locale): string {
 
 export function ImportReport({ report, onClose }: { report: Report; onClose: () => void }): ReactElement {
   const strings = useStrings(programsStrings);
+  const common = useStrings(commonStrings);
   const locale = useLocale();
   const { height } = useWindowDimensions();
   const wasRead = report.type === 'read';
@@ -42,7 +43,7 @@ export function ImportReport({ report, onClose }: { report: Report; onClose: () 
         <Text role="alert" variant={wasRead ? 'heading' : 'body'}>
           {headline}
         </Text>
-        {report.type === 'noBlocks' && <Text variant="mono">{SAMPLE_BLOCK}</Text>}
+        {report.type === 'noBlocks' && <Text variant="mono">{strings.sampleBlock}</Text>}
         {skipped.slice(0, MOST_LISTED).map((block) => (
           <Text key={block.line} variant="caption" color="mark">
             {skipText(block, locale)}
@@ -50,7 +51,7 @@ export function ImportReport({ report, onClose }: { report: Report; onClose: () 
         ))}
         {skipped.length > MOST_LISTED && <Text variant="caption">{strings.more(skipped.length - MOST_LISTED)}</Text>}
       </ScrollView>
-      <Button label={strings.done} onPress={onClose} />
+      <Button label={common.done} onPress={onClose} />
     </Card>
   );
 }

@@ -76,7 +76,7 @@ export function ModuleExportScreen({ navigation, route }: ScreenProps<'ModuleExp
           <Button
             kind="primary"
             icon={Share}
-            label={strings.share}
+            label={common.share}
             disabled={disabled}
             onPress={() => send(share, strings.shareFailed)}
           />

@@ -2,6 +2,7 @@ import { usePreventRemove, type NavigationAction } from '@react-navigation/nativ
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import type { TextInput } from 'react-native';
 import type { Span } from '../../engine/errors';
+import { commonStrings } from '../../i18n/screens/common';
 import { editorStrings, programsStrings } from '../../i18n/screens/programs';
 import { saveProgram } from '../../store/actions';
 import { useAppDispatch } from '../../store/hooks';
@@ -14,6 +15,7 @@ import { useProgramDraft } from './useProgramDraft';
 export function ProgramEditorScreen({ navigation, route }: ScreenProps<'ProgramEditor'>): ReactElement {
   const formerName = route.params.name;
   const strings = useStrings(editorStrings);
+  const common = useStrings(commonStrings);
   const { create } = useStrings(programsStrings);
   const dispatch = useAppDispatch();
   const toast = useToast();
@@ -67,7 +69,7 @@ export function ProgramEditorScreen({ navigation, route }: ScreenProps<'ProgramE
   return (
     <Screen
       title={formerName ? strings.title : create}
-      actions={<Button kind="primary" label={strings.save} onPress={save} />}
+      actions={<Button kind="primary" label={common.save} onPress={save} />}
       footer={footer}
     >
       <TextField
@@ -106,7 +108,7 @@ export function ProgramEditorScreen({ navigation, route }: ScreenProps<'ProgramE
           actions={[
             { label: strings.discard, kind: 'plain', onPress: () => discard(leaving) },
             { label: strings.keepEditing, onPress: () => setLeaving(null) },
-            { label: strings.save, kind: 'primary', onPress: save },
+            { label: common.save, kind: 'primary', onPress: save },
           ]}
         />
       )}

@@ -3,6 +3,7 @@ import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import type { Variable } from '../../engine/state';
+import { commonStrings } from '../../i18n/screens/common';
 import { programsStrings } from '../../i18n/screens/programs';
 import { deleteProgram, submit } from '../../store/actions';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
@@ -13,6 +14,7 @@ import { SourcePreview } from './SourcePreview';
 
 export function ProgramRow({ program }: { program: Variable }): ReactElement {
   const strings = useStrings(programsStrings);
+  const common = useStrings(commonStrings);
   const navigation = useAppNavigation();
   const dispatch = useAppDispatch();
   const submitAtHome = useSubmitAtHome();
@@ -52,7 +54,7 @@ export function ProgramRow({ program }: { program: Variable }): ReactElement {
         <ConfirmDialog
           title={strings.deleteTitle(name)}
           message={strings.deleteMessage}
-          label={strings.delete}
+          label={common.delete}
           onConfirm={() => dispatch(deleteProgram(name))}
           onClose={() => setDeleting(false)}
         />

@@ -23,7 +23,7 @@ export function SourceField({ fault, ...field }: SourceFieldProps): ReactElement
         {label}
       </Text>
       <View style={[styles.sheet, { backgroundColor: colors.panel }]}>
-        <Text aria-hidden variant="mono" textBreakStrategy="simple" style={styles.copy}>
+        <Text aria-hidden variant="mono" textBreakStrategy="simple" color="unseen" style={styles.copy}>
           {value.slice(0, start)}
           <Run
             testID="source-fault"
@@ -49,14 +49,13 @@ export function SourceField({ fault, ...field }: SourceFieldProps): ReactElement
 }
 
 const styles = StyleSheet.create({
-  field: { gap: space.xs },
-  sheet: { borderRadius: radius.md },
+  field: { flexGrow: 1, gap: space.xs },
+  sheet: { flexGrow: 1, borderRadius: radius.md },
   copy: {
     minHeight: LEAST_LINES * typography.mono.lineHeight,
     margin: 1,
     paddingHorizontal: space.md,
     paddingVertical: space.sm,
-    color: 'transparent',
   },
   fault: { textDecorationLine: 'underline' },
   input: { flex: 1, lineHeight: typography.mono.lineHeight, backgroundColor: 'transparent' },

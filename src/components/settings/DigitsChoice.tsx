@@ -8,7 +8,7 @@ import { settingsStrings } from '../../i18n/screens/settings';
 import { changeSettings } from '../../store/actions';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectSettings } from '../../store/selectors';
-import { FittedText, IconButton, Segmented, space, Text, useStrings } from '../ui';
+import { FittedText, IconButton, Segmented, space, Text, useAnnouncement, useStrings } from '../ui';
 
 const FEWEST = 2;
 const USUAL = [4, 6, 8, 12, 20, DIGITS].map((value) => ({ value, label: String(value) }));
@@ -21,6 +21,8 @@ export function DigitsChoice(): ReactElement {
   const isStandard = notation === 'std';
   // Digits count only in the standard notation, so choosing them leaves FIX, SCI or ENG.
   const choose = (count: number): void => dispatch(changeSettings({ digits: count, notation: 'std' }));
+  const format = isStandard ? strings.digitCount(digits) : `${notation.toUpperCase()} ${places}`;
+  useAnnouncement(format);
   return (
     <>
       <Segmented label={strings.digits} options={USUAL} value={isStandard ? digits : 0} onChange={choose} />
@@ -32,8 +34,8 @@ export function DigitsChoice(): ReactElement {
           disabled={digits <= FEWEST}
           onPress={() => choose(digits - 1)}
         />
-        <Text aria-live="polite" variant="heading" align="center" style={styles.count}>
-          {isStandard ? strings.digitCount(digits) : `${notation.toUpperCase()} ${places}`}
+        <Text role="status" variant="heading" align="center" style={styles.count}>
+          {format}
         </Text>
         <IconButton
           icon={Plus}

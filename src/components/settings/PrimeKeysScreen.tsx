@@ -1,10 +1,10 @@
 import Check from 'lucide-react-native/icons/check';
-import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo, useState, type ReactElement } from 'react';
-import { SectionList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { keyFor } from '../../engine/keys/keys';
 import { MODES } from '../../engine/settings';
 import { keyName } from '../../i18n/keys';
+import { commonStrings } from '../../i18n/screens/common';
 import { primeKeysStrings } from '../../i18n/screens/primeKeys';
 import { settingsStrings } from '../../i18n/screens/settings';
 import { resetPrimeKeys, setPrimeKey } from '../../store/actions';
@@ -14,23 +14,21 @@ import { Ring } from '../calculator/Ring';
 import type { ScreenProps } from '../navigation/routes';
 import {
   Button,
-  Divider,
-  EmptyState,
   Icon,
   KeyCap,
   ListRow,
   Screen,
-  SectionHeading,
+  SearchField,
   Segmented,
   size,
   space,
-  TextField,
   Touchable,
   useLocale,
   useStrings,
   useToast,
 } from '../ui';
-import { matchingChoices, primeKeyChoices } from './primeKeyChoices';
+import { ChoiceList } from './ChoiceList';
+import { primeKeyChoices } from './primeKeyChoices';
 
 const MODE_OPTIONS = MODES.map((value) => ({ value, label: value.toUpperCase() }));
 
@@ -38,6 +36,7 @@ export function PrimeKeysScreen({ route, navigation }: ScreenProps<'PrimeKeys'>)
   const dispatch = useAppDispatch();
   const locale = useLocale();
   const strings = useStrings(primeKeysStrings);
+  const common = useStrings(commonStrings);
   const toast = useToast();
   const [mode, setMode] = useState(useAppSelector(selectMode));
   const [slot, setSlot] = useState(route.params?.slot ?? 1);
@@ -45,9 +44,6 @@ export function PrimeKeysScreen({ route, navigation }: ScreenProps<'PrimeKeys'>)
   const keys = useAppSelector(selectPrimeKeys)[mode];
   const variables = useAppSelector(selectVariables);
   const groups = useMemo(() => primeKeyChoices(mode, variables, locale), [mode, variables, locale]);
-  const sections = query.trim()
-    ? [{ key: 'found', title: strings.matches, data: matchingChoices(groups, query) }]
-    : groups;
 
   function choose(command: string): void {
     dispatch(setPrimeKey({ mode, slot, command }));
@@ -59,7 +55,7 @@ export function PrimeKeysScreen({ route, navigation }: ScreenProps<'PrimeKeys'>)
     dispatch(resetPrimeKeys(mode));
     const restore = (): void =>
       keys.forEach((command, index) => dispatch(setPrimeKey({ mode, slot: index + 1, command })));
-    toast(strings.wereReset, { label: strings.undo, onPress: restore });
+    toast(strings.wereReset, { label: common.undo, onPress: restore });
   }
 
   return (
@@ -92,26 +88,14 @@ export function PrimeKeysScreen({ route, navigation }: ScreenProps<'PrimeKeys'>)
             onChange={setMode}
             style={styles.fill}
           />
-          <TextField
-            hideLabel
-            label={strings.search}
-            placeholder={strings.search}
-            value={query}
-            onChangeText={setQuery}
-            enterKeyHint="search"
-            containerStyle={styles.search}
-          />
+          <SearchField label={strings.search} query={query} onChange={setQuery} style={styles.search} />
         </View>
       </View>
-      <SectionList
-        sections={sections.filter(({ data }) => data.length > 0)}
-        keyboardShouldPersistTaps="handled"
-        stickySectionHeadersEnabled
-        windowSize={5}
-        ItemSeparatorComponent={Divider}
-        ListEmptyComponent={<EmptyState icon={SearchX} title={strings.noMatch} message={strings.noMatchHelp} />}
-        renderSectionHeader={({ section }) => <SectionHeading title={section.title} />}
-        renderItem={({ item: { id, label, description } }) => (
+      <ChoiceList
+        groups={groups}
+        query={query}
+        onShowAll={() => setQuery('')}
+        renderRow={({ id, label, description }) => (
           <ListRow
             title={label}
             subtitle={description}

@@ -1,9 +1,9 @@
 import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import BookText from 'lucide-react-native/icons/book-text';
 import ChartSpline from 'lucide-react-native/icons/chart-spline';
-import Clock from 'lucide-react-native/icons/clock';
 import Code from 'lucide-react-native/icons/code';
-import Archive from 'lucide-react-native/icons/archive';
+import History from 'lucide-react-native/icons/history';
+import Save from 'lucide-react-native/icons/save';
 import type { ReactElement } from 'react';
 import { toolsStrings } from '../../i18n/screens/tools';
 import type { ScreenProps } from '../navigation/routes';
@@ -11,8 +11,8 @@ import { ListRow, RowGroup, Screen, useStrings } from '../ui';
 
 const TOOLS = [
   ['Converter', ArrowRightLeft],
-  ['Memory', Archive],
-  ['History', Clock],
+  ['Memory', Save],
+  ['History', History],
   ['Plot', ChartSpline],
   ['Programs', Code],
   ['Manual', BookText],

@@ -27,7 +27,7 @@ export function Button({ label, kind = 'secondary', icon, style, ...rest }: Butt
   return (
     <Touchable {...rest} style={[styles.button, fill && { backgroundColor: colors[fill] }, style]}>
       {icon && <Icon icon={icon} color={ink} size={size.smallIcon} />}
-      <Text variant="button" color={ink} align="center" style={styles.label}>
+      <Text variant="button" color={ink} align="center" maxFontSizeMultiplier={1.6} style={styles.label}>
         {label}
       </Text>
     </Touchable>

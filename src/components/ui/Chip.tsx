@@ -32,6 +32,12 @@ export function Chip({ label, selected, ...rest }: ChipProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  target: { minHeight: size.touch, minWidth: size.touch, maxWidth: '100%', justifyContent: 'center' },
+  target: {
+    minHeight: size.touch,
+    minWidth: size.touch,
+    maxWidth: '100%',
+    justifyContent: 'center',
+    paddingVertical: space.xxs,
+  },
   chip: { paddingHorizontal: space.md, paddingVertical: space.sm, borderWidth: 1, borderRadius: radius.md },
 });

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View, VirtualizedList } from 'react-native';
+import { StyleSheet, VirtualizedList } from 'react-native';
 import { countOf, fromEnd, type Paged } from '../../engine/paged';
+import { cardList, CardRow } from './CardRow';
 import { Text } from './Text';
-import { radius, space, useTheme } from './theme';
+import { space } from './theme';
 
 interface NewestFirstListProps<Item> {
   /** Oldest first. */
@@ -15,9 +16,7 @@ interface NewestFirstListProps<Item> {
 /** A card of rows over a list of any length. It reads only the items near the screen, and never copies the list. */
 export function NewestFirstList<Item extends { id: string }>(props: NewestFirstListProps<Item>): ReactElement {
   const { pages, caption, renderRow } = props;
-  const { colors } = useTheme();
   const count = countOf(pages);
-  const look = { backgroundColor: colors.panel, borderColor: colors.line };
   return (
     <VirtualizedList<Item>
       data={pages}
@@ -27,7 +26,7 @@ export function NewestFirstList<Item extends { id: string }>(props: NewestFirstL
       initialNumToRender={12}
       windowSize={7}
       tabIndex={0}
-      contentContainerStyle={styles.content}
+      contentContainerStyle={cardList}
       ListHeaderComponent={
         caption === undefined ? null : (
           <Text variant="caption" color="dim" align="center" style={styles.caption}>
@@ -36,18 +35,14 @@ export function NewestFirstList<Item extends { id: string }>(props: NewestFirstL
         )
       }
       renderItem={({ item, index }) => (
-        <View style={[styles.row, look, index === 0 && styles.first, index === count - 1 && styles.last]}>
+        <CardRow index={index} count={count}>
           {renderRow(item, count - index - 1)}
-        </View>
+        </CardRow>
       )}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, paddingHorizontal: space.md, paddingBottom: space.md },
   caption: { paddingBottom: space.md },
-  row: { overflow: 'hidden', borderWidth: 1, borderTopWidth: 0 },
-  first: { borderTopWidth: 1, borderTopLeftRadius: radius.lg, borderTopRightRadius: radius.lg },
-  last: { borderBottomLeftRadius: radius.lg, borderBottomRightRadius: radius.lg },
 });

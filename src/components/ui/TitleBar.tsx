@@ -13,7 +13,7 @@ export function TitleBar({ title, actions }: { title: string; actions?: ReactNod
   return (
     <View style={styles.bar}>
       <IconButton icon={ChevronLeft} label={useStrings(commonStrings).back} onPress={() => navigation.goBack()} />
-      <Text role="heading" variant="title" numberOfLines={2} maxFontSizeMultiplier={1.5} style={styles.title}>
+      <Text role="heading" variant="title" maxFontSizeMultiplier={1.3} style={styles.title}>
         {title}
       </Text>
       {actions}

@@ -22,12 +22,14 @@ const ToastContext = createContext<ShowToast>(() => {});
 export const useToast = (): ShowToast => useContext(ToastContext);
 
 interface ToastProviderProps {
-  /** Names the screen in front. A toast's button does not follow the person to another, where it could cover a key. */
+  /** Names the screen in front. A toast's button does not follow the person to another. */
   screen: string;
+  /** For a screen with a keypad at its foot. */
+  atTop: boolean;
   children: ReactNode;
 }
 
-export function ToastProvider({ screen, children }: ToastProviderProps): ReactElement {
+export function ToastProvider({ screen, atTop, children }: ToastProviderProps): ReactElement {
   const [toast, setToast] = useState<Toast | null>(null);
   const [show] = useState((): ShowToast => (message, action) => setToast({ message, action }));
   const [lastScreen, setLastScreen] = useState(screen);
@@ -46,20 +48,22 @@ export function ToastProvider({ screen, children }: ToastProviderProps): ReactEl
   return (
     <ToastContext value={show}>
       {children}
-      {toast && <ToastView {...toast} onDone={() => setToast(null)} />}
+      {toast && <ToastView {...toast} atTop={atTop} onDone={() => setToast(null)} />}
     </ToastContext>
   );
 }
 
 /** Only its button takes a touch, so that it never swallows a press on a key beneath. */
-function ToastView({ message, action, onDone }: Toast & { onDone: () => void }): ReactElement {
+function ToastView({ message, action, atTop, onDone }: Toast & { atTop: boolean; onDone: () => void }): ReactElement {
   const { colors } = useTheme();
-  const { bottom } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
   return (
-    <View style={[styles.place, { bottom: bottom + size.touch + space.xl }]}>
+    <View
+      style={[styles.place, atTop ? { top: top + size.touch + space.xs } : { bottom: bottom + size.touch + space.xl }]}
+    >
       <View role="status" style={[styles.toast, { backgroundColor: colors.operatorKey }]}>
         <View style={styles.message}>
-          <Text variant="item" color="onOperator">
+          <Text variant="item" color="onOperator" maxFontSizeMultiplier={1.3}>
             {message}
           </Text>
         </View>

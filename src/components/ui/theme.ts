@@ -20,6 +20,8 @@ const light = {
   tapeMark: '#B51F16',
   pressed: 'rgba(128, 128, 128, 0.3)',
   scrim: 'rgba(18, 20, 23, 0.5)',
+  // Android takes `transparent` text for text with no colour, and draws it black.
+  unseen: 'rgba(255, 255, 255, 0)',
 };
 
 export type ColorName = keyof typeof light;

@@ -2,18 +2,21 @@ import { useKeepAwake } from 'expo-keep-awake';
 import List from 'lucide-react-native/icons/list';
 import Share from 'lucide-react-native/icons/share';
 import Square from 'lucide-react-native/icons/square';
-import SquareCheckBig from 'lucide-react-native/icons/square-check-big';
+import SquareCheck from 'lucide-react-native/icons/square-check';
 import { useState, type ReactElement } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { displayOf } from '../../engine/display';
 import { sourceOf } from '../../engine/rpl/source';
 import type { Settings } from '../../engine/settings';
 import type { ListValue, Value } from '../../engine/value';
+import { commonStrings } from '../../i18n/screens/common';
 import { valueStrings } from '../../i18n/screens/value';
 import { markText } from '../../i18n/values';
+import { Typeset } from '../typeset/Typeset';
 import {
+  cardList,
+  CardRow,
   CopyButton,
-  Divider,
   EmptyState,
   FittedText,
   Icon,
@@ -22,6 +25,7 @@ import {
   space,
   Text,
   Touchable,
+  typography,
   useServices,
   useStrings,
   useTheme,
@@ -40,6 +44,7 @@ export function ListScreen({ title, list, settings }: ListScreenProps): ReactEle
   const { colors } = useTheme();
   const { exporter } = useServices();
   const strings = useStrings(valueStrings);
+  const common = useStrings(commonStrings);
   const toast = useToast();
   const [ticked, setTicked] = useState<readonly number[]>([]);
   const [sharing, setSharing] = useState(false);
@@ -57,26 +62,34 @@ export function ListScreen({ title, list, settings }: ListScreenProps): ReactEle
   function renderItem({ item, index }: { item: Value; index: number }): ReactElement {
     const done = ticked.includes(index);
     return (
-      <Touchable
-        role="checkbox"
-        aria-checked={done}
-        onPress={() => setTicked(done ? ticked.filter((each) => each !== index) : [...ticked, index])}
-        style={[styles.row, !done && { backgroundColor: colors.panel }]}
-      >
-        <Icon icon={done ? SquareCheckBig : Square} color="dim" />
-        <Text variant="heading" color="dim">
-          {index + 1}
-        </Text>
-        <FittedText
-          text={textOf(item)}
-          variant="result"
-          color={done ? 'dim' : 'ink'}
-          align="right"
-          scale={1.15}
-          minimumFontScale={0.55}
-          style={styles.item}
-        />
-      </Touchable>
+      <CardRow index={index} count={list.items.length}>
+        <Touchable
+          role="checkbox"
+          aria-checked={done}
+          onPress={() => setTicked(done ? ticked.filter((each) => each !== index) : [...ticked, index])}
+          style={[styles.row, done && { backgroundColor: colors.background }]}
+        >
+          <Icon icon={done ? SquareCheck : Square} color="dim" />
+          <Text variant="heading" color="dim">
+            {index + 1}
+          </Text>
+          {item.kind === 'algebraic' ? (
+            <View style={styles.formula}>
+              <Typeset strong expr={item.expr} size={typography.digit.fontSize} align="right" settings={settings} />
+            </View>
+          ) : (
+            <FittedText
+              text={textOf(item)}
+              variant="result"
+              color={done ? 'dim' : 'ink'}
+              align="right"
+              scale={1.15}
+              minimumFontScale={0.55}
+              style={styles.item}
+            />
+          )}
+        </Touchable>
+      </CardRow>
     );
   }
 
@@ -86,7 +99,7 @@ export function ListScreen({ title, list, settings }: ListScreenProps): ReactEle
         {strings.progress(ticked.length, list.items.length)}
       </Text>
       {!list.label && <CopyButton text={sourceOf(list)} />}
-      <IconButton icon={Share} label={strings.share} disabled={sharing} onPress={share} />
+      <IconButton icon={Share} label={common.share} disabled={sharing} onPress={share} />
     </>
   );
 
@@ -96,7 +109,7 @@ export function ListScreen({ title, list, settings }: ListScreenProps): ReactEle
         data={list.items}
         extraData={ticked}
         renderItem={renderItem}
-        ItemSeparatorComponent={Divider}
+        contentContainerStyle={cardList}
         ListEmptyComponent={<EmptyState icon={List} title={strings.emptyList} />}
       />
     </Screen>
@@ -112,4 +125,5 @@ const styles = StyleSheet.create({
     paddingVertical: space.md,
   },
   item: { flex: 1 },
+  formula: { flex: 1, alignItems: 'flex-end' },
 });

@@ -2,6 +2,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
 import { displayOf } from '../../engine/display';
 import { fromEnd } from '../../engine/paged';
+import { textInFull } from '../../engine/requests/draft';
 import { sourceOf } from '../../engine/rpl/source';
 import { isQuantity } from '../../engine/value';
 import { buildLabel, markText } from '../../i18n/values';
@@ -47,7 +48,7 @@ export function ValueScreen({ route, navigation }: ScreenProps<'Value'>): ReactE
       )}
       <Card title={isQuantity(value) ? strings.allDigits : strings.source}>
         <Text selectable variant="mono">
-          {source}
+          {isQuantity(value) && settings.mode === 'ft' ? textInFull(value) : source}
         </Text>
       </Card>
     </Screen>

@@ -77,7 +77,7 @@ export const calculatorStrings = defineStrings(
     example: 'Ejemplo',
     gives: (line, stack) => (stack ? `${line}\nda ${stack}` : line),
     value: 'Valor',
-    formPlaceholder: 'Escribe un valor, o ENTER para calcular',
+    formPlaceholder: 'Un valor, o ENTER para calcular',
     closeForm: 'Cerrar el formulario',
     emptyField: 'vacío',
     fieldFrom: { stack: 'de la pila', last: 'último usado', sample: 'de muestra' },

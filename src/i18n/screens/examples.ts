@@ -57,7 +57,6 @@ export const exampleStrings = defineStrings(
     copyProgram: 'Copy the program',
     copySymbols: 'Copy the symbols',
     store: 'Store program',
-    stored: (name: string) => `${name} is in the VAR menu`,
     run: 'Run',
   },
   {
@@ -96,7 +95,6 @@ export const exampleStrings = defineStrings(
     copyProgram: 'Copiar el programa',
     copySymbols: 'Copiar los símbolos',
     store: 'Guardar programa',
-    stored: (name) => `${name} está en el menú VAR`,
     run: 'Ejecutar',
   },
 );

@@ -7,10 +7,8 @@ export const historyStrings = defineStrings(
     emptyTitle: 'No results yet',
     emptyMessage: 'Every result that you work out is kept here, ready to use again.',
     use: (expression: string, result: string): string => `${expression} gives ${result}. Put it on the stack`,
-    delete: 'Delete',
     deleteEntry: (expression: string): string => `Delete ${expression}`,
     deleted: 'Entry deleted',
-    undo: 'Undo',
     clearAll: 'Clear all',
     clearTitle: 'Clear the history?',
     clearMessage: (count: number): string =>
@@ -22,10 +20,8 @@ export const historyStrings = defineStrings(
     emptyTitle: 'Aún no hay resultados',
     emptyMessage: 'Aquí se guarda cada resultado que calculas, listo para usarlo otra vez.',
     use: (expression, result) => `${expression} da ${result}. Ponerlo en la pila`,
-    delete: 'Borrar',
     deleteEntry: (expression) => `Borrar ${expression}`,
     deleted: 'Entrada borrada',
-    undo: 'Deshacer',
     clearAll: 'Borrar todo',
     clearTitle: '¿Borrar el historial?',
     clearMessage: (count) =>

@@ -23,9 +23,6 @@ export const manualStrings = defineStrings(
     tape: 'Tape',
     examples: 'Worked examples',
     otherUnits: 'Other units',
-    noMatch: 'Nothing matches',
-    noMatchAdvice: 'Try a shorter word, or a symbol.',
-    showAll: 'Show all',
   },
   {
     title: 'Manual',
@@ -38,8 +35,5 @@ export const manualStrings = defineStrings(
     tape: 'Cinta',
     examples: 'Ejemplos resueltos',
     otherUnits: 'Otras unidades',
-    noMatch: 'No hay coincidencias',
-    noMatchAdvice: 'Prueba con una palabra más corta o con un símbolo.',
-    showAll: 'Ver todo',
   },
 );

@@ -14,7 +14,6 @@ export const memoryStrings = defineStrings(
     stored: (slot: number): string => `Stored in slot ${slot}`,
     replaced: (slot: number): string => `Slot ${slot} replaced`,
     cleared: (slot: number): string => `Slot ${slot} cleared`,
-    undo: 'Undo',
   },
   {
     title: 'Memoria',
@@ -29,6 +28,5 @@ export const memoryStrings = defineStrings(
     stored: (slot) => `Guardado en la memoria ${slot}`,
     replaced: (slot) => `Memoria ${slot} reemplazada`,
     cleared: (slot) => `Memoria ${slot} vaciada`,
-    undo: 'Deshacer',
   },
 );

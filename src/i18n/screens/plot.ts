@@ -8,8 +8,6 @@ export const plotStrings = defineStrings(
     from: (axis: string) => `${axis} from`,
     to: (axis: string) => `${axis} to`,
     automatic: 'auto',
-    angleMode: 'Angle mode',
-    angles: { deg: 'Degrees', rad: 'Radians' },
     moves: {
       zoomIn: 'Zoom in',
       zoomOut: 'Zoom out',
@@ -35,8 +33,6 @@ export const plotStrings = defineStrings(
     from: (axis) => `${axis} desde`,
     to: (axis) => `${axis} hasta`,
     automatic: 'auto',
-    angleMode: 'Modo de ángulo',
-    angles: { deg: 'Grados', rad: 'Radianes' },
     moves: {
       zoomIn: 'Acercar',
       zoomOut: 'Alejar',

@@ -13,7 +13,7 @@ export const toolsStrings = defineStrings(
   {
     title: 'Herramientas',
     Converter: ['Conversor', 'El nivel 1 en nueve unidades'],
-    Memory: ['Memoria', '18 casillas que guardan un valor y su unidad'],
+    Memory: ['Memoria', '18 memorias que guardan un valor y su unidad'],
     History: ['Historial', 'Cada resultado, listo para usarlo otra vez'],
     Plot: ['Gráfica', 'Dibuja la curva de una fórmula'],
     Programs: ['Programas', 'Escribe, ejecuta, exporta e importa'],
