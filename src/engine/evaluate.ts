@@ -1,13 +1,14 @@
 import type { Reading } from './errors';
 import { finish, type Job } from './job';
 import { enterLine, runByName } from './keys/enter';
-import { enterField, fillField, runForm } from './keys/form';
+import { enterField, fillField, recallIntoField, releaseChangedLevels, runForm } from './keys/form';
 import { inputsOf } from './keys/formInputs';
 import { press } from './keys/press';
 import type { Host, Input, Outcome } from './outcome';
 import { runLine } from './rpl/run';
 import type { CalcState } from './state';
 import { Turn } from './turn';
+import type { Value } from './value';
 
 const BARE_HOST: Host = { now: () => 1, describe: (problem) => problem.kind };
 
@@ -29,22 +30,30 @@ function* takeReading(reading: Reading, command: string, turn: Turn): Job<void> 
   yield* runByName(command, turn);
 }
 
+function editEntry(text: string, cursor: number, turn: Turn): void {
+  const { entry } = turn.state;
+  // Moving the cursor types nothing.
+  const typed = text === entry.text ? entry.typed : text !== '';
+  turn.update({ entry: { text, cursor, typed } });
+}
+
+function* recall(value: Value, turn: Turn): Job<void> {
+  if (turn.state.form) return yield* recallIntoField(turn, value);
+  yield* enterLine(turn);
+  turn.push({ type: 'recalled' }, value);
+}
+
 function* apply(input: Input, turn: Turn): Job<void> {
-  if (typeof input === 'string') yield* enterText(input, true, turn);
-  else if ('key' in input) yield* press(input.key, turn);
-  else if ('edit' in input) {
-    const { text, typed } = turn.state.entry;
-    const retyped = input.edit === text ? typed : input.edit !== '';
-    turn.update({ entry: { text: input.edit, cursor: input.cursor, typed: retyped } });
-  } else if ('rpl' in input)
-    yield* turn.run({ type: 'workedOut', text: input.rpl }, runLine(input.rpl, turn.state, turn.host));
-  else if ('reading' in input) yield* takeReading(input.reading, input.command ?? '', turn);
-  else if ('replace' in input) turn.replace(input.level, input.replace);
-  else if (turn.state.form) fillField(turn, input.push);
-  else {
-    yield* enterLine(turn);
-    turn.push({ type: 'recalled' }, input.push);
-  }
+  if (typeof input === 'string') return yield* enterText(input, true, turn);
+  if ('key' in input) return yield* press(input.key, turn);
+  if ('edit' in input) return editEntry(input.edit, input.cursor, turn);
+  if ('reading' in input) return yield* takeReading(input.reading, input.command ?? '', turn);
+  if ('push' in input) return yield* recall(input.push, turn);
+
+  const { state, host } = turn;
+  if ('rpl' in input) yield* turn.run({ type: 'workedOut', text: input.rpl }, runLine(input.rpl, state, host));
+  else turn.replace(input.level, input.replace);
+  releaseChangedLevels(turn, state.stack);
 }
 
 /** Takes a key or text, a slice at a time. To cancel, drop the job: `state` is never changed. */

@@ -20,6 +20,16 @@ export function fromEnd<Item>(pages: Paged<Item>, place: number): Item | undefin
   return undefined;
 }
 
+/** The last `count` items, oldest first, or all of them where there are fewer. */
+export function lastItems<Item>(pages: Paged<Item>, count: number): Item[] {
+  const items: Item[] = [];
+  for (let place = count; place >= 1; place--) {
+    const item = fromEnd(pages, place);
+    if (item !== undefined) items.push(item);
+  }
+  return items;
+}
+
 export function append<Item>(pages: Paged<Item>, items: readonly Item[]): Paged<Item> {
   if (items.length === 0) return pages;
   const result = pages.slice();

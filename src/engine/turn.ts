@@ -1,20 +1,26 @@
-import { fail, problemOf, type Problem } from './errors';
+import { fail, problemOf, type Problem, type Reading } from './errors';
 import type { Job } from './job';
 import type { Action, Host, Outcome, Step } from './outcome';
-import { append, fromEnd, splitEnd, type Paged } from './paged';
+import { append, lastItems, splitEnd, type Paged } from './paged';
 import type { RunResult } from './rpl/run';
 import { EMPTY_ENTRY, type CalcState } from './state';
 import type { Value } from './value';
 
 export const LEVELS_IN_A_STEP = 8;
 
-export function topLevels(stack: Paged<Value>, count: number): Value[] {
-  const levels: Value[] = [];
-  for (let level = count; level >= 1; level--) {
-    const value = fromEnd(stack, level);
-    if (value) levels.push(value);
-  }
-  return levels;
+/** Inside a longer line or a program, a command's arguments are not the levels that its failure leaves on the stack. */
+function ranOnlyCommand(action: Action | null, command: string | undefined): boolean {
+  if (action?.type === 'command') return action.name === command;
+  return action?.type === 'workedOut' && action.text.trim() === command;
+}
+
+/** A problem with only the mark and the readings that still apply to the entry line and the stack. */
+function asShown(problem: Problem, action: Action | null, { entry }: CalcState): Problem {
+  const inEntry = action !== null && 'text' in action && action.text === entry.text;
+  const applies = (reading: Reading): boolean =>
+    'text' in reading ? inEntry : ranOnlyCommand(action, problem.command);
+  const { span, readings } = problem;
+  return { ...problem, span: inEntry ? span : undefined, readings: readings?.every(applies) ? readings : undefined };
 }
 
 /** One input on its way through the engine: the state so far, and the steps that led to it. */
@@ -68,7 +74,7 @@ export class Turn {
     this.update({ stack, variables, slots, flags, settings, plot, seed, lastError });
     this.opensPlot ||= opensPlot;
     const noted = (levels: Paged<Value>, count: number): Value[] =>
-      topLevels(levels, Math.min(count, LEVELS_IN_A_STEP));
+      lastItems(levels, Math.min(count, LEVELS_IN_A_STEP));
     this.record(action, noted(before, took), noted(stack, gave), messages);
   }
 
@@ -79,9 +85,7 @@ export class Turn {
 
   failed(thrown: unknown): Outcome {
     const { action, state } = this;
-    const found = problemOf(thrown);
-    const inEntry = action !== null && 'text' in action && action.text === state.entry.text;
-    const problem: Problem = inEntry ? found : { ...found, span: undefined };
+    const problem = asShown(problemOf(thrown), action, state);
     if (action) this.steps.push({ action, took: [], gave: [], messages: [], problem });
     return { ...this.done(), error: problem };
   }

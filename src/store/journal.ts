@@ -4,9 +4,9 @@ import { findCommand } from '../engine/commands/table';
 import { displayOf } from '../engine/display';
 import type { Hint, Problem } from '../engine/errors';
 import type { Step } from '../engine/outcome';
+import { lastItems } from '../engine/paged';
 import type { Settings } from '../engine/settings';
 import type { CalcState } from '../engine/state';
-import { topLevels } from '../engine/turn';
 import type { Value } from '../engine/value';
 import { OPERATOR_SIGNS } from '../i18n/narration/told';
 import { mentionOf, payloadOf, summaryOf } from './payloads';
@@ -77,7 +77,7 @@ function briefProblem({ kind, hint, command }: Problem): Problem {
 /** A command that failed has left its arguments on the stack, unless they came from a form. */
 function argumentsOf({ action, took, problem }: Step, { stack, form }: CalcState): readonly Value[] {
   if (!problem || action.type !== 'command' || form) return took;
-  return topLevels(stack, findCommand(action.name)?.takes.length ?? 0);
+  return lastItems(stack, findCommand(action.name)?.takes.length ?? 0);
 }
 
 export function helpLineOf(step: Step, after: CalcState, sessionId: string, now: number): HelpLine {

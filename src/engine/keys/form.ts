@@ -1,16 +1,17 @@
 import { fail } from '../errors';
 import type { Job } from '../job';
-import { append, fromEnd, splitEnd } from '../paged';
-import { readRequest } from '../requests/read';
+import { append, fromEnd, lastItems, splitEnd, type Paged } from '../paged';
 import { runLine } from '../rpl/run';
-import { EMPTY_ENTRY, type FormField } from '../state';
+import { EMPTY_ENTRY, type FormField, type InputForm } from '../state';
 import type { Turn } from '../turn';
 import type { Value } from '../value';
 import { runByName } from './enter';
-import { isBlank } from './entry';
+import { isBlank, quantityIn } from './entry';
 import { inputsOf } from './formInputs';
 
 const FORMS_REMEMBERED = 100;
+
+const isOnLastField = (form: InputForm | null): boolean => form !== null && form.focus === form.fields.length - 1;
 
 /** Puts a value in the focused field and moves on to the next, or empties the field and stays. */
 export function fillField(turn: Turn, value: Value | null): void {
@@ -24,20 +25,34 @@ export function fillField(turn: Turn, value: Value | null): void {
 
 function* typedValue({ state, host }: Turn): Job<Value | undefined> {
   const { entry, settings } = state;
-  if (settings.mode === 'rpl') {
-    const { memory, gave } = yield* runLine(entry.text, { ...state, stack: [] }, host);
-    return gave === 1 ? fromEnd(memory.stack, 1) : undefined;
-  }
-  const request = readRequest(entry.text, { settings, typed: entry.typed });
-  return request.type === 'value' ? request.value : undefined;
+  if (settings.mode === 'ft') return quantityIn(entry, settings);
+  const { memory, gave } = yield* runLine(entry.text, { ...state, stack: [] }, host);
+  return gave === 1 ? fromEnd(memory.stack, 1) : undefined;
 }
 
 /** Moves what is being typed, if anything, into the focused field. */
-export function* keepTyping(turn: Turn): Job<void> {
+function* keepTyping(turn: Turn): Job<void> {
   if (isBlank(turn.state.entry)) return;
   turn.begin({ type: 'entered', text: turn.state.entry.text });
   fillField(turn, (yield* typedValue(turn)) ?? fail('badArgumentValue', { code: 'oneValueToAField' }));
   turn.begin(null);
+}
+
+/** As on the stack, a recalled value goes after what was being typed. */
+export function* recallIntoField(turn: Turn, value: Value): Job<void> {
+  const { form, entry } = turn.state;
+  if (isOnLastField(form) && !isBlank(entry)) fail('badArgumentValue', { code: 'oneValueToAField' });
+  yield* keepTyping(turn);
+  fillField(turn, value);
+}
+
+/** Once the levels that filled a form have changed, those that stand in their place are not the form's to take. */
+export function releaseChangedLevels(turn: Turn, before: Paged<Value>): void {
+  const { form, stack } = turn.state;
+  if (!form) return;
+  const levels = lastItems(stack, form.levels);
+  const changed = lastItems(before, form.levels).some((value, index) => value !== levels[index]);
+  if (changed) turn.update({ form: { ...form, levels: 0 } });
 }
 
 export function* focusField(turn: Turn, focus: number): Job<void> {
@@ -74,7 +89,7 @@ export function* runForm(turn: Turn): Job<void> {
 /** ENTER: after typing it moves on, so that no later field is used unseen. On the last field, or alone, it runs. */
 export function* enterField(turn: Turn): Job<void> {
   const { form, entry } = turn.state;
-  const runs = isBlank(entry) || form?.focus === (form?.fields.length ?? 0) - 1;
+  const runs = isBlank(entry) || isOnLastField(form);
   yield* keepTyping(turn);
   if (runs) yield* runForm(turn);
 }

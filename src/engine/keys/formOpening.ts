@@ -1,5 +1,5 @@
+import { lastItems } from '../paged';
 import type { CalcState, FormField, InputForm } from '../state';
-import { topLevels } from '../turn';
 import type { Value } from '../value';
 import type { FormInput } from './formInputs';
 
@@ -14,7 +14,7 @@ function placed(values: readonly Value[], inputs: readonly FormInput[]): (Value 
 }
 
 function fromStack(name: string, inputs: readonly FormInput[], state: CalcState): (Value | undefined)[] {
-  const levels = topLevels(state.stack, inputs.length);
+  const levels = lastItems(state.stack, inputs.length);
   const top = levels.at(-1);
   if (top === state.formResult && state.lastInputs[0]?.name === name) return [];
 

@@ -1,6 +1,6 @@
 import { DENOMINATORS, MODES, type Denominator, type Mode } from '../settings';
 import { findConstant } from '../units/constants';
-import { parseUnit, unitLabel } from '../units/unit';
+import { parseUnit } from '../units/unit';
 
 export type KeyAction =
   | { readonly type: 'character'; readonly text: string }
@@ -79,6 +79,8 @@ const FIXED_KEYS: ReadonlyMap<string, Key> = new Map(
   ].map((fixed) => [fixed.id, fixed]),
 );
 
+const FRACTION_ID = /^(\+?)(\d+)\/(\d+)$/;
+
 function constantLabel(name: string): string {
   // A bare g on a key would read as the gram.
   return name === 'g' ? 'gₙ' : (findConstant(name)?.symbol ?? name);
@@ -88,7 +90,7 @@ export function keyFor(id: string): Key {
   const fixed = FIXED_KEYS.get(id);
   if (fixed) return fixed;
 
-  const fraction = /^(\+?)(\d+)\/(\d+)$/.exec(id);
+  const fraction = FRACTION_ID.exec(id);
   if (fraction) {
     const [numerator, denominator] = fraction.slice(2).map(Number);
     return key(id, 'tape', { type: 'fraction', numerator, denominator, adds: fraction[1] === '+' });
@@ -105,7 +107,7 @@ export function keyFor(id: string): Key {
       return key(id, 'plain', { type: 'constant', name }, constantLabel(name));
     case 'unit':
     case 'row':
-      return key(id, 'plain', { type: family, unit: name }, unitLabel(parseUnit(name)));
+      return key(id, 'plain', { type: family, unit: name }, parseUnit(name).label);
     case 'menu':
       return key(id, 'plain', { type: 'menu', id: name }, name);
     case 'field':

@@ -13,7 +13,7 @@ const ROW_WIDTH = 33;
 const NARROWEST_KEY = 4;
 const KEY_PADDING = 1.5;
 
-export interface MenuChoices {
+interface MenuChoices {
   readonly commands: readonly string[];
   readonly units: readonly string[];
 }

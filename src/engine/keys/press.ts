@@ -1,31 +1,32 @@
 import { attempt, fail } from '../errors';
 import type { Job } from '../job';
+import { LIMITS } from '../limits';
 import { fromEnd } from '../paged';
-import { readRequest } from '../requests/read';
+import { parseLine } from '../rpl/parse';
 import { findVariable } from '../rpl/variables';
 import type { Mode } from '../settings';
 import { EMPTY_ENTRY, type CalcState, type Entry } from '../state';
 import type { Turn } from '../turn';
 import { findConstant } from '../units/constants';
-import type { Value } from '../value';
+import { isQuantity, type Value } from '../value';
 import { enterLine, runByName } from './enter';
-import { beforeCursor, isBlank, rewrite } from './entry';
-import { enterField, fillField, focusField } from './form';
+import { isBlank, quantityIn } from './entry';
+import { enterField, fillField, focusField, recallIntoField } from './form';
 import { inputsOf } from './formInputs';
 import { openForm } from './formOpening';
-import { typeInFt } from './ftEntry';
+import { typeInFt, typeOperator } from './ftEntry';
 import { keyFor, type Key, type KeyAction } from './keys';
 import { openMenu, turnPage } from './menus';
 import { typeInRpl } from './rplEntry';
 import { applyUnit, convertTop } from './unitKey';
 
 /** The entry line after a key that types, or `null` where the key acts instead. */
-function typed({ action, tone, label }: Key, { entry, form, settings }: CalcState): Entry | null {
-  const needsText = action.type === 'unit' || action.type === 'backspace' || (action.type === 'sign' && !form);
-  if (needsText && entry.text === '') return null;
+function entryAfter({ action, tone, label }: Key, { entry, form, settings }: CalcState): Entry | null {
+  const needsNumber = action.type === 'unit' || (action.type === 'sign' && !form);
+  if ((needsNumber && isBlank(entry)) || (action.type === 'backspace' && entry.text === '')) return null;
   if (settings.mode === 'rpl') return typeInRpl(entry, action);
   // A form hides the stack, so a field takes its sum in everyday order.
-  if (form && tone === 'operator' && !isBlank(entry)) return rewrite(entry, `${beforeCursor(entry)} ${label} `);
+  if (form && tone === 'operator' && !isBlank(entry)) return typeOperator(entry, label);
   return typeInFt(entry, action);
 }
 
@@ -72,28 +73,36 @@ function* actOnForm(action: KeyAction, turn: Turn): Job<void> {
   if (action.type === 'enter') return yield* enterField(turn);
   if (action.type === 'field') return yield* focusField(turn, action.index);
   if (action.type === 'backspace') return fillField(turn, null);
-  if (action.type === 'constant') return fillField(turn, constantValue(action.name));
+  if (action.type === 'constant') return yield* recallIntoField(turn, constantValue(action.name));
   if (action.type === 'unit') fail('tooFewArguments', { code: 'numberBeforeUnit' });
   if (action.type === 'command' || action.type === 'variable') {
-    const { variables } = turn.state;
+    const { variables, form } = turn.state;
+    if (action.name === form?.name) return;
     const inputs = inputsOf(action.name, variables);
     if (inputs.length > 0) return turn.update({ form: openForm(action.name, inputs, turn.state) });
     const variable = findVariable(variables, action.name);
-    if (variable) return fillField(turn, variable.value);
+    if (variable) return yield* recallIntoField(turn, variable.value);
   }
   fail('raised', { code: 'formIsOpen' });
 }
 
-/** A length half typed in FT is entered first, since RPL would read its words as names. Other text stays. */
+function holdsSeveralQuantities({ text }: Entry): boolean {
+  if (text.length > LIMITS.requestLength) return false;
+  const code = attempt(() => parseLine(text)).result?.code ?? [];
+  return code.length > 1 && code.every((instruction) => instruction.op === 'push' && isQuantity(instruction.value));
+}
+
+/** RPL would read the words of `5 ft 3` as names, and FT would join `5_ft 3` into one length. */
+function isMisreadInOtherMode({ entry, settings, form }: CalcState): boolean {
+  if (settings.mode === 'rpl') return !form && holdsSeveralQuantities(entry);
+  return attempt(() => quantityIn(entry, settings)).result !== undefined;
+}
+
+/** Text that the other mode would misread is entered first. Any other stays. */
 function* switchMode(mode: Mode, turn: Turn): Job<void> {
-  const { entry, settings, form } = turn.state;
+  const { settings, form } = turn.state;
   if (mode === settings.mode) return;
-  if (
-    mode === 'rpl' &&
-    attempt(() => readRequest(entry.text, { settings, typed: entry.typed })).result?.type === 'value'
-  ) {
-    yield* form ? focusField(turn, form.focus) : enterLine(turn);
-  }
+  if (isMisreadInOtherMode(turn.state)) yield* form ? focusField(turn, form.focus) : enterLine(turn);
   turn.update({ settings: { ...settings, mode }, choosingMenu: false });
 }
 
@@ -119,7 +128,7 @@ export function* press(id: string, turn: Turn): Job<void> {
     case 'mode':
       return yield* switchMode(action.mode, turn);
   }
-  const entry = typed(key, state);
+  const entry = entryAfter(key, state);
   turn.update({ entry: entry ?? state.entry, choosingMenu: false });
   if (!entry) yield* state.form ? actOnForm(action, turn) : actOnStack(action, turn);
 }

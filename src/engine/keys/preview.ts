@@ -1,10 +1,9 @@
 import { attempt } from '../errors';
 import { fromEnd } from '../paged';
-import { readRequest } from '../requests/read';
 import { parseObject } from '../rpl/parse';
 import type { CalcState } from '../state';
 import { isQuantity, type Quantity, type Value } from '../value';
-import { isBlank } from './entry';
+import { isBlank, quantityIn } from './entry';
 
 /** A slash, point or operator that still waits for its digits. */
 const UNFINISHED = /(?: \d+\/| ?\.| ?[-+−×÷*/] ?)$/;
@@ -14,8 +13,7 @@ function typedValue({ entry, settings }: Pick<CalcState, 'entry' | 'settings'>):
   if (settings.mode === 'rpl') {
     return entry.text.length > LONGEST_QUANTITY ? undefined : attempt(() => parseObject(entry.text)).result;
   }
-  const { result } = attempt(() => readRequest(entry.text.replace(UNFINISHED, ''), { settings, typed: entry.typed }));
-  return result?.type === 'value' ? result.value : undefined;
+  return attempt(() => quantityIn({ ...entry, text: entry.text.replace(UNFINISHED, '') }, settings)).result;
 }
 
 /** What the tape and the unit column follow: the entry while it is typed, and level 1 otherwise. */

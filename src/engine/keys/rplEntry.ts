@@ -2,25 +2,41 @@ import { STRUCTURE_TEXT } from '../commands/prg';
 import { findCommand } from '../commands/table';
 import { algebraicForm } from '../rpl/operators';
 import type { Entry } from '../state';
+import { NAMED_DIMENSIONS } from '../units/dimensions';
 import { afterCursor, beforeCursor, rewrite } from './entry';
 import { BRACKET_PAIRS, type KeyAction } from './keys';
+import { isQuoted, placeAfter, type Place } from './rplPlace';
+import { unitAfterPress } from './unitKey';
 
-/** What the cursor stands in. `deferred` is a program, list or structure, where a key types its word. */
-type Place = 'line' | 'deferred' | 'algebraic' | 'string';
+// What may stand just before the cursor.
+const LAST_NUMBER = /(?<![\p{L}\d.])[\d.]+(?:E-?\d+)?$/u;
+const LAST_QUANTITY = /(^|[\s«{])(-?)([\d.]+(?:_[^\s«{]*)?)$/;
+const LAST_EXPONENT = /(\dE)(-?)(\d*)$/;
+const LAST_UNIT = /_([^\s_]*)$/;
+const LAST_FACTOR = /(?:(?<![\p{L}\d.])(?:[\d.]+|[xπe])|[)!])$/u;
+const LAST_ARGUMENT = /[\p{L}\d.)!]$/u;
+const LAST_LIST_ITEM = /[^\s{}] *$/;
+const LAST_DELIMITER = /['"»}]$/;
 
-const QUOTED = /["“”][^"“”]*["“”]?|['‘’][^'‘’]*['‘’]?/g;
+// What may stand just after it.
 const REST_OF_ALGEBRAIC = /^[^'‘’]*['‘’]/;
-const LAST_NUMBER = /(^|[\s«{])(-?)([\d.]+(?:_\S*)?)?$/;
-const ENDS_IN_OPERAND = /(?:(?<![\p{L}\d.])(?:[\d.]+|[xπe])|[)!])$/u;
+const NEXT_STRUCTURE_WORD = /^([)'}\s]*)([A-Z]+) ?/;
+const EMPTY_PROGRAM = /^ *« +»/;
+const START_OF_EMPTY_PROGRAM = /^ *« (?= »)/;
+const END_OF_LIST = /^ *\}/;
+const END_OF_ARGUMENT = /^[,)]/;
 
-function placeOf(before: string): Place {
-  const last = [...before.matchAll(QUOTED)].at(-1)?.[0] ?? '';
-  if (/^['‘’][^'‘’]*$/.test(last)) return 'algebraic';
-  if (/^["“”][^"“”]*$/.test(last)) return 'string';
-  const bare = before.replace(QUOTED, ' ');
-  const count = (pattern: RegExp): number => bare.match(pattern)?.length ?? 0;
-  const inStructure = bare.split(/\s+/).some((word) => STRUCTURE_TEXT.has(word));
-  return inStructure || count(/«|<<|\{/g) > count(/»|>>|\}/g) ? 'deferred' : 'line';
+// What may follow a `_`.
+const SINGLE_UNIT = /^[\p{L}°]+(?:\^\d)?$/u;
+const UNFINISHED_UNIT = /^(?:[^-+=,]*[*/(])?$/;
+const FINISHED_UNIT = /(?:[\p{L}°)]|\^\d)$/u;
+
+const textAfterUnitMark = (entry: Entry): string | undefined => LAST_UNIT.exec(beforeCursor(entry))?.[1];
+
+/** The unit before the cursor, if one key could have typed it. In an algebraic, `_ft*2` is more than a unit. */
+function keyedUnit(entry: Entry): string | undefined {
+  const text = textAfterUnitMark(entry) ?? '';
+  return SINGLE_UNIT.test(text) || NAMED_DIMENSIONS.some(({ units }) => units.includes(text)) ? text : undefined;
 }
 
 const insert = (entry: Entry, text: string, closing: string = ''): Entry =>
@@ -34,7 +50,7 @@ function insertWord(entry: Entry, text: string, closing: string = ''): Entry {
 
 /** In an algebraic, 2 then x is a product, as on paper. */
 const insertOperand = (entry: Entry, text: string, closing: string = ''): Entry =>
-  insert(entry, ENDS_IN_OPERAND.test(beforeCursor(entry)) ? `*${text}` : text, closing);
+  insert(entry, LAST_FACTOR.test(beforeCursor(entry)) || keyedUnit(entry) ? `*${text}` : text, closing);
 
 function insertName(entry: Entry, name: string, place: Place): Entry {
   if (place === 'string') return insert(entry, name);
@@ -44,7 +60,7 @@ function insertName(entry: Entry, name: string, place: Place): Entry {
 /** The key that opens a structure types the whole of it, so the keys of its later words step past them. */
 function insertStructure(entry: Entry, name: string, whole: string): Entry {
   const after = afterCursor(entry);
-  const [ahead = '', closings = '', word] = /^([)'}\s]*)([A-Z]+) ?/.exec(after) ?? [];
+  const [ahead = '', closings = '', word] = NEXT_STRUCTURE_WORD.exec(after) ?? [];
   if (word === name || (word === 'NEXT' && name === 'STEP')) {
     return rewrite(
       entry,
@@ -57,7 +73,7 @@ function insertStructure(entry: Entry, name: string, whole: string): Entry {
 
 function insertCommand(entry: Entry, name: string, place: Place): Entry | null {
   const structure = STRUCTURE_TEXT.get(name);
-  if (structure && (place === 'line' || place === 'deferred')) return insertStructure(entry, name, structure);
+  if (structure && !isQuoted(place)) return insertStructure(entry, name, structure);
   if (place !== 'algebraic') return place === 'line' ? null : insertName(entry, name, place);
 
   const command = findCommand(name);
@@ -74,7 +90,7 @@ function insertCommand(entry: Entry, name: string, place: Place): Entry | null {
     default: {
       // A command that no algebraic can hold, such as STO, belongs after the closing quote.
       const outside = stepPast(entry, REST_OF_ALGEBRAIC);
-      return outside && insertCommand(outside, name, placeOf(beforeCursor(outside)));
+      return outside && insertCommand(outside, name, placeAfter(beforeCursor(outside)));
     }
   }
 }
@@ -86,42 +102,45 @@ function stepPast(entry: Entry, closing: RegExp): Entry | null {
 
 /** The key that opened quotes or brackets also steps out of them, on to a function's next argument, or into the body of `→`. */
 function insertBrackets(entry: Entry, open: string, close: string, place: Place): Entry {
-  if (place === 'algebraic' && open === "'") return stepPast(entry, REST_OF_ALGEBRAIC) ?? insert(entry, close);
-  const after = afterCursor(entry);
-  // The body of `→` may be an algebraic, in place of the empty program that its key typed.
-  if (open === "'") return insertWord(rewrite(entry, beforeCursor(entry), after.replace(/^ *« +»/, '')), open, close);
-  if (open === '« ') return stepPast(entry, /^ *« (?= »)/) ?? insertWord(entry, open, close);
-  if (open === '{ ' && /[^\s{}] *$/.test(beforeCursor(entry)))
-    return stepPast(entry, /^ *\}/) ?? insertWord(entry, open, close);
-  if (open !== '(') return insertWord(entry, open, close);
-  const stepped = /[\p{L}\d.)!]$/u.test(beforeCursor(entry)) ? stepPast(entry, /^[,)]/) : null;
-  return stepped ?? (place === 'algebraic' ? insertOperand : insert)(entry, open, close);
+  const before = beforeCursor(entry);
+  switch (open.trim()) {
+    case "'":
+      if (place === 'algebraic') return stepPast(entry, REST_OF_ALGEBRAIC) ?? insert(entry, close);
+      // The body of `→` may be an algebraic, in place of the empty program that its key typed.
+      return insertWord(rewrite(entry, before, afterCursor(entry).replace(EMPTY_PROGRAM, '')), open, close);
+    case '«':
+      return stepPast(entry, START_OF_EMPTY_PROGRAM) ?? insertWord(entry, open, close);
+    case '{':
+      return (LAST_LIST_ITEM.test(before) && stepPast(entry, END_OF_LIST)) || insertWord(entry, open, close);
+    default: {
+      const insertPair = place === 'algebraic' ? insertOperand : insert;
+      return (LAST_ARGUMENT.test(before) && stepPast(entry, END_OF_ARGUMENT)) || insertPair(entry, open, close);
+    }
+  }
 }
 
 function insertCharacter(entry: Entry, text: string, place: Place): Entry {
-  const startsObject = /[\d.]/.test(text) && (place === 'line' || place === 'deferred');
-  const afterObject = /(?:['"»}]|_\S*(?:[\p{L}°)]|\^\d))$/u.test(beforeCursor(entry));
+  const startsObject = /[\d.]/.test(text) && !isQuoted(place);
+  const afterObject = LAST_DELIMITER.test(beforeCursor(entry)) || FINISHED_UNIT.test(textAfterUnitMark(entry) ?? '');
   return startsObject && afterObject ? insertWord(entry, text) : insert(entry, text);
 }
 
-/** The same unit again gives its square, then its cube. */
 function insertUnit(entry: Entry, unit: string): Entry | null {
   const before = beforeCursor(entry);
-  const powers = /^\p{L}+$/u.test(unit) ? [unit, `${unit}^2`, `${unit}^3`] : [unit];
-  const power = powers.findIndex((each) => before.endsWith(`_${each}`));
-  if (power >= 0) return rewrite(entry, before.slice(0, -powers[power].length) + powers[(power + 1) % powers.length]);
-  if (/_(?:\S*[*/(])?$/.test(before)) return insert(entry, unit);
-  const number = /(?<![\p{L}\d.])[\d.]+(?:E-?\d+)?(_[^\s'+]*)?$/u.exec(before);
-  return number && rewrite(entry, `${before.slice(0, before.length - (number[1]?.length ?? 0))}_${unit}`);
+  const replaced = keyedUnit(entry);
+  if (replaced) return rewrite(entry, before.slice(0, -replaced.length) + unitAfterPress(unit, replaced, ['^2', '^3']));
+  const begun = textAfterUnitMark(entry);
+  if (begun !== undefined && UNFINISHED_UNIT.test(begun)) return insert(entry, unit);
+  return LAST_NUMBER.test(before) && !FINISHED_UNIT.test(begun ?? '') ? insert(entry, `_${unit}`) : null;
 }
 
 function changeSign(entry: Entry, place: Place): Entry | null {
   const before = beforeCursor(entry);
-  const flipped = (_: string, start: string, minus: string, digits: string = ''): string =>
+  const flipped = (_: string, start: string, minus: string, digits: string): string =>
     start + (minus ? '' : '-') + digits;
-  if (/\dE-?\d*$/.test(before)) return rewrite(entry, before.replace(/(E)(-?)(\d*)$/, flipped));
-  if (place === 'algebraic' || place === 'string') return insert(entry, '-');
-  if (LAST_NUMBER.exec(before)?.[3]) return rewrite(entry, before.replace(LAST_NUMBER, flipped));
+  if (LAST_EXPONENT.test(before)) return rewrite(entry, before.replace(LAST_EXPONENT, flipped));
+  if (isQuoted(place)) return insert(entry, '-');
+  if (LAST_QUANTITY.test(before)) return rewrite(entry, before.replace(LAST_QUANTITY, flipped));
   return insertCommand(entry, 'NEG', place);
 }
 
@@ -134,7 +153,7 @@ function erase(entry: Entry): Entry {
 
 /** The command line after a key that types, or `null` where the key is to run instead. */
 export function typeInRpl(entry: Entry, action: KeyAction): Entry | null {
-  const place = placeOf(beforeCursor(entry));
+  const place = placeAfter(beforeCursor(entry));
   switch (action.type) {
     case 'character':
       return insertCharacter(entry, action.text, place);

@@ -6,6 +6,12 @@ import type { Turn } from '../turn';
 import { sameDims } from '../units/dims';
 import { parseUnit } from '../units/unit';
 
+/** What a unit key leaves in place of the `typed` unit. The same key again gives the square, then the cube. */
+export function unitAfterPress(unit: string, typed: string | undefined, exponents: readonly string[]): string {
+  const powers = /^\p{L}+$/u.test(unit) ? [unit, ...exponents.map((exponent) => unit + exponent)] : [unit];
+  return powers[(powers.indexOf(typed ?? '') + 1) % powers.length];
+}
+
 export function convertTop(unit: string, turn: Turn): Job<void> {
   return turn.run({ type: 'converted' }, runLine(`1_${unit} CONVERT`, turn.state, turn.host));
 }

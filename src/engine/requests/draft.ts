@@ -1,6 +1,6 @@
 import { attempt, fail, type Attempt } from '../errors';
-import { isBlank, rewrite } from '../keys/entry';
-import { typeInFt } from '../keys/ftEntry';
+import { isBlank, quantityIn, rewrite } from '../keys/entry';
+import { typeInFt, typeOperator } from '../keys/ftEntry';
 import { keyFor } from '../keys/keys';
 import { DIGITS } from '../numbers/real';
 import type { Locale, Settings } from '../settings';
@@ -8,7 +8,6 @@ import type { Entry } from '../state';
 import { CONSTANTS, findConstant } from '../units/constants';
 import { formatQuantity } from '../units/format';
 import type { Quantity } from '../value';
-import { readRequest } from './read';
 
 /** Everything up to the last operator that a key wrote. */
 const BEFORE_LAST_OPERAND = /^.* [+−×÷] /;
@@ -24,17 +23,12 @@ export const draftOf = (text: string, typed: boolean): Entry => ({ text, cursor:
 export function typeInDraft(draft: Entry, keyId: string, locale: Locale): Entry {
   const { action, label } = keyFor(keyId);
   const start = BEFORE_LAST_OPERAND.exec(draft.text)?.[0] ?? '';
-  if (action.type === 'command') {
-    return isBlank(draft) ? draft : rewrite(draft, `${draft.text.replace(/ [+−×÷] $/, '')} ${label} `);
-  }
+  if (action.type === 'command') return isBlank(draft) ? draft : typeOperator(draft, label);
   if (action.type === 'constant') return rewrite(draft, start + findConstant(action.name)?.title[locale]);
   const endsInConstant = CONSTANTS.some(({ title }) => draft.text === start + title[locale]);
   if (action.type === 'backspace' && endsInConstant) return rewrite(draft, start);
   return typeInFt(draft, action) ?? draft;
 }
 
-export const readDraft = ({ text, typed }: Entry, settings: Settings): Attempt<Quantity> =>
-  attempt(() => {
-    const request = readRequest(text, { settings, typed });
-    return request.type === 'value' ? request.value : fail('unreadable', { code: 'numberMissing' });
-  });
+export const readDraft = (draft: Entry, settings: Settings): Attempt<Quantity> =>
+  attempt(() => quantityIn(draft, settings) ?? fail('unreadable', { code: 'numberMissing' }));

@@ -39,6 +39,31 @@ describe('the input form', () => {
     expect(press('cmd:DIAG 5 ft − 3 in ENTER').fields[0]).toBe('4.75 ft');
   });
 
+  test('takes the second of two operators', () => {
+    expect(press('cmd:DIAG 5 ft − − 2 ft ENTER').fields[0]).toBe('3 ft');
+    expect(press('cmd:DIAG 5 ft × ÷ 2 ENTER').fields[0]).toBe('2.5 ft');
+  });
+
+  test('keeps its fields when its own key is pressed again', () => {
+    expect(press('cmd:DIAG 3 ft ENTER 4 cmd:DIAG')).toMatchObject({ fields: ['3 ft', null], focus: 1, entry: '4' });
+  });
+
+  test('never lets a recalled value replace what is being typed', () => {
+    const withWidth = (ids) => screen([{ rpl: "4_ft 'W' STO" }, ...keys(ids)]);
+    expect(withWidth('cmd:DIAG 3 ft var:W').fields).toEqual(['3 ft', '4 ft']);
+    expect(withWidth('cmd:DIAG 9 ft − var:W')).toMatchObject({ fields: [null, null], entry: '9 ft − ' });
+    expect(withWidth('cmd:CIRCLE 3 ft var:W')).toMatchObject({
+      entry: '3 ft',
+      error: expect.stringContaining('one value'),
+    });
+  });
+
+  test('takes no other levels in place of those that filled it', () => {
+    const runAfter = (rpl) => screen([...keys('9 ENTER 3 ft ENTER 4 ft cmd:DIAG'), { rpl }, ...keys('ENTER')]).stack;
+    expect(runAfter('1 MSTO')).toEqual(['9', '3 ft', '5 ft']);
+    expect(runAfter('DUP 1 MSTO')).toEqual(['9', '5 ft']);
+  });
+
   test('points to an empty or unfit field, and loses nothing', () => {
     expect(press('cmd:DIAG field:1 4 ft ENTER')).toMatchObject({
       fields: [null, '4 ft'],
@@ -61,6 +86,15 @@ describe('the input form', () => {
       expect(settled.stack.flat().map((value) => sourceOf(value))).toEqual(['6_ft']);
       expect(settled).toMatchObject({ form: null, entry: { text: '' } });
     }
+  });
+
+  test('a bare slope has no readings where they would replace some other level or field', () => {
+    const readingsAfter = (...inputs) => calculate(['6 30_ft', ...inputs], { mode: 'rpl' }).error.readings;
+    const gable = "« → run pitch « pitch run RISE » » 'GABLE' STO";
+    expect(readingsAfter('RISE')).toHaveLength(3);
+    expect(readingsAfter('8 12_ft RISE')).toBeUndefined();
+    expect(readingsAfter(gable, ...keys('SWAP var:GABLE'))).toBeUndefined();
+    expect(readingsAfter(gable, ...keys('SWAP mode:ft var:GABLE ENTER'))).toBeUndefined();
   });
 
   test('opens for a program always in FT, and in RPL when the stack is too shallow', () => {

@@ -6,7 +6,7 @@ import { sourceOf } from '../../../src/engine/rpl/source';
 import { tapeReadout } from '../../../src/engine/tape/readout';
 import { siMagnitude } from '../../../src/engine/units/arithmetic';
 import { calculate } from '../../support/engine';
-import { keys, press, screen } from './press';
+import { keys, press, screen, typed } from './press';
 
 describe('the FT keypad', () => {
   test.each([
@@ -48,8 +48,29 @@ describe('the FT keypad', () => {
     ['4 ENTER 5 ⌫ ⌫ ⌫', '4'],
     ['4 ENTER 5 a/b DROP', '4'],
     ['4 ENTER ENTER ×', '16'],
+    ['1.5 a/b 2 in ENTER', '0.75 in'],
+    ['3 a/b 1/4 ENTER', '3 1/4″'],
+    ['3 a/b 5 a/b 1/4 ENTER', '3 1/4″'],
+    ['3 a/b 4 a/b ⌫ ENTER', '0.75'],
+    ['22 ° 1/2 ENTER', '22.5°'],
+    ['5 unit:W/(m*K) ± ENTER', '-5 W/(m·K)'],
+    ['9 ENTER 4 ENTER 5 ± ⌫ +', '13'],
   ])('%s gives %s', (ids, shown) => {
     expect(press(ids)).toMatchObject({ stack: [shown], entry: '', error: null });
+  });
+
+  test('a third slash never joins the digits on either side of it', () => {
+    expect(press('3 a/b 1 a/b 2 a/b 4').entry).toBe('3 1/2/4');
+  });
+
+  test.each([
+    ['(3+4)|', '±', '-(3+4)'],
+    ['2*(3+4)|', '±', '2*-(3+4)'],
+    ['2*(3+4|)', '±', '2*(3+-4)'],
+    ['6|2', 'ft', '6 ft 2'],
+    ['-5|3', '⌫', '-3'],
+  ])('in %s, %s leaves %s', (text, ids, entry) => {
+    expect(screen([typed(text), ...keys(ids)]).entry).toBe(entry);
   });
 
   test('any feet, inches and sixteenths can be keyed', () => {
@@ -94,6 +115,11 @@ describe('the FT keypad', () => {
 
   test('switching to RPL enters a length that was being typed', () => {
     expect(press('5 ft 3 mode:rpl')).toMatchObject({ stack: ['5′ 3″'], entry: '' });
+  });
+
+  test('switching to FT keeps two quantities apart, and lets one go on being typed', () => {
+    expect(press('5 unit:ft 3 mode:ft ×', { mode: 'rpl' }).stack).toEqual(['15 ft']);
+    expect(press('5 mode:ft ft 3 ENTER', { mode: 'rpl' }).stack).toEqual(['5′ 3″']);
   });
 
   test('a recalled value goes above what was being typed, and an edit replaces its own level', () => {

@@ -8,6 +8,9 @@ const SPACED = { "''": "' '", '«»': '« »', '{}': '{ }', '()': '( )' };
 export const keys = (ids) =>
   ids.split(' ').flatMap((id) => (/^[\d.]+$/.test(id) ? [...id] : [SPACED[id] ?? id]).map((key) => ({ key })));
 
+/** Text from the system keyboard, with `|` for the cursor. */
+export const typed = (text) => ({ edit: text.replace('|', ''), cursor: text.indexOf('|') });
+
 /** What the screen shows after some inputs. */
 export function screen(inputs, settings = {}) {
   const { state, error } = calculate(inputs, settings);

@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { press } from './press';
+import { keys, press, screen, typed } from './press';
 
 const inRpl = (ids) => press(ids, { mode: 'rpl' });
 
@@ -16,6 +16,12 @@ describe('the RPL keypad', () => {
     ['3 unit:ft unit:ft 4 unit:m', '3_ft^2 4_m'],
     ['3 _ unit:ft', '3_ft'],
     ['«» ⌫', ''],
+    ['3 unit:m/s^2 unit:ft', '3_ft'],
+    ["'' 3 unit:ft × 2 unit:m", "'3_ft*2_m'"],
+    ["'' 3 unit:ft − 2 unit:in", "'3_ft-2_in'"],
+    ["'' 3 unit:ft × x unit:m", "'3_ft*x*1_m'"],
+    ["'' () 3 unit:ft () unit:m", "'(3_ft)*1_m'"],
+    ["'' 3 unit:ft x", "'3_ft*x'"],
   ])('%s types %s', (ids, entry) => {
     expect(inRpl(ids)).toMatchObject({ entry, stack: [] });
   });
@@ -36,5 +42,9 @@ describe('the RPL keypad', () => {
     ['{} 1 SPC 2 {} 3 ×', ['{ 3 6 }']],
   ])('%s leaves %j', (ids, stack) => {
     expect(inRpl(ids)).toMatchObject({ entry: '', stack, error: null });
+  });
+
+  test.each(["@ don't @ 2 3|", '"a\\"b" DROP 2 3|'])('the quote in %s opens nothing', (text) => {
+    expect(screen([typed(text), ...keys('+')], { mode: 'rpl' }).stack).toEqual(['5']);
   });
 });
