@@ -37,7 +37,8 @@ const quoted = (word: string): string =>
 
 export const rplHints = defineStrings<HintWording<RplHint>>(
   {
-    neverClosed: ({ opener, closer }) => `This ${opener} is missing its ${closer}.`,
+    neverClosed: ({ opener, closer }) =>
+      opener === closer ? 'This quote is never closed.' : `This ${opener} is missing its ${closer}.`,
     outOfPlace: ({ word }) => `${quoted(word)} is out of place.`,
     notAWord: ({ word }) => `${quoted(word)} is no number, name or command. Put spaces between words.`,
     commaInNumber: 'Write decimals with a point, and put spaces between numbers.',
@@ -68,7 +69,8 @@ export const rplHints = defineStrings<HintWording<RplHint>>(
     outsideDosubs: 'It works only inside DOSUBS.',
   },
   {
-    neverClosed: ({ opener, closer }) => `A este ${opener} le falta su ${closer}.`,
+    neverClosed: ({ opener, closer }) =>
+      opener === closer ? 'Falta cerrar estas comillas.' : `A este ${opener} le falta su ${closer}.`,
     outOfPlace: ({ word }) => `${quoted(word)} está fuera de lugar.`,
     notAWord: ({ word }) => `${quoted(word)} no es un número, nombre ni comando. Separa las palabras con espacios.`,
     commaInNumber: 'Escribe los decimales con punto y separa los números con espacios.',

@@ -3,13 +3,13 @@ import { defineStrings, type HintWording } from '../strings';
 
 export const unitHints = defineStrings<HintWording<UnitHint>>(
   {
-    noSuchUnit: ({ written, nearest }) => (nearest ? `Did you mean ${nearest}?` : `There is no “${written}”.`),
+    noSuchUnit: ({ written, nearest }) => (nearest ? `Did you mean “${nearest}”?` : `There is no “${written}”.`),
     unlikeUnits: ({ first, second }) =>
       first && second
-        ? `${first} and ${second} measure different things.`
-        : `One value is in ${first || second} and the other has no unit.`,
-    noSuchConstant: ({ written }) => `No constant is called ${written}.`,
-    unitHasNoRoot: ({ unit }) => `That would leave a fractional power of ${unit}.`,
+        ? `“${first}” and “${second}” measure different things.`
+        : `One value has the unit “${first || second}” and the other has no unit.`,
+    noSuchConstant: ({ written }) => `No constant is called “${written}”.`,
+    unitHasNoRoot: ({ unit }) => `That would leave a fractional power of “${unit}”.`,
     readingInProduct: ({ unit }) => `${unit} is a reading. Use UBASE for kelvins, or Δ${unit} for a difference.`,
     readingPlusReading: ({ unit }) => `Two readings can’t be added. Give the change in Δ${unit}.`,
     unitSyntax: 'Write a unit with *, / and whole powers, like kg*m/s^2.',
@@ -24,13 +24,13 @@ export const unitHints = defineStrings<HintWording<UnitHint>>(
     exponentHasUnit: 'An exponent must be a plain number.',
   },
   {
-    noSuchUnit: ({ written, nearest }) => (nearest ? `¿Quisiste decir ${nearest}?` : `No existe «${written}».`),
+    noSuchUnit: ({ written, nearest }) => (nearest ? `¿Quisiste decir «${nearest}»?` : `No existe «${written}».`),
     unlikeUnits: ({ first, second }) =>
       first && second
-        ? `${first} y ${second} miden cosas distintas.`
-        : `Un valor está en ${first || second} y el otro no tiene unidad.`,
-    noSuchConstant: ({ written }) => `Ninguna constante se llama ${written}.`,
-    unitHasNoRoot: ({ unit }) => `Quedaría una potencia fraccionaria de ${unit}.`,
+        ? `«${first}» y «${second}» miden cosas distintas.`
+        : `Un valor tiene la unidad «${first || second}» y el otro no tiene ninguna.`,
+    noSuchConstant: ({ written }) => `Ninguna constante se llama «${written}».`,
+    unitHasNoRoot: ({ unit }) => `Quedaría una potencia fraccionaria de «${unit}».`,
     readingInProduct: ({ unit }) => `${unit} es una lectura. Usa UBASE para kelvins, o Δ${unit} para una diferencia.`,
     readingPlusReading: ({ unit }) => `Dos lecturas no se suman. Da el cambio en Δ${unit}.`,
     unitSyntax: 'Escribe la unidad con *, / y potencias enteras, como kg*m/s^2.',

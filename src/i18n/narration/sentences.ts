@@ -24,7 +24,7 @@ export const stepSentences = defineStrings(
     recalled: (value: string): string => `Brought ${value} back to the stack`,
     edited: (level: number, from: string, to: string): string => `Changed level ${level} from ${from} to ${to}`,
     firstUnit: (unit: string, inWords: boolean): string =>
-      `in ${unit} because ${inWords ? 'they' : 'that unit'} came first`,
+      inWords ? `in ${unit} because they came first` : `with the unit ${unit} because it came first`,
     tried: (name: string, inputs: string): string => (inputs ? `Tried ${name} on ${inputs}` : `Tried ${name}`),
     quoted: (text: string): string => `“${text}”`,
     message: (text: string): string => `Message: ${text}`,

@@ -29,7 +29,7 @@ test.each([
 
 test.each([
   ['{ 1 { 2 }', 'This { is missing its }', '{'],
-  ['1 "a', 'This " is missing its "', '"'],
+  ['1 "a', 'This quote is never closed', '"'],
   ['« WHILE 1 »', 'This WHILE is missing its REPEAT', 'WHILE'],
   ['IF 1 THEN « END »', '“END” is out of place', 'END'],
   ['« 1 }', '“}” is out of place', '}'],

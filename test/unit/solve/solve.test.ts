@@ -64,9 +64,9 @@ describe('what has no list of roots', () => {
     ['interval', ['ABS(x-1000)+ABS(x-1000.001)=0.001', '√(x+3-4*√(x-1))+√(x+8-6*√(x-1))=1']],
     ['endless', ['TAN(x)=x', 'SIN(1/x)=0', 'SIN(x^2)=0', 'SIN(x)/x=0', '√(x)*SIN(x)=0', 'EXP(x)=SIN(x)']],
     ['not certain', ['COS(x)+COS(√(2)*x)=2']],
-    ['x can’t be isolated', ['x^5+a*x+1', 'x=a*COS(x)']],
+    ['“x” can’t be isolated', ['x^5+a*x+1', 'x=a*COS(x)']],
     ['can’t undo FLOOR', ['FLOOR(x)=2']],
-    ['has no x', ['X^2=4']],
+    ['has no “x”', ['X^2=4']],
     ['limit is 100', ['x^101=x+1', '(x+1)^1000000000=2']],
   ])('%s', (words, equations) => {
     for (const equation of equations) expect(refusalOf(equation), equation).toContain(words);

@@ -91,6 +91,9 @@ describe('unlike units and range', () => {
   ]);
   refuses([
     ['1_m 2 +', 'the other has no unit'],
+    ['12 3_in +', 'One value has the unit “in”'],
+    ['3_in 2_s +', '“in” and “s” measure different things'],
+    ['3_in √', 'a fractional power of “in”'],
     ['150_pcf 1_kg/m^3 CONVERT', 'built on a mass'],
     ['5_m 2_kg %T', 'Incompatible units'],
     ['5_m 2_m %', 'Bad argument type'],

@@ -123,9 +123,9 @@ describe('written units', () => {
   test.each([
     ['zork', 'Unknown unit. There is no “zork”.'],
     ['constructor', 'Unknown unit. There is no “constructor”.'],
-    ['feet', 'Unknown unit. Did you mean ft?'],
-    ['KG', 'Unknown unit. Did you mean kg?'],
-    ['galons', 'Unknown unit. Did you mean gal?'],
+    ['feet', 'Unknown unit. Did you mean “ft”?'],
+    ['KG', 'Unknown unit. Did you mean “kg”?'],
+    ['galons', 'Unknown unit. Did you mean “gal”?'],
     ['m^1000000', 'Overflow'],
     [`m^${'9'.repeat(400)}`, 'Overflow'],
     [`${'('.repeat(201)}m${')'.repeat(201)}`, 'Too large. The limit is 200 brackets inside one another.'],
