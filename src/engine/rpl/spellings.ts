@@ -36,8 +36,8 @@ const WORDS = new Map([
   ['∂', 'DERIV'],
 ]);
 
-/** Keeps the text's length, so that spans still fit. */
-export const withPlainDashes = (text: string): string => text.replace(/[−‐‑‒–—]/g, '-');
+/** Keeps the text's length, so that spans still fit. An em dash is left to be refused, since a phone makes one of `--`. */
+export const withPlainDashes = (text: string): string => text.replace(/[−‐‑‒–]/g, '-');
 
 /** A word as the catalogue spells it. */
 export function standardSpelling(word: string): string {

@@ -57,6 +57,7 @@ test.each([
   ['« 1 »\n@end', 2, 'noName'],
   ['@BAD\n« "1 »\n@end', 1, 'badSource'],
   ["@BAD\n« 1 » 'X' STO\n@end", 1, 'badSource'],
+  ["@BAD\n« '5—3' »\n@end", 1, 'badSource'],
   ['@BAD\n@end', 1, 'badSource'],
   ['@BAD\n5\n@end', 1, 'notAProgram'],
   ['@9LIVES\n« 1 »\n@end', 1, 'badName'],

@@ -30,6 +30,8 @@ test.each([
 test.each([
   ['{ 1 { 2 }', 'This { is missing its }', '{'],
   ['1 "a', 'This quote is never closed', '"'],
+  ["'5—3'", '“—” is out of place', '—'],
+  ['5 —3', '“—3” is no number', '—3'],
   ['« WHILE 1 »', 'This WHILE is missing its REPEAT', 'WHILE'],
   ['IF 1 THEN « END »', '“END” is out of place', 'END'],
   ['« 1 }', '“}” is out of place', '}'],
