@@ -5,7 +5,7 @@ import { listValue, stringValue } from './rpl/objects';
 import { parseObject } from './rpl/parse';
 import { sourceOf } from './rpl/source';
 import { quantityOf } from './units/quantity';
-import { parseUnit, unitSource } from './units/unit';
+import { parseUnit } from './units/unit';
 import { realValue, type Value } from './value';
 
 /** A kind, its contents, and a label if there is one. */
@@ -23,7 +23,7 @@ function contentsOf(value: Value): Contents {
     case 'real':
       return ['real', value.magnitude.toString()];
     case 'unit':
-      return [value.tape ? 'tape' : 'unit', `${value.magnitude.toString()} ${unitSource(value.unit)}`];
+      return [value.tape ? 'tape' : 'unit', `${value.magnitude.toString()} ${value.unit.source}`];
     case 'string':
       return ['string', value.text];
     case 'list':

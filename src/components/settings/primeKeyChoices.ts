@@ -4,7 +4,7 @@ import type { Locale, Mode } from '../../engine/settings';
 import type { Variable } from '../../engine/state';
 import { menuName } from '../../i18n/keys';
 import { describeKey } from '../calculator/keys/describeKey';
-import { fold } from '../../engine/requests/scan';
+import { fold } from '../../engine/text';
 
 export interface Choice {
   readonly id: string;

@@ -1,4 +1,4 @@
-import { fold } from '../../engine/requests/scan';
+import { fold } from '../../engine/text';
 import type { Locale } from '../../engine/settings';
 import type { Category, Example } from './example';
 

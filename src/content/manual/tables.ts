@@ -1,6 +1,6 @@
 import { MENUS } from '../../engine/commands/table';
 import { ONE } from '../../engine/numbers/real';
-import { fold } from '../../engine/requests/scan';
+import { fold } from '../../engine/text';
 import { DEFAULT_SETTINGS, type Locale, type NumberFormat } from '../../engine/settings';
 import { convert } from '../../engine/units/arithmetic';
 import { siBaseUnit } from '../../engine/units/baseUnits';

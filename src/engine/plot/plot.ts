@@ -11,7 +11,7 @@ import { sourceOf } from '../rpl/source';
 import type { Memory, Range } from '../state';
 import { magnitudeIn } from '../units/arithmetic';
 import { unitOfQuantity } from '../units/quantity';
-import { unitLabel, type Unit } from '../units/unit';
+import type { Unit } from '../units/unit';
 import { isQuantity, type Quantity, type Value } from '../value';
 import { functionsIn, plottable } from './equation';
 import { heightsOf, rangeAround } from './fit';
@@ -96,7 +96,7 @@ function* plotWith(equation: Value, machine: Machine): Task<Plot> {
   const curves: Curve[] = [];
   for (const { curve, sampler, samples } of sampled)
     curves.push({ of: curve, strokes: yield* trace(sampler, samples, yRange) });
-  return { curves, xRange: setup.xRange, yRange, variable, unit: unit ? unitLabel(unit) : '' };
+  return { curves, xRange: setup.xRange, yRange, variable, unit: unit ? unit.label : '' };
 }
 
 /** Samples with the ranges, variables and angle mode of `memory`. A program sees an empty stack, and changes nothing. */

@@ -1,17 +1,12 @@
-import { distance } from 'fastest-levenshtein';
 import { LOCALES, type Locale } from '../settings';
+import { clipped, fold, suggestionFor, type Suggestion } from '../text';
 import { NAMED_UNITS } from '../units/catalog';
 import { startsNumber } from './amount';
 import type { Cursor } from './cursor';
-import { fold } from './scan';
 import type { Token } from './tokens';
 import { isEveryday, NO_MEANING } from './vocabulary';
 import { CARDINALS, DENOMINATOR_WORDS, SCALES, SOUNDALIKES } from './words/numbers';
 import { ROLE_WORDS } from './words/roles';
-
-const LONGEST_QUOTE = 24;
-
-const shortened = (word: string): string => (word.length > LONGEST_QUOTE ? `${word.slice(0, LONGEST_QUOTE)}…` : word);
 
 /** Lengths come first, so that of two words equally near, "feat" finds "feet". */
 function suggestibleWords(locale: Locale): string[] {
@@ -31,26 +26,14 @@ function suggestibleWords(locale: Locale): string[] {
 }
 
 /** Kept, because the preview meets a half-typed word at every key. */
-const suggestible: Partial<Record<Locale, [folded: string, word: string][]>> = {};
-
-const sortedLetters = (word: string): string => [...word].sort().join('');
-
-/** Two letters that changed places count as one slip. */
-function slipsBetween(written: string, word: string): number {
-  const edits = distance(written, word);
-  return edits === 2 && sortedLetters(written) === sortedLetters(word) ? 1 : edits;
-}
+const suggestions: Partial<Record<Locale, Suggestion[]>> = {};
 
 function nearestWord(written: string, preferred: Locale): string | undefined {
-  let nearest: string | undefined;
-  let fewest = written.length > 5 ? 3 : Math.min(written.length, 2);
-  for (const locale of new Set([preferred, ...LOCALES])) {
-    for (const [folded, word] of (suggestible[locale] ??= suggestibleWords(locale).map((each) => [fold(each), each]))) {
-      const slips = slipsBetween(written, folded);
-      if (slips < fewest) [nearest, fewest] = [word, slips];
-    }
-  }
-  return nearest;
+  suggestions[preferred] ??= [...new Set([preferred, ...LOCALES])]
+    .flatMap(suggestibleWords)
+    .map((word) => [fold(word), word]);
+  const mostSlips = written.length > 5 ? 2 : Math.min(written.length - 1, 1);
+  return suggestionFor(written, suggestions[preferred], mostSlips);
 }
 
 function suggest(cursor: Cursor, token: Token, word: string): never {
@@ -58,10 +41,10 @@ function suggest(cursor: Cursor, token: Token, word: string): never {
 }
 
 function refuseUnknown(cursor: Cursor, token: Token, suggests: boolean): never {
-  const written = fold(shortened(token.text));
+  const written = fold(clipped(token.text));
   const word = suggests && (SOUNDALIKES.get(written) ?? nearestWord(written, cursor.options.settings.locale));
   if (word) suggest(cursor, token, word);
-  return cursor.refuse({ code: 'unknownWord', word: shortened(token.text) }, token);
+  return cursor.refuse({ code: 'unknownWord', word: clipped(token.text) }, token);
 }
 
 /** An unknown word is named before anything is worked out, with a guess at it unless the text is plainly talk. */
@@ -95,5 +78,5 @@ export function refuseHere(cursor: Cursor): never {
   if (startsNumber(token) && startsNumber(before)) refuseSecondNumber(cursor, before, token);
   if (token.meaning.unit && !before.meaning.unit && !startsNumber(before))
     cursor.refuse({ code: 'numberMissing' }, token);
-  return cursor.refuse({ code: 'strayWord', word: shortened(cursor.quote(token)) }, token);
+  return cursor.refuse({ code: 'strayWord', word: clipped(cursor.quote(token)) }, token);
 }

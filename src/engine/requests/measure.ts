@@ -6,7 +6,7 @@ import { add, compare } from '../units/arithmetic';
 import { isCustomary } from '../units/baseUnits';
 import { sameDims } from '../units/dims';
 import { quantityOf } from '../units/quantity';
-import { forEachPair, parseUnit, type Unit } from '../units/unit';
+import { cachedByPair, parseUnit, type Unit } from '../units/unit';
 import { realValue, type Quantity } from '../value';
 import type { Cursor } from './cursor';
 import { fractionText, isProper, type Fraction } from './fractions';
@@ -29,7 +29,7 @@ const MOST_BARE_INCHES = 99;
 const hasUnit = (part: Part): part is UnitPart => part.unit !== null;
 
 /** Why the second unit cannot follow the first in one measure, or `null` if it can. */
-const misfit = forEachPair((first, second): RequestHint | null => {
+const misfit = cachedByPair((first, second): RequestHint | null => {
   if (first === second) return { code: 'unitRepeated' };
   const alike = sameDims(first.dims, second.dims) && first.angle === second.angle && !first.offset && !second.offset;
   if (!alike) return { code: 'unlikeParts' };

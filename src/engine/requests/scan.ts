@@ -1,4 +1,5 @@
 import type { Span } from '../errors';
+import { DASHES, fold, SUPERSCRIPT } from '../text';
 
 /** A run of the text, with its marks, dashes and glyphs in their plain forms. */
 export interface Piece extends Span {
@@ -10,10 +11,11 @@ export interface Piece extends Span {
   readonly spaced: boolean;
 }
 
-const LOOKALIKES = { "'": '’‘′‵´`ʹʼ‛', '"': '”“″‶„ʺ˝〃', '-': '–−‐‑‒', '°': 'º˚', '·': '⋅∙•', '/': '∕' };
+const LOOKALIKES = { "'": '’‘′‵´`ʹʼ‛', '"': '”“″‶„ʺ˝〃', '-': DASHES, '°': 'º˚', '·': '⋅∙•', '/': '∕' };
 const PLAIN_FORMS = new Map(
   Object.entries(LOOKALIKES).flatMap(([plain, others]) => [...others].map((other) => [other, plain] as const)),
 );
+/** Anything but printable ASCII, and the backtick, which is typed for feet. */
 const UNUSUAL = /[^ -_a-~]/g;
 const FULL_WIDTH = /[！-～]/;
 
@@ -21,9 +23,16 @@ const FULL_WIDTH = /[！-～]/;
 const plainForm = (character: string): string =>
   PLAIN_FORMS.get(character) ?? (FULL_WIDTH.test(character) ? character.normalize('NFKC') : character);
 
-/** Space, then digits or a word (less any closing point), a fraction glyph, a superscript or a sign. */
-const PIECE =
-  /([\s\p{Cc}\p{Cf}]*)(?:((?:\d+|\.\d+)(?:[.,]\d+)*(?:\.?[eE][+-]?\d+)?)(?:\.(?!\d))?|([\p{L}°][\p{L}\p{M}°∞]*(?:'\p{L}+)?)(?:\.(?!\d))?|([¼-¾⅐-⅞]|[⁰¹²³⁴-⁹]+(?:[/⁄][₀-₉]+|⁄\d+|\/\d+(?="|'')))|(⁻?[⁰¹²³⁴-⁹]+)|(''|->|\*\*|[^\s\p{Cc}\p{Cf}]))/uy;
+const UNSEEN = String.raw`\s\p{Cc}\p{Cf}`;
+const DIGITS = String.raw`(?:\d+|\.\d+)(?:[.,]\d+)*(?:\.?[eE][+-]?\d+)?`;
+const WORD = String.raw`[\p{L}°][\p{L}\p{M}°∞]*(?:'\p{L}+)?`;
+const CLOSING_POINT = String.raw`(?:\.(?!\d))?`;
+const GLYPH_FRACTION = String.raw`[¼-¾⅐-⅞]|[⁰¹²³⁴-⁹]+(?:[/⁄][₀-₉]+|⁄\d+|/\d+(?="|''))`;
+const SIGN = String.raw`''|->|\*\*|[^${UNSEEN}]`;
+const PIECE = new RegExp(
+  `([${UNSEEN}]*)(?:(${DIGITS})${CLOSING_POINT}|(${WORD})${CLOSING_POINT}|(${GLYPH_FRACTION})|(${SUPERSCRIPT})|(${SIGN}))`,
+  'uy',
+);
 
 const withoutGlyphs = (text: string): string => text.normalize('NFKC').replace('⁄', '/').replace('−', '-');
 
@@ -46,7 +55,3 @@ export function scan(source: string): Piece[] {
   }
   return pieces;
 }
-
-/** A word without its capitals and accents. */
-export const fold = (word: string): string =>
-  (/[^ -~]/.test(word) ? word.normalize('NFD').replace(/\p{M}/gu, '') : word).toLowerCase();

@@ -1,11 +1,12 @@
 import { PI } from '../numbers/real';
 import { LOCALES, type Locale } from '../settings';
+import { fold } from '../text';
 import { NAMED_UNITS } from '../units/catalog';
 import { CONSTANTS } from '../units/constants';
 import type { Factor, NamedUnit } from '../units/factors';
 import { parseUnit } from '../units/unit';
 import { realValue, type Quantity } from '../value';
-import { fold, scan, type Piece } from './scan';
+import { scan, type Piece } from './scan';
 import { CARDINALS, DENOMINATOR_WORDS, SCALES } from './words/numbers';
 import { ROLE_WORDS, type Role } from './words/roles';
 import { CONSTANT_WORDS, UNIT_SHORTHAND } from './words/units';

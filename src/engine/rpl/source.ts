@@ -2,7 +2,6 @@ import type { CallExpr, Expr } from '../expr';
 import { formatReal, realSource } from '../numbers/format';
 import type { Real } from '../numbers/real';
 import type { NumberFormat } from '../settings';
-import { unitSource } from '../units/unit';
 import type { UnitValue, Value } from '../value';
 import { foldExpr } from './foldExpr';
 import { layOut } from './layout';
@@ -13,7 +12,7 @@ import { stringSource } from './strings';
 type NumberWriter = (magnitude: Real) => string;
 
 function quantityInAlgebraic({ magnitude, unit }: UnitValue): string {
-  const text = unitSource(unit);
+  const text = unit.source;
   return `${realSource(magnitude)}_${/[*/]/.test(text) ? `(${text})` : text}`;
 }
 
@@ -37,7 +36,7 @@ function sourceWith(value: Value, writeNumber: NumberWriter): string {
     case 'real':
       return writeNumber(value.magnitude);
     case 'unit':
-      return `${writeNumber(value.magnitude)}_${unitSource(value.unit)}`;
+      return `${writeNumber(value.magnitude)}_${value.unit.source}`;
     case 'string':
       return stringSource(value.text);
     case 'algebraic':

@@ -1,3 +1,5 @@
+import { DASHES } from '../text';
+
 /** Stand-ins for signs, anywhere in a word. Those with a backslash are how an HP 48 writes its programs to a file. */
 const SIGNS = new Map([
   ['\\->', '→'],
@@ -27,6 +29,8 @@ const SIGNS = new Map([
 
 const SIGN = /\\..|->|[<>!]=|[×·÷∑∏∆µ]/g;
 
+const DASH = new RegExp(`[${DASHES}]`, 'g');
+
 const WORDS = new Map([
   ['SQRT', '√'],
   ['pi', 'π'],
@@ -36,8 +40,8 @@ const WORDS = new Map([
   ['∂', 'DERIV'],
 ]);
 
-/** Keeps the text's length, so that spans still fit. An em dash is left to be refused, since a phone makes one of `--`. */
-export const withPlainDashes = (text: string): string => text.replace(/[−‐‑‒–]/g, '-');
+/** Keeps the text's length, so that spans still fit. */
+export const withPlainDashes = (text: string): string => text.replace(DASH, '-');
 
 /** A word as the catalogue spells it. */
 export function standardSpelling(word: string): string {

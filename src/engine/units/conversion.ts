@@ -4,7 +4,7 @@ import { namedUnit } from './catalog';
 import { ACCELERATION, NO_DIMS, sameDims, type Dims } from './dims';
 import { opened, totalPower } from './factors';
 import { rescaleBy, scaledBy, UNSCALED, type Rescale, type Scale } from './scale';
-import { forEachPair, NO_UNIT, type Unit } from './unit';
+import { cachedByPair, NO_UNIT, type Unit } from './unit';
 
 /** Δ°C or Δ°F. A kelvin is neither a difference nor a reading, and serves as both. */
 export const isDifference = ({ factors }: Unit): boolean =>
@@ -52,7 +52,7 @@ function changeOfScale(from: Unit, to: Unit, extra: Scale = UNSCALED): Rescale {
   };
 }
 
-const conversion = forEachPair((from, to): Rescale => {
+const conversion = cachedByPair((from, to): Rescale => {
   requireSameDims(to, from);
   if ((from.offset && isDifference(to)) || (to.offset && isDifference(from))) {
     fail('incompatibleUnits', { code: 'readingAndDifference' });
@@ -64,6 +64,6 @@ const conversion = forEachPair((from, to): Rescale => {
 export const converted = (magnitude: Real, from: Unit, to: Unit): Real =>
   from === to ? magnitude : conversion(from, to)(magnitude);
 
-const uncheckedConversion = forEachPair(changeOfScale);
+const uncheckedConversion = cachedByPair(changeOfScale);
 
 export const inBaseUnits = (magnitude: Real, from: Unit): Real => uncheckedConversion(from, NO_UNIT)(magnitude);

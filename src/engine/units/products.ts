@@ -7,7 +7,7 @@ import { measures, type Factor } from './factors';
 import { productUnit, type Direction } from './productUnit';
 import { quantityOf } from './quantity';
 import { isUnscaled, rescaleBy, scaledBy, type Scale } from './scale';
-import { compoundUnit, forEachPair, type Unit } from './unit';
+import { compoundUnit, cachedByPair, type Unit } from './unit';
 
 /** Gives the product or quotient of two bare magnitudes its unit. */
 type Finish = (magnitude: Real) => Quantity;
@@ -60,6 +60,6 @@ function plan(first: Unit, second: Unit, direction: Direction): Finish {
   return choosesPrefix ? finishWithPrefix(factors[0], scale) : finishIn(factors, scale);
 }
 
-export const finishProduct = forEachPair((first, second) => plan(first, second, 1));
+export const finishProduct = cachedByPair((first, second) => plan(first, second, 1));
 
-export const finishQuotient = forEachPair((first, second) => plan(first, second, -1));
+export const finishQuotient = cachedByPair((first, second) => plan(first, second, -1));

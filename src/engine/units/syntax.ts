@@ -1,15 +1,14 @@
 import { fail, failPastLimit } from '../errors';
 import { LIMITS } from '../limits';
+import { fromSuperscript, SUPERSCRIPT, toSuperscript } from '../text';
 import { gathered, raisedFactors, type Factor, type NamedUnit } from './factors';
 
-const PLAIN = '-0123456789';
-const RAISED = '⁻⁰¹²³⁴⁵⁶⁷⁸⁹';
-const POWER = /^(?:\^[-+]?\d+|\^\([-+]?\d+\)|⁻?[⁰¹²³⁴-⁹]+)$/;
-const SYMBOL = /^[\p{L}°℃℉]/u;
-const TOKEN = /\^[-+]?\d+|\^\([-+]?\d+\)|⁻?[⁰¹²³⁴-⁹]+|[\p{L}°℃℉][\p{L}°\d]*|[^]/gu;
+const EXPONENT = String.raw`\^[-+]?\d+|\^\([-+]?\d+\)|${SUPERSCRIPT}`;
+const NAME = String.raw`[\p{L}°℃℉][\p{L}°\d]*`;
 
-const transcribed = (text: string, from: string, to: string): string =>
-  [...text].map((character) => to[from.indexOf(character)] ?? character).join('');
+const POWER = new RegExp(`^(?:${EXPONENT})$`);
+const SYMBOL = new RegExp(`^${NAME}`, 'u');
+const TOKEN = new RegExp(`${EXPONENT}|${NAME}|[^]`, 'gu');
 
 /** Reads a unit as RPL writes it (`kg*m/s^2`) or as the display shows it (`kg·m/s²`). */
 export function readFactors(text: string, lookUp: (symbol: string) => NamedUnit): Factor[] {
@@ -32,7 +31,7 @@ export function readFactors(text: string, lookUp: (symbol: string) => NamedUnit)
   function term(depth: number): Factor[] {
     const base = operand(depth);
     if (!POWER.test(tokens[place] ?? '')) return base;
-    return raisedFactors(base, Number(transcribed(tokens[place++], RAISED, PLAIN).replace(/[\^()]/g, '')));
+    return raisedFactors(base, Number(fromSuperscript(tokens[place++]).replace(/[\^()]/g, '')));
   }
 
   function product(depth: number): Factor[] {
@@ -62,7 +61,7 @@ export const writeSource = (factors: readonly Factor[]): string =>
 
 export function writeLabel(factors: readonly Factor[]): string {
   const write = ({ named, power }: Factor): string =>
-    power === 1 ? named.symbol : named.symbol + transcribed(String(power), PLAIN, RAISED);
+    power === 1 ? named.symbol : named.symbol + toSuperscript(String(power));
   // On a calculator full of fractions, `3 1/s` would look like one.
   return factors.every(({ power }) => power < 0) ? factors.map(write).join('·') : asFraction(factors, '·', write);
 }

@@ -1,6 +1,6 @@
-import { closest, distance } from 'fastest-levenshtein';
 import { fail } from '../errors';
 import { MAX_EXPONENT, type Real } from '../numbers/real';
+import { clipped, suggestionFor, type Suggestion } from '../text';
 import { findNamedUnit, NAMED_UNITS, namedUnit } from './catalog';
 import type { Dims } from './dims';
 import { angleOfFactors, dimsOfFactors, gathered, scaleOfFactors, type Factor, type NamedUnit } from './factors';
@@ -58,35 +58,23 @@ export function compoundUnit(factors: readonly Factor[]): Unit {
 export const unitOf = (factors: readonly Factor[]): Unit =>
   loneOffset(factors) ? intern(factors) : compoundUnit(factors);
 
-/** Longer than any unit's name, so not worth comparing. */
-const LONGEST_NAME = 24;
-
 function nearestSymbol(written: string): string | undefined {
-  const folded = written.toLowerCase();
-  const byName = new Map<string, string>();
-  for (const { symbol, words } of NAMED_UNITS.toReversed()) {
-    for (const name of [...words.es, ...words.en, symbol]) byName.set(name.toLowerCase(), symbol);
-  }
-  const nearest = closest(folded, [...byName.keys()].reverse());
-  return distance(folded, nearest) <= (folded.length > 3 ? 1 : 0) ? byName.get(nearest) : undefined;
+  const known = NAMED_UNITS.flatMap(({ symbol, words }) =>
+    [symbol, ...words.en, ...words.es].map((name): Suggestion => [name.toLowerCase(), symbol]),
+  );
+  return suggestionFor(written.toLowerCase(), known, written.length > 3 ? 1 : 0);
 }
 
 function knownUnit(symbol: string): NamedUnit {
-  const written = symbol.slice(0, LONGEST_NAME);
+  const written = clipped(symbol);
   return findNamedUnit(symbol) ?? fail('unknownUnit', { code: 'noSuchUnit', written, nearest: nearestSymbol(written) });
 }
 
 /** Reads a unit's source or its label. */
 export const parseUnit = (text: string): Unit => interned.get(text) ?? unitOf(readFactors(text, knownUnit));
 
-/** `ft^2` */
-export const unitSource = (unit: Unit): string => unit.source;
-
-/** `ft²` */
-export const unitLabel = (unit: Unit): string => unit.label;
-
 /** Remembers a function's result for each pair of units, so that a loop works out a conversion only once. */
-export function forEachPair<Result>(
+export function cachedByPair<Result>(
   work: (first: Unit, second: Unit) => Result,
 ): (first: Unit, second: Unit) => Result {
   const results = new Map<Unit, Map<Unit, Result>>();

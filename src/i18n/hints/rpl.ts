@@ -1,4 +1,5 @@
 import type { NeededKind, RplHint } from '../../engine/rpl/hints';
+import { clipped } from '../../engine/text';
 import { defineStrings, type HintWording } from '../strings';
 
 const kinds = defineStrings<Record<NeededKind, string>>(
@@ -30,10 +31,7 @@ const kinds = defineStrings<Record<NeededKind, string>>(
   },
 );
 
-const LONGEST_QUOTE = 24;
-
-const quoted = (word: string): string =>
-  word.length > LONGEST_QUOTE ? `“${word.slice(0, LONGEST_QUOTE)}…”` : `“${word}”`;
+const quoted = (word: string): string => `“${clipped(word)}”`;
 
 export const rplHints = defineStrings<HintWording<RplHint>>(
   {

@@ -5,7 +5,7 @@ import { findNamedUnit, NAMED_UNITS, namedUnit } from '../../../src/engine/units
 import { BASE_SYMBOLS } from '../../../src/engine/units/dims';
 import { dimsOfFactors } from '../../../src/engine/units/factors';
 import { sizeOf } from '../../../src/engine/units/scale';
-import { parseUnit, unitLabel, unitSource } from '../../../src/engine/units/unit';
+import { parseUnit } from '../../../src/engine/units/unit';
 import { anyUnit, messageOf, SEEDED } from './support';
 
 const figures = readFileSync(new URL('gnu-units.tsv', import.meta.url), 'utf8')
@@ -73,8 +73,7 @@ describe('symbols', () => {
 
   test('every spelling reads as its own unit', () => {
     for (const named of NAMED_UNITS) {
-      for (const spelling of [named.symbol, ...named.spellings])
-        expect(unitSource(parseUnit(spelling))).toBe(named.symbol);
+      for (const spelling of [named.symbol, ...named.spellings]) expect(parseUnit(spelling).source).toBe(named.symbol);
     }
   });
 
@@ -103,15 +102,12 @@ describe('written units', () => {
     ['m^12', 'm^12', 'm¹²'],
     ['°C*m/m', 'Δ°C', 'Δ°C'],
   ])('%s is written %s and shown as %s', (text, source, label) => {
-    expect([unitSource(parseUnit(text)), unitLabel(parseUnit(text))]).toEqual([source, label]);
+    expect([parseUnit(text).source, parseUnit(text).label]).toEqual([source, label]);
   });
 
   test('the source and the label of any unit read back as that unit', () => {
     fc.assert(
-      fc.property(
-        anyUnit,
-        (unit) => parseUnit(`(${unitSource(unit)})`) === unit && parseUnit(unitLabel(unit)) === unit,
-      ),
+      fc.property(anyUnit, (unit) => parseUnit(`(${unit.source})`) === unit && parseUnit(unit.label) === unit),
       SEEDED,
     );
   });

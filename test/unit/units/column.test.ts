@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import { DEFAULT_SETTINGS } from '../../../src/engine/settings';
 import { unitColumn } from '../../../src/engine/units/column';
 import { COLUMN_DIMENSIONS } from '../../../src/engine/units/dimensions';
-import { parseUnit, unitSource } from '../../../src/engine/units/unit';
+import { parseUnit } from '../../../src/engine/units/unit';
 import { quantity } from './support';
 
 const column = (source, orders = {}) => unitColumn(quantity(source), DEFAULT_SETTINGS, orders);
