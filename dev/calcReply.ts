@@ -37,8 +37,8 @@ export interface Reply {
 function enter(text: string, state: CalcState): { state: CalcState; error: Problem | null } {
   const job = evaluation(text, state, hostFor(state.settings.locale));
   for (const deadline = Date.now() + PATIENCE_MS; Date.now() < deadline;) {
-    const turn = job.next();
-    if (turn.done) return turn.value;
+    const slice = job.next();
+    if (slice.done) return slice.value;
   }
   return { state, error: { kind: 'cancelled' } };
 }

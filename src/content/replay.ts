@@ -12,6 +12,7 @@ import { exampleStrings } from '../i18n/screens/examples';
 import { markText } from '../i18n/values';
 
 const TYPED = 'text:';
+const PLACEHOLDER = /\{((?:cut )?\d+)\}/;
 
 export interface ScriptStep {
   /** Key ids, command names, units, whole numbers such as `12.5`, and `text:…` for the system keyboard. */
@@ -45,7 +46,7 @@ export interface Frame extends Tap {
 
 /** Splits a caption into text and results by turns. No figure that the calculator gives is ever written by hand. */
 export function withResults(text: string, { stack, settings }: CalcState): string[] {
-  return text.split(/\{((?:cut )?\d+)\}/).map((part, index) => {
+  return text.split(PLACEHOLDER).map((part, index) => {
     if (index % 2 === 0) return part;
     const value = fromEnd(stack, Number(part.replace('cut ', '')));
     if (!value) throw new Error(`There is no level for {${part}} in "${text}"`);

@@ -69,8 +69,8 @@ export function fail(kind: ErrorKind, hint?: Hint, details?: Omit<Problem, 'kind
   throw new CalcError({ kind, hint, ...details });
 }
 
-export function failPastLimit(limit: Limit): never {
-  fail('tooLarge', { code: 'pastLimit', limit });
+export function failPastLimit(limit: Limit, span?: Span): never {
+  fail('tooLarge', { code: 'pastLimit', limit }, span && { span });
 }
 
 /** The problem behind a caught error. Anything else is a bug, and is thrown on. */
@@ -79,6 +79,11 @@ export function problemOf(error: unknown): Problem {
   // A phone runs out of BigInt digits and of stack sooner than our own limits can always foresee.
   if (error instanceof RangeError) return { kind: 'tooLarge' };
   throw error;
+}
+
+/** Throws a caught error on, with the part of the text to mark. */
+export function rethrowAt({ start, end }: Span, error: unknown): never {
+  throw new CalcError({ ...problemOf(error), span: { start, end } });
 }
 
 export type Attempt<Result> = { result: Result; problem?: undefined } | { result?: undefined; problem: Problem };

@@ -3,7 +3,7 @@ export type Job<Result> = Generator<undefined, Result, undefined>;
 
 export function finish<Result>(job: Job<Result>): Result {
   for (;;) {
-    const turn = job.next();
-    if (turn.done) return turn.value;
+    const slice = job.next();
+    if (slice.done) return slice.value;
   }
 }

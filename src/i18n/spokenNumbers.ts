@@ -1,4 +1,4 @@
-import { CARDINALS, DENOMINATOR_WORDS } from '../engine/requests/words/numbers';
+import { CARDINALS, DENOMINATOR_WORDS, SCALES } from '../engine/requests/words/numbers';
 import type { Locale } from '../engine/settings';
 import { defineStrings } from './strings';
 
@@ -11,6 +11,7 @@ const words = defineStrings(
 );
 
 const MILLION = 1e6;
+const ENGLISH_SCALES = SCALES.en.toReversed();
 /** A screen reader does as well with the digits of anything longer. */
 const MOST_DIGITS_SPELT = 9;
 
@@ -20,11 +21,7 @@ const wordFor = (value: number, locale: Locale): string | undefined =>
   CARDINALS[locale].find(([number]) => number === value)?.[1].split('|')[0];
 
 function english(value: number): string {
-  for (const [scale, name] of [
-    [MILLION, 'million'],
-    [1000, 'thousand'],
-    [100, 'hundred'],
-  ] as const) {
+  for (const [scale, name] of ENGLISH_SCALES) {
     if (value >= scale)
       return phrase(english(Math.floor(value / scale)), name, value % scale > 0 && english(value % scale));
   }

@@ -8,6 +8,8 @@ import { calculatorStrings } from './screens/calculator';
 import { spokenQuantity, spokenTape } from './spoken';
 
 const SPOKEN_LENGTH = 120;
+/** What a cut leaves of its last name or number, which would read as another. */
+const CUT_WORD = /\s*(?:E-|[\w.])*$/;
 
 export const buildLabel = (label: string, locale: Locale): string => buildLabels[locale][label] ?? label;
 
@@ -38,7 +40,7 @@ export function shownText(value: Value, settings: Settings, length: number): str
   }
   const text = value.label ? markText(value, settings) : displayOf(value, settings);
   if (isQuantity(value) || text.length <= length) return text;
-  return `${text.slice(0, length).replace(/\s*(?:E-|[\w.])*$/, '')} …`;
+  return `${text.slice(0, length).replace(CUT_WORD, '')} …`;
 }
 
 /** A value with its label, as a screen reader says it. */

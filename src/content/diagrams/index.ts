@@ -1,6 +1,5 @@
 import concrete from './construction/concrete.json';
 import earthwork from './construction/earthwork.json';
-import estimating from './construction/estimating.json';
 import finishes from './construction/finishes.json';
 import framing from './construction/framing.json';
 import layout from './construction/layout.json';
@@ -32,7 +31,6 @@ const topics: readonly object[] = [
   finishes,
   pipes,
   earthwork,
-  estimating,
   engineering,
   physics,
   mechanics,

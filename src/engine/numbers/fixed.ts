@@ -25,16 +25,17 @@ export const quotient = (a: Fixed, b: Fixed): Fixed => (a << PLACES) / b;
 export const root = (a: Fixed): Fixed => wholeSquareRoot(a << PLACES);
 
 /** `a × x × 10^shift`. The caller bounds the size of the last two. */
-export function scaledBy(a: Fixed, x: Real, shift = 0): Fixed {
+export function scaledBy(a: Fixed, x: Real, shift: number = 0): Fixed {
   const { coefficient, exponent } = toScaled(x);
   const tens = exponent + shift;
   if (coefficient === 0n || tens < -2 * DECIMALS) return 0n;
   return tens < 0 ? (a * coefficient) / tenTo(-tens) : a * coefficient * tenTo(tens);
 }
 
-export const toFixed = (x: Real, shift = 0): Fixed => scaledBy(UNIT, x, shift);
+export const toFixed = (x: Real, shift: number = 0): Fixed => scaledBy(UNIT, x, shift);
 
-export const fromFixed = (a: Fixed, shift = 0): Real => fromScaled(product(a, tenTo(DECIMALS)), shift - DECIMALS);
+export const fromFixed = (a: Fixed, shift: number = 0): Real =>
+  fromScaled(product(a, tenTo(DECIMALS)), shift - DECIMALS);
 
 export const toDouble = (a: Fixed): number => Number(a) / UNIT_AS_DOUBLE;
 

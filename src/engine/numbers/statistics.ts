@@ -1,24 +1,8 @@
 import { fail } from '../errors';
 import type { Job } from '../job';
-import { sorted } from '../sorted';
+import { reduced, sorted } from '../sorted';
 import { sqrt } from './powers';
 import { ZERO, checked, negated, uncheckedMinus, type Real } from './real';
-
-const VALUES_BETWEEN_PAUSES = 200;
-
-/** `reduce`, with pauses. */
-export function* reduced<Item, Result>(
-  items: readonly Item[],
-  combine: (result: Result, item: Item, index: number) => Result,
-  start: Result,
-): Job<Result> {
-  let result = start;
-  for (let index = 0; index < items.length; index++) {
-    result = combine(result, items[index], index);
-    if (index % VALUES_BETWEEN_PAUSES === VALUES_BETWEEN_PAUSES - 1) yield;
-  }
-  return result;
-}
 
 const sumOf = (values: readonly Real[], termAt: (index: number) => Real): Job<Real> =>
   reduced(values, (sum, _, index) => uncheckedMinus(sum, termAt(index).negated()), ZERO);

@@ -15,7 +15,7 @@ import type { Unit } from '../units/unit';
 import { isQuantity, type Quantity, type Value } from '../value';
 import { functionsIn, plottable } from './equation';
 import { heightsOf, rangeAround } from './fit';
-import { sampleEvenly, samplerOf, takesArgument } from './sampler';
+import { sampleEvenly, samplerOf, takesArgument, type Sampler, type Samples } from './sampler';
 import { trace, type Stroke } from './trace';
 
 export interface Curve {
@@ -82,7 +82,7 @@ function* plotWith(equation: Value, machine: Machine): Task<Plot> {
   let unit: Unit | undefined;
   const heightOf = (y: Quantity): number => magnitudeIn(y, (unit ??= unitOfQuantity(y))).toNumber();
 
-  const sampled = [];
+  const sampled: { curve: Value; sampler: Sampler; samples: Samples }[] = [];
   const heights: Range[] = [];
   for (const curve of functions) {
     const sampler = samplerOf(curve, variable, machine, heightOf);

@@ -21,6 +21,8 @@ interface Link extends Point {
 /** Three points in a row that are not on one straight line. */
 type Bend = Readonly<Record<'left' | 'middle' | 'right', Link>>;
 
+type Half = Omit<Bend, 'middle'>;
+
 /** A bend of less than this share of the y range can't be seen. */
 const TOLERANCE = 1 / 1000;
 /** Nor can one of less than this share of the rise across it, since the points are only a pixel or two apart. */
@@ -41,8 +43,8 @@ function isBend(left: number, middle: number, right: number, tolerance: number):
 const steepness = (from: Point, to: Point): number =>
   Number.isNaN(from.y) === Number.isNaN(to.y) ? Math.abs(to.y - from.y) || 0 : Infinity;
 
-function halvesOf(bends: readonly Bend[]): { left: Link; right: Link }[] {
-  const halves = [];
+function halvesOf(bends: readonly Bend[]): Half[] {
+  const halves: Half[] = [];
   const followsBoth = bends.length <= MOST_BENDS;
   for (const { left, middle, right } of bends) {
     const followsLeft = followsBoth || steepness(left, middle) > steepness(middle, right);

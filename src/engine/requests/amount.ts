@@ -1,10 +1,10 @@
 import type { Span } from '../errors';
 import { ONE, over, parseReal, plus, Real, realOf, times } from '../numbers/real';
+import { FINEST_DENOMINATOR } from '../tape/marks';
 import { readCardinal, readDecimals, type Cardinal } from './cardinals';
 import type { Cursor } from './cursor';
 import { isWholeDigits, parseWhole, SHORT_WHOLE, takeDigits } from './digits';
 import {
-  FINEST_TAPE_MARK,
   fractionOf,
   fractionText,
   isProper,
@@ -30,7 +30,7 @@ export interface Amount {
 export function amountOf(fraction: Fraction, whole?: string): Amount {
   const { numerator, denominator } = fraction;
   // So few 64ths are exact in a double, and print in under 15 digits.
-  if (FINEST_TAPE_MARK % Number(denominator) === 0 && numerator.length + (whole?.length ?? 0) <= SHORT_WHOLE) {
+  if (FINEST_DENOMINATOR % Number(denominator) === 0 && numerator.length + (whole?.length ?? 0) <= SHORT_WHOLE) {
     return { value: new Real(Number(whole ?? 0) + Number(numerator) / Number(denominator)), whole, fraction };
   }
   const part = over(parseWhole(numerator), parseWhole(denominator));
@@ -91,7 +91,7 @@ function readMixedPart(cursor: Cursor, whole: string, start: Token): Fraction | 
     cursor.ask({ code: 'joinOrSubtract' }, cursor.spanFrom(start), choices);
   }
   // "Three one hundredths" is not 3 1/100.
-  return !joined && first.type === 'word' && Number(fraction.denominator) > FINEST_TAPE_MARK ? null : fraction;
+  return !joined && first.type === 'word' && Number(fraction.denominator) > FINEST_DENOMINATOR ? null : fraction;
 }
 
 /** `7.5/2 in` is a quotient in inches, but pipe catalogues print 1 1/2″ as `1.1/2"`. */

@@ -1,3 +1,4 @@
+import { FINEST_DENOMINATOR } from '../tape/marks';
 import { readCardinal } from './cardinals';
 import type { Cursor } from './cursor';
 import { isWholeDigits } from './digits';
@@ -8,8 +9,6 @@ export interface Fraction {
   readonly numerator: string;
   readonly denominator: string;
 }
-
-export const FINEST_TAPE_MARK = 64;
 
 export const fractionOf = (numerator: number | string, denominator: number | string): Fraction => ({
   numerator: String(numerator),
@@ -22,7 +21,7 @@ export const isProper = ({ numerator, denominator }: Fraction): boolean => Numbe
 
 /** A fraction as a tape is marked: below 1, in lowest terms, and over a power of two. */
 export const isTapeFraction = (fraction: Fraction): boolean =>
-  isProper(fraction) && Number(fraction.numerator) % 2 === 1 && FINEST_TAPE_MARK % Number(fraction.denominator) === 0;
+  isProper(fraction) && Number(fraction.numerator) % 2 === 1 && FINEST_DENOMINATOR % Number(fraction.denominator) === 0;
 
 /** Takes "eighths" or "thirty seconds" from after a numerator. */
 export function readDenominator(cursor: Cursor): number | null {

@@ -1,4 +1,4 @@
-import { CalcError, failPastLimit, problemOf, type Span } from '../errors';
+import { failPastLimit, rethrowAt, type Span } from '../errors';
 import { LIMITS } from '../limits';
 import { PI, realOf } from '../numbers/real';
 import { isLength } from '../tape/readout';
@@ -50,7 +50,7 @@ export function worked({ start, end }: Span, work: () => Quantity): Operand {
   try {
     return { value: work(), start, end };
   } catch (error) {
-    throw new CalcError({ ...problemOf(error), span: { start, end } });
+    rethrowAt({ start, end }, error);
   }
 }
 

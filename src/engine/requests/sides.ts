@@ -28,7 +28,9 @@ export interface Pass {
 const SHORT_UNITS = ['in', 'cm', 'mm'].map(parseUnit);
 /** Up to here, `2 x 6"` is as likely a board's section as two pieces. */
 const WIDEST_BOARD = 12;
+/** Below this, a whole number is likely a count of pieces. */
 const FEW = 20;
+/** From here up, it is likely a side in millimetres or centimetres. */
 const MANY = 100;
 
 const standsBetweenSides = ({ meaning: { roles } }: Token): boolean => roles.cross || roles.by;

@@ -84,9 +84,16 @@ function askWhichUnit(cursor: Cursor, word: Token): void {
   }
 }
 
+/** The power that "square", "cubic" or "linear" gives the length after it, or 0 where no such word stands. */
+function powerBefore(cursor: Cursor): number {
+  if (cursor.has('squareBefore')) return 2;
+  if (cursor.has('cubicBefore')) return 3;
+  return cursor.has('linear') ? 1 : 0;
+}
+
 /** One unit with its power: `ft²`, "square feet", "pies cuadrados". */
 function readTerm(cursor: Cursor, belowLine: boolean): Factors | null {
-  const before = cursor.has('squareBefore') ? 2 : cursor.has('cubicBefore') ? 3 : cursor.has('linear') ? 1 : 0;
+  const before = powerBefore(cursor);
   const exponent = before > 0 && isLengthWord(cursor.peek(1)) ? before : 0;
   if (exponent > 0) cursor.take();
   const word = cursor.peek();

@@ -20,11 +20,14 @@ const SUPERSCRIPTS = new Map([
   ['³', '3'],
 ]);
 
+/** Leading zeros, a point with no decimals, and an exponent's plus. */
+const NEEDLESS_IN_A_NUMBER = /^0+(?=\d)|\.(?!\d)|\+/g;
+
 function numberLiteral(text: string, span: Span): Expr {
   if (/^[1-9]\d*$/.test(text)) return numberExpr(text);
   // Its digits stay exact, but its exponent must be one that a real can have.
   if (/e/i.test(text)) quantityLiteral(text, undefined, span);
-  const trimmed = text.toUpperCase().replace(/^0+(?=\d)|\.(?!\d)|\+/g, '');
+  const trimmed = text.toUpperCase().replace(NEEDLESS_IN_A_NUMBER, '');
   return numberExpr(trimmed.replace(/^\./, '0.'));
 }
 

@@ -50,7 +50,10 @@ export class Environment {
 
   openLocal(name: string, value: Value, outer: Scope, isShared: boolean = isSharedName(name)): Local {
     const local: Local = { name, value, outer, texts: this.texts.length };
-    if (isShared && !this.shared.get(name)?.push(local)) this.shared.set(name, [local]);
+    if (!isShared) return local;
+    const namesakes = this.shared.get(name);
+    if (namesakes) namesakes.push(local);
+    else this.shared.set(name, [local]);
     return local;
   }
 

@@ -85,9 +85,9 @@ export class ExprFrame implements Frame {
   }
 
   private layOutMore(layout: Job<readonly Step[]>): false {
-    const turn = layout.next();
-    if (turn.done) {
-      this.steps = turn.value;
+    const slice = layout.next();
+    if (slice.done) {
+      this.steps = slice.value;
       this.layout = undefined;
     } else {
       this.machine.fuel = 0;

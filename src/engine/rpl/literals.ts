@@ -1,4 +1,4 @@
-import { CalcError, problemOf, type Span } from '../errors';
+import { rethrowAt, type Span } from '../errors';
 import { parseReal } from '../numbers/real';
 import { quantityOf } from '../units/quantity';
 import { parseUnit } from '../units/unit';
@@ -7,11 +7,11 @@ import { realValue, type Quantity } from '../value';
 /** A number with no sign. */
 export const NUMBER = String.raw`(?:\d+(?:\.\d*)?|\.\d+)(?:[eE][-+]?\d+)?`;
 
-export function quantityLiteral(number: string, unit: string | undefined, { start, end }: Span): Quantity {
+export function quantityLiteral(number: string, unit: string | undefined, span: Span): Quantity {
   try {
     const magnitude = parseReal(number);
     return unit === undefined ? realValue(magnitude) : quantityOf(magnitude, parseUnit(unit));
   } catch (error) {
-    throw new CalcError({ ...problemOf(error), span: { start, end } });
+    rethrowAt(span, error);
   }
 }

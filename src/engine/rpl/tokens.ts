@@ -1,4 +1,4 @@
-import { fail, type Span } from '../errors';
+import { fail, failPastLimit, type Span } from '../errors';
 import { LIMITS } from '../limits';
 import type { RplHint } from './hints';
 
@@ -15,6 +15,7 @@ export const SPACE = String.raw`\s\u200b-\u200f\u2060`;
 export const TOKENS_PER_SLICE = 255;
 
 const START = new RegExp(`[^${SPACE}]`, 'g');
+/** In `LIST->>>`, the first `>` belongs to the arrow. */
 const WORD_END = new RegExp(String.raw`[${SPACE}«»{}@"“”„'‘’]|\\?<<|\\>>|(?<![A-Z]-)>>`, 'g');
 const BRACKET = /[«»{}]|\\?<<|\\?>>/y;
 const COMMENT = /@[^@\n\r\u2028\u2029]*@?/y;
@@ -28,7 +29,7 @@ export function failSyntax(hint: RplHint, { start, end }: Span): never {
 
 /** The depth inside one more bracket. */
 export function deeper(depth: number, { start, end }: Span): number {
-  if (depth >= LIMITS.nesting) fail('tooLarge', { code: 'pastLimit', limit: 'nesting' }, { span: { start, end } });
+  if (depth >= LIMITS.nesting) failPastLimit('nesting', { start, end });
   return depth + 1;
 }
 

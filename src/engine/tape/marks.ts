@@ -1,10 +1,11 @@
 import { settled, type Real } from '../numbers/real';
-import type { UnitValue } from '../value';
 import { converted } from '../units/conversion';
 import { parseUnit } from '../units/unit';
+import type { UnitValue } from '../value';
 
 export const INCH = parseUnit('in');
 export const FOOT = parseUnit('ft');
+export const FINEST_DENOMINATOR = 64;
 
 /** A length as it is called out. The parts have no sign, and the fraction is in lowest terms. */
 export interface TapeParts {
@@ -24,13 +25,14 @@ export function partsOf(marks: Real, denominator: number, inchesOnly: boolean): 
   const count = BigInt(marks.abs().toFixed());
   const inches = count / BigInt(denominator);
   const numerator = Number(count % BigInt(denominator));
-  const lowestBit = numerator & -numerator || denominator;
+  // Against a power of two, the greatest common divisor is the numerator's lowest set bit.
+  const divisor = numerator === 0 ? denominator : numerator & -numerator;
   return {
     negative: marks.isNegative() && count > 0n,
     feet: inchesOnly ? 0n : inches / 12n,
     inches: inchesOnly ? inches : inches % 12n,
-    numerator: numerator / lowestBit,
-    denominator: denominator / lowestBit,
+    numerator: numerator / divisor,
+    denominator: denominator / divisor,
   };
 }
 

@@ -5,9 +5,7 @@ import { converted } from '../units/conversion';
 import { LENGTH, sameDims } from '../units/dims';
 import { quantityOf } from '../units/quantity';
 import type { Quantity, UnitValue, Value } from '../value';
-import { FOOT, INCH, inMarks, partsOf, tapeText, type TapeParts } from './marks';
-
-const FINEST: Denominator = 64;
+import { FINEST_DENOMINATOR, FOOT, INCH, inMarks, partsOf, tapeText, type TapeParts } from './marks';
 
 export interface TapeReadout {
   readonly text: string;
@@ -43,8 +41,10 @@ export function tapeReadout(value: Value, settings: Settings): TapeReadout | nul
 /** How the stack shows a length that was entered as on a tape, or `null` once it is no whole number of 64ths. */
 export function exactTapeParts(length: UnitValue): TapeParts | null {
   if (!length.tape || !isLength(length)) return null;
-  const marks = inMarks(length, FINEST);
-  return marks.isInteger() && marks.e < MOST_DRAWN_DIGITS ? partsOf(marks, FINEST, length.unit === INCH) : null;
+  const marks = inMarks(length, FINEST_DENOMINATOR);
+  return marks.isInteger() && marks.e < MOST_DRAWN_DIGITS
+    ? partsOf(marks, FINEST_DENOMINATOR, length.unit === INCH)
+    : null;
 }
 
 /** The length that the readout shows. Inches stay inches, and any other unit becomes feet and inches. */

@@ -9,7 +9,10 @@ import { parseUnit, type Unit } from './unit';
 
 export const ANGLE_UNITS: Readonly<Record<AngleMode, Unit>> = { deg: parseUnit('°'), rad: parseUnit('rad') };
 
-export interface Angle {
+/** With any prefix, but not the gradian. */
+const RADIANS = /(?<!g)rad/;
+
+interface Angle {
   readonly magnitude: Real;
   readonly mode: AngleMode;
 }
@@ -23,7 +26,7 @@ export function angleOf(quantity: Quantity, mode: AngleMode): Angle {
   const { angle, dims, source } = quantity.unit;
   if (angle === 0 && sameDims(dims, NO_DIMS)) return { magnitude: siMagnitude(quantity), mode };
   if (!isAngle(quantity)) fail('badArgumentType', { code: 'needsAngle' });
-  const own = /(?<!g)rad/.test(source) ? 'rad' : 'deg';
+  const own = RADIANS.test(source) ? 'rad' : 'deg';
   return { magnitude: magnitudeIn(quantity, ANGLE_UNITS[own]), mode: own };
 }
 

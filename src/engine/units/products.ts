@@ -13,8 +13,8 @@ import { compoundUnit, cachedByPair, type Unit } from './unit';
 type Finish = (magnitude: Real) => Quantity;
 
 /** Each is a thousand times the one before. */
-const EVERYDAY_PREFIXES = ['p', 'n', 'µ', 'm', '', 'k', 'M', 'G'];
-const NO_PREFIX = EVERYDAY_PREFIXES.indexOf('');
+const ENGINEERING_PREFIXES = ['p', 'n', 'µ', 'm', '', 'k', 'M', 'G'];
+const NO_PREFIX = ENGINEERING_PREFIXES.indexOf('');
 
 export function refuseReading(unit: Unit): void {
   if (unit.offset) fail('badArgumentType', { code: 'readingInProduct', unit: unit.label });
@@ -33,7 +33,7 @@ function finishIn(factors: readonly Factor[], scale: Scale): Finish {
 
 /** Takes the prefix that puts the number between 1 and 1000: 12 V ÷ 4.7 kΩ is 2.55 mA. */
 function finishWithPrefix(plain: Factor, scale: Scale): Finish {
-  const finishes = EVERYDAY_PREFIXES.map((prefix, place) => {
+  const finishes = ENGINEERING_PREFIXES.map((prefix, place) => {
     const named = findNamedUnit(prefix + plain.named.symbol);
     const isKilosecond = place > NO_PREFIX && measures(TIME)(plain);
     return named && !isKilosecond ? finishIn([{ named, power: 1 }], scale) : undefined;

@@ -4,6 +4,7 @@ import { buildLabel, shownText, spokenValue } from '../values';
 import type { Mentioned, Summary } from './told';
 
 const LONGEST_OBJECT = 240;
+const SPACE_IN_A_LENGTH = /(?<=[≈′]) (?=\d)|(?<=\d) (?=\d+\/\d+″)/g;
 
 const summaries = defineStrings(
   {
@@ -32,8 +33,7 @@ export const valueText = (value: Mentioned, settings: Settings): string =>
   value.kind === 'summary' ? summaryText(value, settings.locale) : shownText(value, settings, LONGEST_OBJECT);
 
 /** Stops a line from breaking inside `3′ 6 13/32″`, whose first half reads as a length of its own. */
-export const withLengthsUnbroken = (text: string): string =>
-  text.replace(/(?<=[≈′]) (?=\d)|(?<=\d) (?=\d+\/\d+″)/g, '\u00a0');
+export const withLengthsUnbroken = (text: string): string => text.replace(SPACE_IN_A_LENGTH, '\u00a0');
 
 export const spokenText = (value: Mentioned, settings: Settings): string =>
   value.kind === 'summary' ? valueText(value, settings) : spokenValue(value, settings);

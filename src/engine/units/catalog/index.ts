@@ -56,6 +56,7 @@ const inBothLanguages = (wordsIn: (locale: Locale) => string[]): Translated<stri
   es: wordsIn('es'),
 });
 
+/** `inch(es), ins` is inch, inches and ins. */
 const readWords = (text: string): string[] =>
   text
     .split(', ')
