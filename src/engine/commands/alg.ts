@@ -1,12 +1,14 @@
 import { differentiated, expanded, factored, simplified, taylorPolynomial } from '../cas/algebra';
+import { catching } from '../cas/attempts';
 import { substitute } from '../cas/substitute';
 import { callExpr } from '../expr';
 import { realOf, ZERO } from '../numbers/real';
-import { withinLimits } from '../rpl/extent';
+import { ListBuilder, withinLimits } from '../rpl/extent';
 import type { Bindings } from '../rpl/machine';
 import { algebraicValue } from '../rpl/objects';
 import { isQuantity, realValue, type Value } from '../value';
 import {
+  areBranches,
   assignment,
   eachExpression,
   namesAndValues,
@@ -32,6 +34,19 @@ function evaluatedWith(f: Value, values: Bindings, machine: Machine): Task<Value
     return machine.evaluate(algebraicValue(expression(f)), { locals: values });
   const exprs = new Map(values.map(([key, value]) => [key, sideOfEquation(value)]));
   return machine.evaluate(withinLimits(algebraicValue(substitute(expression(f), exprs))));
+}
+
+/** Of the branches that `SOLVE` lists, those that are not real for these values are no solutions, and are left out. */
+function* eachEvaluatedWith(f: Value, values: Bindings, machine: Machine): Task<Value> {
+  if (f.kind !== 'list' || !areBranches(f.items)) {
+    return yield* eachItem(f, (item) => evaluatedWith(item, values, machine));
+  }
+  const real = new ListBuilder();
+  for (const branch of f.items) {
+    const { result } = yield* catching(['notReal'], evaluatedWith(branch, values, machine));
+    if (result) real.add([result]);
+  }
+  return real.finish();
 }
 
 function* sum(k: string, first: Value, last: Value, f: Value, machine: Machine): Task<Value> {
@@ -83,7 +98,7 @@ export const ALG_COMMANDS: readonly Command[] = [
     name: '|',
     takes: [anything, namesAndValues],
     example: ["'x^2+y' { x 3 y 4 } |", ['13']],
-    run: (f, values, machine) => eachItem(f, (item) => evaluatedWith(item, values, machine)),
+    run: eachEvaluatedWith,
   }),
   defineTask({
     name: '→NUM',

@@ -33,20 +33,31 @@ export function namesAndValues(value: Value): [string, Value][] {
   return [...values];
 }
 
+/** Whether these are several equations for one name, as `SOLVE` gives them. */
+export function areBranches(items: readonly Value[]): boolean {
+  const names = items.map((item) => {
+    const left = item.kind === 'algebraic' && isCall(item.expr, '=') ? item.expr.args[0] : undefined;
+    return left?.type === 'name' && left.name;
+  });
+  return names.length > 1 && names.every((each) => each && each === names[0]);
+}
+
 export function sideOfEquation(value: Value): Expr {
   const expr = expression(value);
   return isCall(expr, '=') ? fail('badArgumentValue', { code: 'alreadyAnEquation' }) : expr;
 }
 
+function* changed(item: Value, change: (expr: Expr) => Job<Expr>): Job<Value> {
+  const expr = expression(item);
+  if (isCall(expr, '='))
+    return algebraicValue(callExpr('=', [yield* change(expr.args[0]), yield* change(expr.args[1])]));
+  const result = yield* change(expr);
+  return isQuantity(item) ? (quantityIn(result) ?? item) : algebraicValue(result);
+}
+
 /** Changes an expression, each side of an equation, or each element of a list. */
 export const eachExpression = (value: Value, change: (expr: Expr) => Job<Expr>): Job<Value> =>
-  eachItem(value, function* (item) {
-    const expr = expression(item);
-    if (isCall(expr, '='))
-      return algebraicValue(callExpr('=', [yield* change(expr.args[0]), yield* change(expr.args[1])]));
-    const result = yield* change(expr);
-    return isQuantity(item) ? (quantityIn(result) ?? item) : algebraicValue(result);
-  });
+  eachItem(value, (item) => changed(item, change));
 
 function quantityIn(expr: Expr): Quantity | undefined {
   if (expr.type === 'number') return realValue(parseReal(expr.text));

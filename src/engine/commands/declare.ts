@@ -60,6 +60,8 @@ export interface FunctionCommand extends Row {
 
 export interface PlainCommand extends Row {
   readonly shape: 'plain';
+  /** For one that only rearranges its arguments, the place of each result among them. */
+  readonly sources?: readonly number[];
   readonly apply: (values: readonly Value[], machine: Machine) => Outputs;
 }
 

@@ -16,6 +16,7 @@ function shuffle(name: string, before: string, after: string, example: Command['
     name,
     takes: [...before].map(() => level),
     example,
+    sources,
     apply(values, { stack }) {
       for (let index = 0; index < sources.length; index++) stack.push(values[sources[index]]);
     },

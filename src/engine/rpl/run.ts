@@ -26,7 +26,7 @@ function* runBody(body: ProgramBody, memory: Memory, host: Host): Job<RunResult>
   yield* machine.finish();
   const { stack, took, gave } = machine.stack.finish();
   const { registers, globals, messages, opensPlot } = machine;
-  return { memory: { ...registers, stack, variables: globals.variables }, took, gave, messages, opensPlot };
+  return { memory: { stack, variables: globals.variables, ...registers }, took, gave, messages, opensPlot };
 }
 
 export function* runLine(text: string, memory: Memory, host: Host): Job<RunResult> {

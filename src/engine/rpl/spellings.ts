@@ -45,7 +45,7 @@ export const withPlainDashes = (text: string): string => text.replace(DASH, '-')
 
 /** A word as the catalogue spells it. */
 export function standardSpelling(word: string): string {
-  const signed = /^[\w.+*/^]+$/.test(word)
+  const signed = /^([\w.+*/^]+|[-(),=])$/.test(word)
     ? word
     : withPlainDashes(word)
         .replace(SIGN, (sign) => SIGNS.get(sign) ?? sign)

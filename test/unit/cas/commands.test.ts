@@ -139,7 +139,7 @@ test.each([
 });
 
 test.each([
-  ["'GAMMA(x)' 'x' DERIV", 'derivative of GAMMA'],
+  ["'COMB(x,2)' 'x' DERIV", 'derivative of COMB'],
   ["'1/(x-x)' EXPAND", 'Division by zero'],
   ["'1/((x+1)^2-x^2-2*x-1)' SIMPLIFY", 'Division by zero'],
   ["'√(1-√(2))' SIMPLIFY", 'Result is not real'],
@@ -162,4 +162,18 @@ test.each([
 test('a long expansion pauses, so that it can be cancelled', () => {
   const pauses = [...evaluation("'(x+y+z+1)^30' EXPAND", freshState(RADIANS), hostFor('en'))];
   expect(pauses.length).toBeGreaterThan(8);
+});
+
+// From mpmath.
+test.each([
+  ['GAMMA(u)', 2.5, 'rad', '0.934734521626085534'],
+  ['GAMMA(u)', -1.5, 'rad', '1.661750260668596506'],
+  ['u!', -3.3, 'deg', '-4.800522870444097178'],
+])('the derivative of %s at %d in %s is %s', (f, at, angle, slope) => {
+  expect(rpl(`'${f}' 'u' DERIV { u ${at} } | 18 RND`, { angle })).toEqual([slope]);
+});
+
+test('a thousand fractions are refused as one before their common denominator is written out', () => {
+  const fractions = Array.from({ length: 1000 }, (_, place) => `1/(x+${place})`).join('+');
+  expect(refusal(`'${fractions}' FACTOR`, { mode: 'rpl' })).toContain('limit');
 });

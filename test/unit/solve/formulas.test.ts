@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { rpl } from '../../support/engine';
+import { refusal, rpl } from '../../support/engine';
 
 const run = (line) => rpl(line, { angle: 'rad' });
 const branchesOf = (formula, name) =>
@@ -26,6 +26,9 @@ test.each([
   ['v^2*√(L^2-r^2)/g', { v: '2_m/s', L: '3_m', r: '1_m', g: '9.8_m/s^2' }],
   ['P*(V/W)^k', { P: '1_bar', V: '2_l', W: '500_cm^3', k: '1.4' }],
   ['N*2^(-t/h)', { N: '5_g', t: '3_h', h: '100_min' }],
+  ['√(2*h/g)+h/c', { h: '40_m', g: '9.8_m/s^2', c: '340_m/s' }],
+  ['b*√(d^2-b^2)', { b: '2_m', d: '3_m' }],
+  ['1-1/r^(k-1)', { r: '8', k: '1.4' }],
   ['h/2+c^2/(8*h)', { h: '1_ft', c: '2_m' }],
   ['x*TAN(a)-g*x^2/(2*v^2*COS(a)^2)', { x: '10_m', a: '0.7', g: '9.8_m/s^2', v: '20_m/s' }],
 ])('y=%s, solved for each letter, gives back its value, and only values that fit', (right, values) => {
@@ -33,7 +36,7 @@ test.each([
   const ratio = (a, b) => Number(Number(run(`${a} ${b} / UBASE`)[0]).toPrecision(14));
   for (const name of Object.keys(values)) {
     const given = listOf({ ...values, y, n1: 0 });
-    const found = branchesOf(`y=${right}`, name).map((branch) => run(`'${branch}' ${given} |`)[0]);
+    const found = run(`'y=${right}' '${name}' SOLVE ${given} | EQ→ NIP LIST→ DROP`);
     expect(found.map((value) => ratio(value, values[name]))).toContain(1);
     for (const value of found) expect(ratio(`'${right}' ${listOf({ ...values, [name]: value })} |`, y)).toBe(1);
   }
@@ -55,11 +58,26 @@ test('a branch that holds only in a narrow band of a parameter is kept', () => {
 });
 
 test.each([
-  [{ p: -7, q: 6 }, ['-3', '1', '2']],
-  [{ p: 6, q: -20 }, ['2']],
-])('the branches of x^3+p*x+q that are real at %j are its roots', (values, roots) => {
-  const real = branchesOf('x^3+p*x+q', 'x').flatMap((branch) =>
-    run(`IFERR '${branch}' ${listOf(values)} | THEN CLEAR END`),
-  );
-  expect(real).toEqual(roots);
+  ['x^3+p*x+q', { p: -7, q: 6 }, [-3, 1, 2]],
+  ['x^3+p*x+q', { p: 6, q: -20 }, [2]],
+  ['x^2=a', { a: -4 }, []],
+  ['x^n=a', { n: 3, a: -8 }, [-2]],
+  ['x^(n+1)=a', { n: 0.5, a: 8 }, [4]],
+  ['x^(2*n)+x^n=a', { n: 1.5, a: 72 }, [4]],
+  ['√(x+a)=x', { a: 6 }, [3]],
+  ['√(x+a)=x', { a: 0 }, [0, 1]],
+  ['√(x+a-1000)=x', { a: 1006 }, [3]],
+  ['a*√(x)+b*x=c', { a: 1, b: 2, c: 10 }, [4]],
+  ['a*√(x)+b*x=c', { a: 5, b: -1, c: 6 }, [9, 4]],
+  ['y=x/(1+ABS(x))', { y: -0.5 }, [-1]],
+  ['y=x/(1+ABS(x))', { y: 2 }, []],
+  ['ABS(x)=a*x+b', { a: 2, b: 3 }, [-1]],
+  ['ABS(x)=a*x+b', { a: 0.5, b: 3 }, [-2, 6]],
+  ['y=MAX(a*x,x+b)', { y: 8, a: 2, b: 1 }, [4]],
+])('the branches of %s that are real at %j are its roots', (formula, values, roots) => {
+  expect(run(`'${formula}' 'x' SOLVE ${listOf(values)} | EQ→ NIP LIST→ DROP`).map(Number)).toEqual(roots);
+});
+
+test('a lone branch gives no number for positive figures that have no solution', () => {
+  expect(refusal("'y=a+√(x)' 'x' SOLVE { y 1 a 3 } |", { mode: 'rpl' })).toContain('not real');
 });

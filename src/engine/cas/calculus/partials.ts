@@ -5,6 +5,7 @@ import { divide, invert, product, square, wholePower } from '../form/product';
 import { add, asRational, constant, negate, ONE, PI, scale, subtract, whole, ZERO, type Sum } from '../form/sum';
 import { HALF_TURN } from '../form/trigonometry';
 import * as Q from '../rational';
+import { digamma } from './digamma';
 
 /** A function's derivative in one of its arguments. */
 type Slope = (args: readonly Sum[], angle: AngleMode) => Sum;
@@ -23,6 +24,7 @@ const asAngle = (rate: Sum, angle: AngleMode): Sum => product([rate, HALF_TURN[a
 const isAbove = (x: Sum, y: Sum): Sum => half(add(ONE, call('SIGN', subtract(x, y))));
 
 const gamma = (x: Sum): Sum => call('GAMMA', x);
+const gammaSlope = (x: Sum, angle: AngleMode): Sum => product([gamma(x), digamma(x, angle)]);
 const overBeta = (a: Sum, b: Sum): Sum => divide(gamma(add(a, b)), product([gamma(a), gamma(b)]));
 
 const normalDensity = ([mean, variance, x]: readonly Sum[]): Sum =>
@@ -94,6 +96,8 @@ export const PARTIALS: ReadonlyMap<string, readonly (Slope | undefined)[]> = new
   ['ASINH', [([x]) => overRoot(add(square(x), ONE))]],
   ['ACOSH', [([x]) => overRoot(subtract(square(x), ONE))]],
   ['ATANH', [([x]) => invert(subtract(ONE, square(x)))]],
+  ['GAMMA', [([x], angle) => gammaSlope(x, angle)]],
+  ['!', [([x], angle) => gammaSlope(add(x, ONE), angle)]],
   ['ABS', [([x]) => call('SIGN', x)]],
   ['MIN', [([x, y]) => isAbove(y, x), ([x, y]) => isAbove(x, y)]],
   ['MAX', [([x, y]) => isAbove(x, y), ([x, y]) => isAbove(y, x)]],

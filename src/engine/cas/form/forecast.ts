@@ -1,6 +1,7 @@
 import { log10 } from '../integers';
 import * as Q from '../rational';
 import { atomsOf, type Atom, type Sum, type Term } from './sum';
+import { exponentIn } from './term';
 
 /** A sum of several terms, to a whole power. */
 export interface SumPower {
@@ -45,9 +46,9 @@ function exponentColumns(powers: readonly SumPower[]): Q.Rational[][][] {
   const free = atomsOf(terms)
     .filter(isFree)
     .slice(0, MOST_CELLS / terms.length);
-  return free.map(({ key }) =>
+  return free.map((atom) =>
     powers.map(({ sum }) => {
-      const exponents = sum.map(({ factors }) => factors.find(({ atom }) => atom.key === key)?.exponent ?? Q.ZERO);
+      const exponents = sum.map((term) => exponentIn(term, atom));
       return exponents.map((exponent) => Q.subtract(exponent, exponents[0]));
     }),
   );

@@ -13,7 +13,7 @@ import {
   type Sum,
   type Term,
 } from './sum';
-import { divideTerms, keeping } from './term';
+import { divideTerms, exponentIn, without } from './term';
 
 /** Each atom to the lowest power that it has in any term, a missing one counting as the power 0. */
 export function commonFactors(sum: Sum): Factor[] {
@@ -67,8 +67,8 @@ export function splitAtLine(term: Term): { above: Term; below: Term } {
 export function coefficientsIn(sum: Sum, atom: Atom, name: string): Sum[] | undefined {
   const coefficients: Term[][] = [];
   for (const term of sum) {
-    const exponent = term.factors.find((factor) => factor.atom.key === atom.key)?.exponent ?? Q.ZERO;
-    const rest = keeping(term, (factor) => factor.atom.key !== atom.key);
+    const exponent = exponentIn(term, atom);
+    const rest = without(term, atom);
     if (!Q.isWhole(exponent) || Q.isNegative(exponent)) return undefined;
     if (rest.factors.some((factor) => atomDependsOn(factor.atom, name))) return undefined;
     if (exponent.numerator > LIMITS.degree) failPastLimit('degree');

@@ -105,6 +105,9 @@ function oddRoot(radicand: Sum, index: Rational): Sum {
   const rootOf = (inside: Sum): Sum =>
     isNeverNegative(inside) ? power(inside, Q.invert(index)) : fromAtom(callAtom('XROOT', [constant(index), inside]));
   if (radicand.length > 1) return rootOf(radicand);
+  const inner = atomOf(radicand);
+  if (isCallTo(inner, 'XROOT') && asRational(inner.args[0]))
+    return realRoot(inner.args[1], scale(inner.args[0], index));
   const [{ coefficient, factors }] = radicand;
   const leaves = ({ exponent }: Factor): boolean => Q.isWhole(Q.divide(exponent, index));
   const part = wholeRootPart(coefficient, index.numerator);

@@ -11,6 +11,7 @@ import {
   scale,
   termOf,
   withCoefficient,
+  type Atom,
   type CallAtom,
   type Factor,
   type Sum,
@@ -197,3 +198,8 @@ export function fromTerm(term: Term): Sum {
 /** The term with only those of its factors that pass the test. */
 export const keeping = (term: Term, test: (factor: Factor) => boolean): Term =>
   termOf(term.coefficient, term.factors.filter(test));
+
+export const without = (term: Term, { key }: Atom): Term => keeping(term, ({ atom }) => atom.key !== key);
+
+export const exponentIn = ({ factors }: Term, { key }: Atom): Rational =>
+  factors.find(({ atom }) => atom.key === key)?.exponent ?? Q.ZERO;

@@ -2,7 +2,7 @@ import type { AngleMode } from '../../settings';
 import * as Q from '../rational';
 import { applied, divide, invert, negate, PI, power, product, subtract, sum, whole, type Formula } from './formula';
 
-type Definition = (args: Formula[], angle: AngleMode) => Formula;
+export type Definition = (args: Formula[], angle: AngleMode) => Formula;
 
 const ONE = whole(1);
 const TWO = whole(2);
@@ -39,7 +39,15 @@ function realRoot(index: Formula, x: Formula): Formula {
   return applied({ name: 'power', exponent: Q.invert(index.value), symmetry: 'odd' }, x);
 }
 
-export const E = exp(ONE);
+function normalDensity([mean, variance, x]: Formula[]): Formula {
+  const spread = product([TWO, variance]);
+  return divide(exp(negate(divide(square(subtract(x, mean)), spread))), squareRoot(product([PI, spread])));
+}
+
+export const CONSTANTS: ReadonlyMap<string, Formula> = new Map([
+  ['π', PI],
+  ['e', exp(ONE)],
+]);
 
 /** Each function that intervals can bound, in terms of the few laws, with exactly its own domain. */
 export const DEFINITIONS: ReadonlyMap<string, Definition> = new Map<string, Definition>([
@@ -59,6 +67,7 @@ export const DEFINITIONS: ReadonlyMap<string, Definition> = new Map<string, Defi
   ['%', (args) => divide(product(args), HUNDRED)],
   ['%CH', ([old, changed]) => product([HUNDRED, divide(subtract(changed, old), old)])],
   ['%T', ([total, part]) => product([HUNDRED, divide(part, total)])],
+  ['NDIST', normalDensity],
   ['HYPOT', hypot],
   ['D→R', ([x]) => inRadians(x, 'deg')],
   ['R→D', ([x]) => inMode(x, 'deg')],

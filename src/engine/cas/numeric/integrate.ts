@@ -1,15 +1,18 @@
 import { attempt } from '../../errors';
+import type { Job } from '../../job';
 import { ONE, Real, ZERO } from '../../numbers/real';
 import type { Task } from '../../rpl/machine';
-import type { Formula } from '../interval/formula';
+import { gather } from '../attempts';
 import { fromReal, toReal } from '../interval/real';
 import { gaussRule, interpolated, total } from './gaussRule';
+import type { Outline } from './outline';
 import { failToIntegrate, halvesOf, mayHideFeature, panelsBetween, xAt, type Panel } from './panel';
 
-interface Integrand {
+interface Integrand extends Outline {
   /** Gives `null` where the value underflows. */
   readonly valueAt: (x: Real) => Task<Real | null>;
-  readonly formula?: Formula;
+  /** The unit of the values, in SI. It is known once some have been taken. */
+  readonly unitSize: () => Real;
 }
 
 interface Estimate {
@@ -85,12 +88,15 @@ function worstOf(estimates: readonly Estimate[]): Estimate[] {
 
 /** The mean value between two different points, by adaptive Gauss–Legendre quadrature, and its good digits. */
 export function* meanValue(integrand: Integrand, from: Real, to: Real): Task<{ mean: Real; digits: number }> {
-  const { formula } = integrand;
   const inspected = new Set<Panel>();
-  function mayHide(panel: Panel, negligible: Real): boolean {
-    if (!formula || inspected.has(panel)) return false;
+  function* ifHiding(estimate: Estimate, negligible: Real): Job<Estimate[]> {
+    const { panel } = estimate;
+    if (inspected.has(panel)) return [];
     inspected.add(panel);
-    return attempt(() => mayHideFeature(formula, panel, negligible)).result ?? false;
+    yield;
+    return integrand.parts.some((part) => attempt(() => mayHideFeature(part, panel, negligible)).result)
+      ? [estimate]
+      : [];
   }
 
   let estimates: Estimate[] = [];
@@ -104,8 +110,9 @@ export function* meanValue(integrand: Integrand, from: Real, to: Real): Task<{ m
     const hasStalled = error.gt(lastError.times(0.8));
     const isSettled = cancels || error.lte(value.abs().times(hasStalled ? NOISE_TOLERANCE : TOLERANCE));
     lastError = error;
+    const negligible = mass.times(TOLERANCE).times(integrand.unitSize());
     const doubted = isSettled
-      ? estimates.filter(({ panel }) => mayHide(panel, mass.times(TOLERANCE)))
+      ? yield* gather(estimates, (estimate) => ifHiding(estimate, negligible))
       : worstOf(estimates);
     if (doubted.length === 0) {
       if (mass.isZero() && estimates.some(({ underflows }) => underflows)) break;

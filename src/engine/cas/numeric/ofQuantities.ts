@@ -1,18 +1,19 @@
-import { problemOf, type ErrorKind } from '../../errors';
+import type { ErrorKind } from '../../errors';
 import { isCall } from '../../expr';
-import { checked, DIGITS, ZERO, type Real } from '../../numbers/real';
+import { checked, DIGITS, ONE, ZERO, type Real } from '../../numbers/real';
 import type { Machine, Task } from '../../rpl/machine';
 import { algebraicValue } from '../../rpl/objects';
 import { namedInputs } from '../../rpl/program';
 import { convert, magnitudeIn, multiply, subtract } from '../../units/arithmetic';
 import { quantityOf, unitOfQuantity, withMagnitude } from '../../units/quantity';
+import { sizeOf } from '../../units/scale';
 import type { Unit } from '../../units/unit';
 import { realValue, type Quantity, type Value } from '../../value';
-import { NO_VALUE } from '../solve/attempts';
+import { catching, NO_VALUE } from '../attempts';
 import type { Point } from './closeIn';
 import { rootNear, rootWithin } from './findRoot';
 import { meanValue } from './integrate';
-import { plainFormula } from './plainFormula';
+import { outlineOf } from './outline';
 
 const GAPS: readonly ErrorKind[] = [...NO_VALUE, 'overflow', 'underflow', 'badArgumentValue'];
 /** A root is not known to the last of the guard digits. */
@@ -22,12 +23,7 @@ const ROOT_DIGITS = 36;
 const argumentsFor = (f: Value, x: Quantity): Value[] => (f.kind === 'program' && namedInputs(f).length > 0 ? [x] : []);
 
 function* unless<Result>(kinds: readonly ErrorKind[], task: Task<Result>): Task<Result | null> {
-  try {
-    return yield* task;
-  } catch (error) {
-    if (kinds.includes(problemOf(error).kind)) return null;
-    throw error;
-  }
+  return (yield* catching(kinds, task)).result ?? null;
 }
 
 const sidesOf = (f: Value): Value[] =>
@@ -56,7 +52,7 @@ export function* rootOf(f: Value, name: string, guesses: readonly Quantity[], ma
 
   const places = guesses.map((guess) => magnitudeIn(guess, xUnit)).sort((a, b) => a.comparedTo(b));
   const [low, high] = [places[0], places[places.length - 1]];
-  const target = { probe, formula: guesses[0].kind === 'real' ? plainFormula(f, name, machine) : undefined };
+  const target = { probe, formula: outlineOf(f, name, guesses[0], machine).formula };
   const root = yield* low.eq(high) ? rootNear(target, low) : rootWithin(target, low, high);
   return quantityOf(checked(root.toSignificantDigits(ROOT_DIGITS)), xUnit);
 }
@@ -74,10 +70,10 @@ export function* integralOf(f: Value, name: string, from: Quantity, to: Quantity
   }
 
   const valueAt = (x: Real): Task<Real | null> => unless(['underflow'], magnitudeAt(x));
-  const formula = from.kind === 'real' ? plainFormula(f, name, machine) : undefined;
+  const unitSize = (): Real => (yUnit ? sizeOf(yUnit.scale) : ONE);
   const { mean, digits } = width.magnitude.isZero()
     ? { mean: (yield* unless(NO_VALUE, valueAt(from.magnitude))) ?? ZERO, digits: DIGITS }
-    : yield* meanValue({ valueAt, formula }, from.magnitude, end.magnitude);
+    : yield* meanValue({ valueAt, unitSize, ...outlineOf(f, name, from, machine) }, from.magnitude, end.magnitude);
   const integral = multiply(yUnit ? quantityOf(mean, yUnit) : realValue(mean), width);
   return withMagnitude(integral, integral.magnitude.toSignificantDigits(digits));
 }

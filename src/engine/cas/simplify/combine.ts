@@ -1,4 +1,4 @@
-import { fail } from '../../errors';
+import { fail, failPastLimit } from '../../errors';
 import type { Job } from '../../job';
 import { LIMITS } from '../../limits';
 import { expand, isExpanded } from '../form/expand';
@@ -9,6 +9,7 @@ import * as Q from '../rational';
 import { inStandardBracket, isPlain, rewriteBrackets, signedContent, wholeBrackets, type Bracket } from './brackets';
 import { cancel } from './cancel';
 import { byPythagoras } from './identities';
+import { hasRoomToTakeOut } from './room';
 
 /** Terms with keys this long take long enough to be worth a pause. */
 const BULKY_KEY = 100;
@@ -16,7 +17,7 @@ const BULKY_KEY = 100;
 /** With a constant term, nothing but a number can be taken out of it. */
 const isPlainWithConstant = (sum: Sum): boolean => sum.some(({ key }) => key === '') && isPlain(sum);
 
-const isCombined = (sum: Sum): boolean => isPlainWithConstant(sum) && Q.isOne(signedContent(sum));
+export const isCombined = (sum: Sum): boolean => isPlainWithConstant(sum) && Q.isOne(signedContent(sum));
 
 function* combineBrackets(term: Term, brackets: readonly Bracket[], room: number): Job<Sum> {
   const products: [Bracket, Term][] = [];
@@ -38,6 +39,7 @@ function* overOneLine(sum: Sum, room: number): Job<Term | undefined> {
   if (terms.length < 2) return terms[0];
   if (terms.some((term) => term.key.length > BULKY_KEY)) yield;
   const common = normalTerm(Q.ONE, commonFactors(terms));
+  if (!hasRoomToTakeOut(common, terms, room)) failPastLimit('textLength');
   const rest = dividedBy(terms, common);
   const expanded = isExpanded(rest) ? rest : yield* expand(rest, room);
   const opened = isPlain(expanded) ? expanded : yield* byPythagoras(expanded, room);

@@ -17,7 +17,7 @@ import {
   type Sum,
   type Term,
 } from '../form/sum';
-import { keeping, normalTerm } from '../form/term';
+import { exponentIn, keeping, normalTerm } from '../form/term';
 import * as Q from '../rational';
 
 const HIGHEST_POWER = 24n;
@@ -38,7 +38,7 @@ const RATIOS = new Map([
 ]);
 
 function withoutSquares(term: Term, atom: CallAtom, squareOf: (atom: CallAtom) => Sum): Sum | undefined {
-  const exponent = term.factors.find((factor) => factor.atom.key === atom.key)?.exponent ?? Q.ZERO;
+  const exponent = exponentIn(term, atom);
   if (!Q.isWhole(exponent) || exponent.numerator < 2n || exponent.numerator > HIGHEST_POWER) return undefined;
   const pairs = exponent.numerator / 2n;
   return product([[term], wholePower(fromAtom(atom), -2n * pairs), wholePower(squareOf(atom), pairs)]);
@@ -61,6 +61,7 @@ export function* byPythagoras(sum: Sum, room: number): Job<Sum> {
     if (!changed.some(Boolean)) continue;
     const other = yield* expand(addAll(best.map((term, place) => changed[place] ?? [term])), room);
     if (other.length < best.length) best = other;
+    yield;
   }
   return best;
 }

@@ -1,6 +1,6 @@
 import * as Q from '../rational';
 import { factorOf, Total, type Factor, type Sum, type Term } from '../form/sum';
-import { normalTerm } from '../form/term';
+import { exponentIn, normalTerm } from '../form/term';
 import { nestedOf, type Nested } from './nested';
 
 /** The variables in which some sums are polynomials: for `x+√(x)` it is √x. */
@@ -26,10 +26,8 @@ export function ringOf(sums: readonly Sum[]): Ring | undefined {
   return variables.size > MOST_VARIABLES ? undefined : [...variables.values()].map(({ step }) => step);
 }
 
-export function degreeIn({ factors }: Term, variable: Factor): number {
-  const factor = factors.find(({ atom }) => atom.key === variable.atom.key);
-  return factor ? Math.round(Q.toNumber(factor.exponent) * Number(variable.exponent.denominator)) : 0;
-}
+export const degreeIn = (term: Term, { atom, exponent }: Factor): number =>
+  Math.round(Q.toNumber(exponentIn(term, atom)) * Number(exponent.denominator));
 
 /** For a sum whose coefficients are whole. */
 export function toNested(sum: Sum, ring: Ring, place: number = 0): Nested {

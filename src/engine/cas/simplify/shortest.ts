@@ -2,22 +2,21 @@ import type { Job } from '../../job';
 import type { AngleMode } from '../../settings';
 import { expand } from '../form/expand';
 import { isDivisor } from '../form/fraction';
-import { varies } from '../form/order';
+import { hasMinus, varies } from '../form/order';
 import { power } from '../form/power';
 import { changeParts } from '../form/replace';
 import { addAll, contentOf, type Atom, type Factor, type Sum, type Term } from '../form/sum';
 import * as Q from '../rational';
 import { isPlain, isWholeBracket, wholeBrackets } from './brackets';
 import { mayCancel } from './cancel';
+import { isCombined } from './combine';
 import { hasTangent, withoutTangents, withTangents } from './identities';
 import { hasSurdDivisor, isHighRoot, rationalised, withWholePowersOut } from './roots';
-import { ifRoom, roomToCombine, roomToExpand } from './room';
+import { ifRoom, lengthOf, roomToCombine, roomToExpand } from './room';
 import { singleFraction, withCommonFactorsOut } from './singleFraction';
 import { distinct, smallest } from './size';
 
 const LENGTH_WORTH_A_PAUSE = 100;
-
-const lengthOf = (sum: Sum): number => sum.reduce((total, { key }) => total + key.length, 0);
 
 const hasFactor = (sum: Sum, test: (factor: Factor) => boolean): boolean =>
   sum.some(({ factors }) => factors.some(test));
@@ -26,10 +25,14 @@ const isBracketBelow = (factor: Factor): boolean => factor.atom.type === 'bracke
 
 const isPowerAbove = (factor: Factor): boolean => isWholeBracket(factor) && factor.exponent.numerator > 1n;
 
-const isRoot = ({ atom, exponent }: Factor): boolean => atom.type === 'bracket' && !Q.isWhole(exponent);
+const isPlainBinomial = (sum: Sum): boolean => sum.length < 3 && isPlain(sum) && Q.isWhole(contentOf(sum));
+
+/** A root whose radicand may have a shorter form. */
+const isUntidyRoot = ({ atom, exponent }: Factor): boolean =>
+  atom.type === 'bracket' && !Q.isWhole(exponent) && !isPlainBinomial(atom.sum);
 
 const holdsRoot = (factor: Factor): boolean =>
-  factor.atom.type === 'bracket' && (isRoot(factor) || hasFactor(factor.atom.sum, holdsRoot));
+  factor.atom.type === 'bracket' && (isUntidyRoot(factor) || hasFactor(factor.atom.sum, holdsRoot));
 
 /** Multiplying out lengthens a high power of a sum that varies, and repeats a bracket that is below the line. */
 const growsIfOpened = (factor: Factor): boolean =>
@@ -44,7 +47,18 @@ function isTower(sum: Sum, storeys: number): boolean {
 
 /** A term that would gain next to nothing on its own. */
 const isSettled = (term: Term): boolean =>
-  term.factors.some(growsIfOpened) && wholeBrackets(term).every(({ sum }) => isPlain(sum)) && !mayCancel(term);
+  term.factors.some(growsIfOpened) &&
+  wholeBrackets(term).every(({ sum }) => isPlain(sum) && (Q.isWhole(term.coefficient) || Q.isOne(contentOf(sum)))) &&
+  !mayCancel(term);
+
+/** `12*x*(2*x^2+1)^5` is as short as it can be. */
+function isPowerRuleResult(term: Term): boolean {
+  const [bracket] = wholeBrackets(term);
+  if (bracket?.sum.length !== 2 || hasMinus(term) || !growsIfOpened(bracket.factor)) return false;
+  return (
+    isCombined(bracket.sum) && term.factors.every((factor) => factor === bracket.factor || factor.atom.type === 'name')
+  );
+}
 
 function* termByTerm(sum: Sum): Job<Sum> {
   const parts: Sum[] = [];
@@ -81,14 +95,13 @@ function* formsOf(sum: Sum): Job<Sum[]> {
   forms.push(...(hasBrackets ? [...products, sum] : [sum, ...products]));
   if (isProduct) return forms;
   const hasShrunk = !hasFactor(sum, isPowerAbove) && products.some((product) => lengthOf(product) < length);
-  if (hasBrackets && !hasShrunk) forms.push(withCommonFactorsOut(sum));
+  if (hasBrackets && !hasShrunk) forms.push(withCommonFactorsOut(sum, roomToExpand(length)));
   if (hasBrackets || hasFactor(sum, isDivisor) || spellings.length > 1) forms.push(yield* termByTerm(sum));
   return forms;
 }
 
 /** The form of a radicand that has the shortest root. */
 function* shortestRadicand(sum: Sum, angle: AngleMode): Job<Sum> {
-  if (sum.length < 3 && isPlain(sum) && Q.isWhole(contentOf(sum))) return sum;
   const forms = distinct([sum, ...(yield* formsOf(yield* withShortestRadicands(sum, angle)))]);
   if (forms.length === 1) return sum;
   const roots = forms.map((form) => power(form, Q.HALF));
@@ -97,7 +110,7 @@ function* shortestRadicand(sum: Sum, angle: AngleMode): Job<Sum> {
 
 function* withShortestRadicands(sum: Sum, angle: AngleMode): Job<Sum> {
   if (!hasFactor(sum, holdsRoot)) return sum;
-  const radicands = new Set(sum.flatMap(({ factors }) => factors.filter(isRoot).map(({ atom }) => atom.key)));
+  const radicands = new Set(sum.flatMap(({ factors }) => factors.filter(isUntidyRoot).map(({ atom }) => atom.key)));
   return yield* changeParts(sum, angle, function* (part: Sum, atom: Atom) {
     if (atom.type !== 'bracket') return part;
     return yield* (radicands.has(atom.key) ? shortestRadicand : withShortestRadicands)(part, angle);
@@ -109,7 +122,7 @@ function* withShortestRadicands(sum: Sum, angle: AngleMode): Job<Sum> {
  * The result is for `toExpr`: it may be a number times a bracket, which the normal form would multiply out.
  */
 export function* shortest(sum: Sum, angle: AngleMode): Job<Sum> {
-  if (sum.length === 1 && isPlain(sum)) return sum;
+  if (sum.length === 1 && (isPlain(sum) || isPowerRuleResult(sum[0]))) return sum;
   const forms = yield* formsOf(sum);
   const other = yield* withShortestRadicands(sum, angle);
   return smallest(other === sum ? forms : forms.concat(yield* formsOf(other)));

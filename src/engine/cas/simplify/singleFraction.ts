@@ -11,7 +11,7 @@ import { inStandardBracket, rewriteBrackets, wholeBrackets, type Bracket } from 
 import { combine } from './combine';
 import { factorBrackets } from './factor';
 import { withTangents } from './identities';
-import { ifRoom, roomToExpand } from './room';
+import { hasRoomToTakeOut, ifRoom, roomToExpand } from './room';
 import { smallest } from './size';
 
 /** Past this degree, a complete factoring takes long and is hardly ever shorter. */
@@ -28,8 +28,9 @@ function withoutMinus(term: Term): Term {
 }
 
 /** With the common factors outside, and every bracket inside left closed. */
-export function withCommonFactorsOut(sum: Sum): Sum {
+export function withCommonFactorsOut(sum: Sum, room: number): Sum {
   const common = normalTerm(Q.ONE, commonFactors(sum));
+  if (!hasRoomToTakeOut(common, sum, room)) return sum;
   const rest = dividedBy(sum, common);
   return isZero(rest) ? rest : [withoutMinus(multiplyTerms(common, inStandardBracket(rest)))];
 }

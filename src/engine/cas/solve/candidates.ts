@@ -1,9 +1,9 @@
 import { CalcError } from '../../errors';
 import type { Expr } from '../../expr';
 import type { Job } from '../../job';
+import { gather, tryMethod } from '../attempts';
 import { opened } from '../form/power';
 import type { Sum } from '../form/sum';
-import { gather, tryMethod } from './attempts';
 import { factored } from './exact/method';
 import { ExactSolver, vanishingKernels } from './exact/zeros';
 import { numericRoots } from './numericRoots';

@@ -1,11 +1,11 @@
 import { fail } from '../../errors';
 import type { Job } from '../../job';
 import { lcm } from '../../numbers/integers';
+import { gather } from '../attempts';
 import { add, scale, type Sum } from '../form/sum';
 import { divide, edgesOf, product, subtract, sum, whole, type Formula } from '../interval/formula';
 import { failUncertain, signOf } from '../interval/value';
 import * as Q from '../rational';
-import { gather } from './attempts';
 import { frequenciesIn, periodOf } from './periods';
 import { asFraction, roughly } from './recognise';
 import { searchRoots } from './search/search';

@@ -1,4 +1,5 @@
 import type { Job } from '../../job';
+import { gather } from '../attempts';
 import { abs, exp, ln } from '../interval/definitions';
 import * as F from '../interval/float';
 import { negate, partsOf, product, varyingParts, walker, withParts, type Formula } from '../interval/formula';
@@ -6,7 +7,6 @@ import * as I from '../interval/interval';
 import type { Interval } from '../interval/interval';
 import { jetOf } from '../interval/jet';
 import { failUncertain, signOf, valueOf } from '../interval/value';
-import { gather } from './attempts';
 import { periodOf } from './periods';
 import { asFraction } from './recognise';
 import { searchRoots } from './search/search';

@@ -3,16 +3,16 @@ import { callExpr, nameExpr, namesIn, type Expr } from '../../expr';
 import type { Job } from '../../job';
 import { LIMITS } from '../../limits';
 import type { AngleMode } from '../../settings';
+import { gather } from '../attempts';
 import { fromExpr } from '../form/fromExpr';
 import { styleOf } from '../form/numberExpr';
 import { containsAtom, keyOf, ZERO } from '../form/sum';
-import { gather } from './attempts';
 import { candidatesFor } from './candidates';
 import { confirmed, confirmedBranches } from './check';
 import { degreeOf, isPolynomial, leftLessRight, withPlainAngles } from './equation';
 import { arranged } from './families';
 import { sampleFor } from './samples';
-import { withSignSettled } from './signs';
+import { withSignsSettled } from './signs';
 import { Unknown, type Root } from './unknown';
 import { rootExpr, undisguised } from './write';
 
@@ -29,7 +29,7 @@ function* solutionsOf(typed: Expr, unknown: Unknown): Job<Root[]> {
     if (!namesIn(typed).has(unknown.name)) fail('badArgumentValue', { code: 'unknownAbsent', name: unknown.name });
     const branches = withoutRepeats(candidates);
     if (needsNoCheck) return branches;
-    return yield* withSignSettled(yield* confirmedBranches(branches, typed, unknown), typed, unknown);
+    return yield* withSignsSettled(yield* confirmedBranches(branches, typed, unknown), typed, unknown);
   }
   const roots = needsNoCheck
     ? candidates

@@ -1,9 +1,9 @@
 import { fail } from '../../errors';
 import type { Job } from '../../job';
+import { gather, tryMethod } from '../attempts';
 import { edgesOf, product, rational, sum, whole, type Formula } from '../interval/formula';
 import { signOf } from '../interval/value';
 import * as Q from '../rational';
-import { gather, tryMethod } from './attempts';
 import { windowOf } from './numericRoots';
 import { ascending } from './order';
 import { periodOf } from './periods';

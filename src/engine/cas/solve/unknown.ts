@@ -9,8 +9,8 @@ import { asRational, atomDependsOn, atomsOf, containsAtom, dependsOn, symbol, ZE
 import type { Atom, Sum, Term } from '../form/sum';
 import { fromTerm, keeping } from '../form/term';
 import { toExpr } from '../form/toExpr';
-import { DEFINITIONS, E } from '../interval/definitions';
-import { PI, rational, UNKNOWN, type Formula } from '../interval/formula';
+import { CONSTANTS, DEFINITIONS } from '../interval/definitions';
+import { rational, UNKNOWN, type Formula } from '../interval/formula';
 import { REAL_BITS } from '../interval/real';
 import { signOf, valueOf } from '../interval/value';
 import * as Q from '../rational';
@@ -22,6 +22,8 @@ export interface Root {
   readonly period?: Sum;
   /** It was found in the equation as typed, so it needs no check. */
   readonly isCertain?: boolean;
+  /** What the steps that led to it took to be 0 or more. Where one of these is negative, it is no solution. */
+  readonly neverNegative?: readonly Sum[];
 }
 
 export interface Family extends Root {
@@ -33,10 +35,7 @@ export type Sample = (parameter: Expr) => Formula;
 
 /** The name being solved for, and all that it takes to put a number to an expression around it. */
 export class Unknown {
-  private readonly constants = new Map<string, Formula>([
-    ['π', PI],
-    ['e', E],
-  ]);
+  private readonly constants = new Map(CONSTANTS);
 
   constructor(
     readonly name: string,

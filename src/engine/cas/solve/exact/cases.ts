@@ -1,19 +1,27 @@
 import type { Job } from '../../../job';
 import type { AngleMode } from '../../../settings';
+import { gather, whereDefined } from '../../attempts';
 import { changeParts, replaceAtoms } from '../../form/replace';
-import { containsAtom, negate, ONE, partsOf, type Atom, type CallAtom, type Sum } from '../../form/sum';
-import { gather, whereDefined } from '../attempts';
+import { containsAtom, negate, ONE, partsOf, subtract, type Atom, type CallAtom, type Sum } from '../../form/sum';
 import type { Unknown } from '../unknown';
-import type { Method } from './method';
+import { assuming, type Method } from './method';
 
-const PIECES = new Map<string, (args: readonly Sum[]) => readonly Sum[]>([
-  ['ABS', ([inner]) => [negate(inner), inner]],
-  ['SIGN', () => [negate(ONE), ONE]],
-  ['MIN', (args) => args],
-  ['MAX', (args) => args],
+/** What a function is, wherever its condition is 0 or more. */
+type Piece = readonly [value: Sum, condition: Sum];
+
+const eitherSide = (border: Sum, below: Sum, above: Sum): Piece[] => [
+  [below, negate(border)],
+  [above, border],
+];
+
+const PIECES = new Map<string, (args: readonly Sum[]) => Piece[]>([
+  ['ABS', ([inner]) => eitherSide(inner, negate(inner), inner)],
+  ['SIGN', ([inner]) => eitherSide(inner, negate(ONE), ONE)],
+  ['MIN', ([a, b]) => eitherSide(subtract(a, b), a, b)],
+  ['MAX', ([a, b]) => eitherSide(subtract(b, a), a, b)],
 ]);
 
-function piecewiseCalls(sum: Sum, unknown: Unknown): { call: CallAtom; pieces: readonly Sum[] }[] {
+function piecewiseCalls(sum: Sum, unknown: Unknown): { call: CallAtom; pieces: Piece[] }[] {
   return unknown.kernelsOf(sum).flatMap((call) => {
     const pieces = call.type === 'call' && PIECES.get(call.name)?.(call.args);
     return pieces ? { call, pieces } : partsOf(call).flatMap((part) => piecewiseCalls(part, unknown));
@@ -31,9 +39,9 @@ export const byCases: Method = function* (sum, solver) {
   const [first] = piecewiseCalls(sum, solver.unknown);
   if (!first) return undefined;
   const { call, pieces } = first;
-  const cases = yield* gather(pieces, (piece) =>
-    whereDefined(replacedEverywhere(sum, call, piece, solver.unknown.angle)),
-  );
-  if (call.name === 'SIGN') cases.push(call.args[0]);
-  return yield* gather(cases, (equation) => solver.zerosOf(equation));
+  const roots = yield* gather(pieces, function* ([value, condition]) {
+    const [equation] = yield* whereDefined(replacedEverywhere(sum, call, value, solver.unknown.angle));
+    return equation ? assuming([condition], yield* solver.zerosOf(equation)) : [];
+  });
+  return call.name === 'SIGN' ? roots.concat(yield* solver.zerosOf(call.args[0])) : roots;
 };

@@ -1,4 +1,5 @@
 import type { Job } from '../../../job';
+import { gather, realValues } from '../../attempts';
 import { coefficientsIn } from '../../form/fraction';
 import { applyFunction } from '../../form/functions';
 import { realRoot, squareRoot } from '../../form/power';
@@ -7,7 +8,6 @@ import { add, addAll, isZero, negate, scale, subtract, whole, type Sum } from '.
 import { HALF_TURN } from '../../form/trigonometry';
 import * as Q from '../../rational';
 import { shortest } from '../../simplify/shortest';
-import { gather, realValues } from '../attempts';
 import { hasUnits, type Unknown } from '../unknown';
 import { kernelEquals } from './kernel';
 import type { Method } from './method';

@@ -1,4 +1,5 @@
 import type { Job } from '../../../job';
+import { gather } from '../../attempts';
 import { expand } from '../../form/expand';
 import { logarithm } from '../../form/logarithm';
 import { exponential, raise } from '../../form/power';
@@ -10,10 +11,9 @@ import { subtract, termOf, ZERO, type Atom, type Factor, type Sum, type Term } f
 import { surdFactors } from '../../form/surds';
 import { keeping, normalTerm } from '../../form/term';
 import * as Q from '../../rational';
-import { gather } from '../attempts';
 import { hasUnits, type Unknown } from '../unknown';
 import { kernelEquals } from './kernel';
-import { commonUnit, type Method } from './method';
+import { commonStep, type Method } from './method';
 import { byDegree, polynomialRoots } from './polynomial';
 
 const HIGHEST_JOINED_POWER = 20;
@@ -71,8 +71,7 @@ export const byCommonBase: Method = function* (sum, solver) {
     coefficients.push(parts.coefficient);
     growths.push(parts.growth);
   }
-  const simplest = growths.reduce((best, growth) => (growth.length < best.length ? growth : best));
-  const common = commonUnit(growths.map((growth) => subtract(growth, simplest)));
+  const common = commonStep(growths);
   if (!common) return undefined;
   const powers = yield* polynomialRoots(byDegree(coefficients, common.multiples), unknown);
   const kernel = callAtom('EXP', [withLogarithmsJoined(common.unit, unknown)]);

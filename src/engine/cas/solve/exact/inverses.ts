@@ -1,10 +1,10 @@
 import type { AngleMode } from '../../../settings';
 import { applyFunction } from '../../form/functions';
 import { logarithm } from '../../form/logarithm';
-import { absoluteValue, power, raise } from '../../form/power';
+import { absoluteValue, power, raise, realRoot } from '../../form/power';
 import { divide, invert, product } from '../../form/product';
 import { isNegative } from '../../form/sign';
-import { isCallTo, isZero, keyOf, negate, partsOf, scale, subtract, whole, ZERO } from '../../form/sum';
+import { atomOf, isCallTo, isZero, keyOf, negate, partsOf, scale, subtract, whole, ZERO } from '../../form/sum';
 import type { Factor, Sum } from '../../form/sum';
 import { asTerm, fromTerm, keeping } from '../../form/term';
 import { HALF_TURN } from '../../form/trigonometry';
@@ -41,7 +41,12 @@ function baseGiving(target: Sum, exponent: Sum): Sum {
   const isLikePower = ({ atom }: Factor): boolean => isCallTo(atom, '^') && keyOf(atom.args[1]) === keyOf(exponent);
   const term = asTerm(target);
   const bases = term.factors.filter(isLikePower).map((factor) => power(partsOf(factor.atom)[0], factor.exponent));
-  return product([...bases, raise(fromTerm(keeping(term, (factor) => !isLikePower(factor))), invert(exponent))]);
+  const rest = fromTerm(keeping(term, (factor) => !isLikePower(factor)));
+  // A name may turn out to be odd, and then a negative number has a root too.
+  return product([
+    ...bases,
+    atomOf(exponent).type === 'name' ? realRoot(rest, exponent) : raise(rest, invert(exponent)),
+  ]);
 }
 
 /** By function, and then by the place of the argument. */

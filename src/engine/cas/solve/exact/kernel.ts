@@ -1,17 +1,18 @@
 import type { Job } from '../../../job';
+import { gather, realValues } from '../../attempts';
 import { expand } from '../../form/expand';
 import { product, square } from '../../form/product';
 import { isNegative, isNeverNegative } from '../../form/sign';
 import { callAtom, fromAtom, isZero, negate, ONE, subtract, ZERO } from '../../form/sum';
 import type { Atom, CallAtom, Sum } from '../../form/sum';
+import { exponentIn, without } from '../../form/term';
 import { signOf } from '../../interval/value';
 import * as Q from '../../rational';
 import type { Rational } from '../../rational';
-import { gather, realValues } from '../attempts';
 import { asFraction } from '../recognise';
 import type { Root, Unknown } from '../unknown';
 import { INVERSES, periodOf } from './inverses';
-import { exponentIn, without, type Method, type Solver } from './method';
+import { assuming, type Method, type Solver } from './method';
 import { equalsInEveryTurn } from './periodic';
 import { byDegree, polynomialRoots } from './polynomial';
 import { bothSquareRoots, unsplitRoot } from './roots';
@@ -59,9 +60,10 @@ function* callEquals({ name, args }: CallAtom, target: Sum, solver: Solver): Job
   const values = realValues(() => inverse(target, unknown.angle, other)).filter(reachesTarget);
   const period = periodOf(name, unknown.angle);
   yield;
-  return yield* gather(values, (value) =>
+  const roots = yield* gather(values, (value) =>
     period ? equalsInEveryTurn(args[place], value, period, solver) : solver.zerosOf(subtract(args[place], value)),
   );
+  return ['ABS', 'ACOSH'].includes(name) ? assuming([target], roots) : roots;
 }
 
 /** Undoes the outermost function of a kernel. */
@@ -95,7 +97,9 @@ export const byOneKernel: Method = function* (sum, solver) {
   const step = canFactor || rises.every(Q.isZero) ? Q.ONE : rises.reduce(Q.commonMeasure);
   const degrees = rises.map((rise) => Q.toNumber(Q.divide(rise, step)));
   const powers = yield* polynomialRoots(byDegree(parts, degrees), unknown);
-  const values = yield* gather(powers, (value) => basesOf(value, step, unknown));
-  if (lowest.numerator > 0n) values.unshift(ZERO);
-  return yield* gather(values, (value) => kernelEquals(kernel, value, solver));
+  const roots = yield* gather(powers, function* (power) {
+    const found = yield* gather(yield* basesOf(power, step, unknown), (value) => kernelEquals(kernel, value, solver));
+    return Q.isWhole(step) ? found : assuming([power], found);
+  });
+  return lowest.numerator > 0n ? [...(yield* kernelEquals(kernel, ZERO, solver)), ...roots] : roots;
 };

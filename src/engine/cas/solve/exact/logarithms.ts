@@ -1,5 +1,6 @@
 import type { Job } from '../../../job';
 import { LIMITS } from '../../../limits';
+import { gather } from '../../attempts';
 import { expand } from '../../form/expand';
 import { logarithm } from '../../form/logarithm';
 import { absoluteValue, exponential, opened, power, raise } from '../../form/power';
@@ -21,10 +22,10 @@ import {
   type Sum,
   type Term,
 } from '../../form/sum';
+import { exponentIn, without } from '../../form/term';
 import * as Q from '../../rational';
-import { gather } from '../attempts';
 import type { Unknown } from '../unknown';
-import { commonUnit, exponentIn, factored, without, type Method } from './method';
+import { assuming, commonUnit, factored, type Method } from './method';
 
 const isLogarithm = (atom: Atom): boolean => isCallTo(atom, 'LN') || isCallTo(atom, 'LOG');
 
@@ -69,19 +70,20 @@ export const byJoiningLogarithms: Method = function* (sum, solver) {
   );
   const exponent = yield* expand(divide(negate(rest), common.unit));
   const target = name === 'LN' ? exponential(exponent) : product([ONE, ...exponent.map(powerOfTen)]);
-  return yield* solver.zerosOf(subtract(joined, target));
+  return assuming(kernels.flatMap(partsOf), yield* solver.zerosOf(subtract(joined, target)));
 };
 
 /** The logarithm of a product as a sum: `LN(x)^2=LN(x^2)`, `LOG(x)+LN(2*x)=1`. */
 export const bySplittingLogarithms: Method = function* (sum, solver) {
   const { unknown } = solver;
   const values = new Map<string, Sum>();
-  for (const kernel of unknown.kernelsOf(sum).filter(isLogarithm)) {
+  const kernels = unknown.kernelsOf(sum).filter(isLogarithm);
+  for (const kernel of kernels) {
     const natural = yield* logarithmOfSize(partsOf(kernel)[0], unknown);
     values.set(kernel.key, isCallTo(kernel, 'LOG') ? divide(natural, logarithm('LN', whole(10))) : natural);
   }
   const split = replaceAtoms(sum, ({ key }) => values.get(key));
-  return keyOf(split) === keyOf(sum) ? undefined : yield* solver.zerosOf(split);
+  return keyOf(split) === keyOf(sum) ? undefined : assuming(kernels.flatMap(partsOf), yield* solver.zerosOf(split));
 };
 
 /** Takes the logarithm of both sides, where each is a product of powers: `x^LOG(x)=100*x`. */

@@ -1,6 +1,5 @@
 import type { Job } from '../../../job';
-import { isZero, scale, subtract, type Atom, type Sum, type Term } from '../../form/sum';
-import { keeping } from '../../form/term';
+import { isZero, scale, subtract, type Sum, type Term } from '../../form/sum';
 import * as Q from '../../rational';
 import type { Rational } from '../../rational';
 import { combine } from '../../simplify/combine';
@@ -34,10 +33,15 @@ export function commonUnit(sums: readonly Sum[]): { unit: Sum; multiples: number
   return { unit: scale(first, step), multiples: ratios.map((ratio) => Q.toNumber(Q.divide(ratio, step))) };
 }
 
-export const exponentIn = ({ factors }: Term, kernel: Atom): Rational =>
-  factors.find(({ atom }) => atom.key === kernel.key)?.exponent ?? Q.ZERO;
+/** The same for the steps from the simplest of some exponents to each of them. */
+export function commonStep(exponents: readonly Sum[]): ReturnType<typeof commonUnit> {
+  const simplest = exponents.reduce((best, exponent) => (exponent.length < best.length ? exponent : best));
+  return commonUnit(exponents.map((exponent) => subtract(exponent, simplest)));
+}
 
-export const without = (term: Term, kernel: Atom): Term => keeping(term, ({ atom }) => atom.key !== kernel.key);
+/** Roots found by a step that holds only where these are 0 or more. */
+export const assuming = (conditions: readonly Sum[], roots: readonly Root[]): Root[] =>
+  roots.map((root) => ({ ...root, neverNegative: [...(root.neverNegative ?? []), ...conditions] }));
 
 /** The sum as one product of factors, or nothing if it is 0. */
 export function* factored(sum: Sum): Job<Term | undefined> {

@@ -1,5 +1,6 @@
 import { fail } from '../../../errors';
 import type { Job } from '../../../job';
+import { gather } from '../../attempts';
 import { expand } from '../../form/expand';
 import { coefficientsIn } from '../../form/fraction';
 import { leadsWithMinus } from '../../form/order';
@@ -10,7 +11,6 @@ import { WHOLE_LINE } from '../../interval/interval';
 import { jetOf } from '../../interval/jet';
 import * as Q from '../../rational';
 import { shortest } from '../../simplify/shortest';
-import { gather } from '../attempts';
 import type { Root, Unknown } from '../unknown';
 import type { Solver } from './method';
 

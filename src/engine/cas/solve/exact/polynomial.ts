@@ -1,6 +1,7 @@
 import { failPastLimit } from '../../../errors';
 import type { Job } from '../../../job';
 import { LIMITS } from '../../../limits';
+import { gather, whereDefined } from '../../attempts';
 import { expand } from '../../form/expand';
 import { showsMinus } from '../../form/order';
 import { divide, multiply, product, square } from '../../form/product';
@@ -9,7 +10,6 @@ import { divideTerms, normalTerm, termPower } from '../../form/term';
 import * as Q from '../../rational';
 import { combine } from '../../simplify/combine';
 import { shortest } from '../../simplify/shortest';
-import { gather, whereDefined } from '../attempts';
 import { ascending } from '../order';
 import type { Unknown } from '../unknown';
 import { rationalPolynomialRoots } from './rationalPolynomial';

@@ -2,9 +2,10 @@ import { expand } from '../../form/expand';
 import { opened } from '../../form/power';
 import { product, wholePower } from '../../form/product';
 import { add, addAll, asRational, isCallTo, isZero, negate, ONE, ZERO, type Atom, type Sum } from '../../form/sum';
+import { exponentIn, without } from '../../form/term';
 import * as Q from '../../rational';
 import type { Rational } from '../../rational';
-import { exponentIn, ROOM, without, type Method } from './method';
+import { assuming, ROOM, type Method } from './method';
 
 const HIGHEST_INDEX = 6;
 
@@ -34,8 +35,8 @@ function determinant([top, ...rows]: readonly (readonly Sum[])[]): Sum {
   );
 }
 
-/** The product of the sum's conjugates, which is free of the radical: A + B·√u gives A² − B²·u. */
-function norm(sum: Sum, { kernel, step, index, radicand }: Radical): Sum {
+/** The coefficients of the sum as a polynomial in the radical: A and B in A + B·√u. */
+function partsBeside({ kernel, step, index, radicand }: Radical, sum: Sum): Sum[] {
   const parts = new Array<Sum>(index).fill(ZERO);
   for (const term of sum) {
     const degree = Q.toNumber(Q.divide(exponentIn(term, kernel), step));
@@ -44,6 +45,11 @@ function norm(sum: Sum, { kernel, step, index, radicand }: Radical): Sum {
     const place = degree - wholePowers * index;
     parts[place] = add(parts[place], product([rest, wholePower(radicand, BigInt(wholePowers))]));
   }
+  return parts;
+}
+
+/** The product of the sum's conjugates, which is free of the radical: A + B·√u gives A² − B²·u. */
+function norm(parts: readonly Sum[], { index, radicand }: Radical): Sum {
   const entry = (shift: number): Sum => (shift >= 0 ? parts[shift] : product([radicand, parts[shift + index]]));
   return determinant(parts.map((_, row) => parts.map((_, column) => entry(column - row))));
 }
@@ -53,5 +59,7 @@ export const byRemovingRadical: Method = function* (sum, solver) {
   const radicals = solver.unknown.kernelsOf(sum).flatMap((kernel) => radicalOf(kernel, sum));
   const [outermost] = radicals.sort((a, b) => b.kernel.key.length - a.kernel.key.length);
   if (!outermost || outermost.index > HIGHEST_INDEX) return undefined;
-  return yield* solver.zerosOf(yield* expand(norm(sum, outermost), ROOM));
+  const parts = partsBeside(outermost, sum);
+  const roots = yield* solver.zerosOf(yield* expand(norm(parts, outermost), ROOM));
+  return outermost.index === 2 ? assuming([negate(product(parts)), outermost.radicand], roots) : roots;
 };

@@ -1,5 +1,6 @@
 import type { Job } from '../../../job';
 import { abs } from '../../../numbers/integers';
+import { gather } from '../../attempts';
 import { realRoot, squareRoot } from '../../form/power';
 import { divide } from '../../form/product';
 import { add, constant, negate, scale, whole, type Sum } from '../../form/sum';
@@ -11,7 +12,6 @@ import { isolateRoots, type Bracket } from '../../polynomial/isolate';
 import { degreeOf, shiftedBy, type Polynomial } from '../../polynomial/polynomial';
 import { refineRoot } from '../../polynomial/refine';
 import * as Q from '../../rational';
-import { gather } from '../attempts';
 import type { Unknown } from '../unknown';
 
 /**

@@ -1,4 +1,5 @@
 import type { Job } from '../../../job';
+import { realValues } from '../../attempts';
 import { showsMinus, varies } from '../../form/order';
 import { atomPower, realRoot } from '../../form/power';
 import { divide, product } from '../../form/product';
@@ -8,7 +9,6 @@ import * as Q from '../../rational';
 import type { Rational } from '../../rational';
 import { fractionOf } from '../../simplify/combine';
 import { smallest } from '../../simplify/size';
-import { realValues } from '../attempts';
 import { factored } from './method';
 
 /** A real root that is not split over the factors, each of which might be left with a fraction of a unit. */

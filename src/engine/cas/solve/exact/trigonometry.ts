@@ -1,4 +1,5 @@
 import type { Job } from '../../../job';
+import { gather } from '../../attempts';
 import { expand } from '../../form/expand';
 import { coefficientsIn } from '../../form/fraction';
 import { squareRoot } from '../../form/power';
@@ -6,14 +7,14 @@ import { divide, invert, multiply, product, square, wholePower } from '../../for
 import { replaceAtoms } from '../../form/replace';
 import { add, addAll, atomOf, callAtom, isCallTo, isZero, ONE, scale, subtract, symbol, ZERO } from '../../form/sum';
 import type { Atom, CallAtom, Sum } from '../../form/sum';
+import { exponentIn, without } from '../../form/term';
 import { HALF_TURN, sinusoid } from '../../form/trigonometry';
 import * as Q from '../../rational';
 import type { Rational } from '../../rational';
 import { fractionOf } from '../../simplify/combine';
-import { gather } from '../attempts';
 import type { Root, Unknown } from '../unknown';
 import { kernelEquals } from './kernel';
-import { commonUnit, exponentIn, ROOM, without, type Method, type Solver } from './method';
+import { commonUnit, ROOM, type Method, type Solver } from './method';
 import { equalsInEveryTurn } from './periodic';
 import { polynomialRoots } from './polynomial';
 

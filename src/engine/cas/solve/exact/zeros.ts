@@ -1,10 +1,10 @@
 import { CalcError, type Problem } from '../../../errors';
 import type { Job } from '../../../job';
+import { gather, tryMethod } from '../../attempts';
 import { opened } from '../../form/power';
 import { isCallTo, isZero, ZERO, type Atom, type Sum, type Term } from '../../form/sum';
 import * as Q from '../../rational';
 import { combine } from '../../simplify/combine';
-import { gather, tryMethod } from '../attempts';
 import type { Root, Unknown } from '../unknown';
 import { byCases } from './cases';
 import { byCubicFormula } from './cubic';
@@ -12,6 +12,7 @@ import { byCommonBase, byHyperbolicDefinitions } from './exponentials';
 import { byOneKernel, kernelEquals } from './kernel';
 import { byJoiningLogarithms, bySplittingLogarithms, byTakingLogarithms } from './logarithms';
 import { commonUnit, factored, type Method, type Solver } from './method';
+import { byCommonPower } from './powers';
 import { byRemovingRadical } from './radicals';
 import { byCommonAngle, byEqualAngles } from './trigonometry';
 
@@ -20,6 +21,7 @@ const METHODS: readonly Method[] = [
   byJoiningLogarithms,
   bySplittingLogarithms,
   byCommonBase,
+  byCommonPower,
   byCases,
   byHyperbolicDefinitions,
   byEqualAngles,

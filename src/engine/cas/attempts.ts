@@ -1,10 +1,14 @@
-import { CalcError, problemOf, type Attempt, type ErrorKind } from '../../errors';
-import type { Job } from '../../job';
+import { CalcError, problemOf, type Attempt, type ErrorKind } from '../errors';
+import type { Job } from '../job';
 
 export const NO_VALUE: readonly ErrorKind[] = ['notReal', 'undefinedResult', 'divisionByZero'];
 const OUT_OF_REACH: readonly ErrorKind[] = ['noResult', 'tooLarge'];
 
-function* catching<Result>(kinds: readonly ErrorKind[], job: Job<Result>): Job<Attempt<Result>> {
+/** Runs a job or a task, and gives an error of these kinds as its problem. */
+export function* catching<Pause, Result>(
+  kinds: readonly ErrorKind[],
+  job: Generator<Pause, Result, undefined>,
+): Generator<Pause, Attempt<Result>, undefined> {
   try {
     return { result: yield* job };
   } catch (error) {
