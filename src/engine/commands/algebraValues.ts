@@ -6,7 +6,7 @@ import { fail } from '../errors';
 import { callExpr, isCall, numberExpr, type Expr } from '../expr';
 import type { Job } from '../job';
 import { isWhole, parseReal, ZERO } from '../numbers/real';
-import { reduced } from '../numbers/statistics';
+import { reduced } from '../sorted';
 import { foldExpr } from '../rpl/foldExpr';
 import { algebraicValue, exprOf, listValue } from '../rpl/objects';
 import type { AngleMode, NumberFormat } from '../settings';

@@ -52,7 +52,7 @@ test('an order with unknown, repeated or missing units still gives the nine', ()
 
 test.each(COLUMN_DIMENSIONS)('$id lists nine units of one dimension, as their sources', ({ units: sources }) => {
   const parsed = sources.map(parseUnit);
-  expect(parsed.map(unitSource)).toEqual(sources);
+  expect(parsed.map(({ source }) => source)).toEqual(sources);
   expect(new Set(parsed.slice(0, 9)).size).toBe(9);
   expect(new Set(parsed.slice(0, 9).map(({ dims, angle }) => `${dims} ${angle}`)).size).toBe(1);
 });
