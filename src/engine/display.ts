@@ -1,8 +1,8 @@
 import type { Expr } from './expr';
 import { shortened } from './numbers/format';
-import { foldExpr } from './rpl/foldExpr';
-import { layOut } from './rpl/layout';
+import { foldExpr } from './rpl/algebraics/foldExpr';
 import { bareWordOf, leafSource, sourceOf } from './rpl/source';
+import { layOut } from './rpl/syntax/algebraicLayout';
 import type { NumberFormat } from './settings';
 import { formatQuantity } from './units/format';
 import { isQuantity, type Value } from './value';

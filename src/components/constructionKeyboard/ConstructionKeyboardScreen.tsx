@@ -1,8 +1,8 @@
 import { useCallback, useState, type ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { draftOf, readDraft, textInFull, typeInDraft } from '../../engine/keys/draft';
 import { fromEnd } from '../../engine/paged';
-import { draftOf, readDraft, textInFull, typeInDraft } from '../../engine/requests/draft';
 import { EMPTY_ENTRY, type Entry } from '../../engine/state';
 import { unitColumn } from '../../engine/units/column';
 import { isQuantity, type Quantity } from '../../engine/value';

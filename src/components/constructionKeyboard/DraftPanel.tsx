@@ -2,7 +2,7 @@ import Keyboard from 'lucide-react-native/icons/keyboard';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Problem } from '../../engine/errors';
-import { draftOf, textInFull } from '../../engine/requests/draft';
+import { draftOf, textInFull } from '../../engine/keys/draft';
 import type { Settings } from '../../engine/settings';
 import type { Entry } from '../../engine/state';
 import { tapeReadout } from '../../engine/tape/readout';

@@ -1,13 +1,13 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
 import { displayOf } from '../../engine/display';
+import { textInFull } from '../../engine/keys/draft';
 import { fromEnd } from '../../engine/paged';
-import { textInFull } from '../../engine/requests/draft';
 import { sourceOf } from '../../engine/rpl/source';
 import { isQuantity } from '../../engine/value';
-import { buildLabel, markText } from '../../i18n/values';
 import { calculatorStrings } from '../../i18n/screens/calculator';
 import { valueStrings } from '../../i18n/screens/value';
+import { buildLabel, markText } from '../../i18n/values';
 import { useAppSelector } from '../../store/hooks';
 import { selectSettings, selectStack } from '../../store/selectors';
 import type { ScreenProps } from '../navigation/routes';

@@ -3,9 +3,9 @@ import { catching } from '../cas/attempts';
 import { substitute } from '../cas/substitute';
 import { callExpr } from '../expr';
 import { realOf, ZERO } from '../numbers/real';
-import { ListBuilder, withinLimits } from '../rpl/extent';
 import type { Bindings } from '../rpl/machine';
 import { algebraicValue } from '../rpl/objects';
+import { ListBuilder, withinLimits } from '../rpl/values/extent';
 import { isQuantity, realValue, type Value } from '../value';
 import {
   areBranches,
@@ -18,10 +18,10 @@ import {
   withFractions,
 } from './algebraValues';
 import { defineCommand, defineTask, type Command, type Machine, type Task } from './declare';
-import { eachItem } from './eachItem';
 import { anything, expression, list, name, wholeBetween } from './readers';
+import { eachItem } from './shared/eachItem';
+import { workedOut } from './shared/workedOut';
 import { INTEGRAL_COMMAND, ROOT_COMMAND, SOLVE_COMMAND } from './solvers';
-import { workedOut } from './workedOut';
 
 const index = wholeBetween(-Number.MAX_SAFE_INTEGER, Number.MAX_SAFE_INTEGER);
 

@@ -1,19 +1,19 @@
-import { toExpr } from '../cas/form/toExpr';
 import { fromExprAsWritten } from '../cas/form/fromExpr';
 import { styleOf } from '../cas/form/numberExpr';
+import { toExpr } from '../cas/form/toExpr';
 import { nearestFraction } from '../cas/nearestFraction';
 import { fail } from '../errors';
 import { callExpr, isCall, numberExpr, type Expr } from '../expr';
 import type { Job } from '../job';
+import { reduced } from '../listJobs';
 import { isWhole, parseReal, ZERO } from '../numbers/real';
-import { reduced } from '../sorted';
-import { foldExpr } from '../rpl/foldExpr';
+import { foldExpr } from '../rpl/algebraics/foldExpr';
 import { algebraicValue, exprOf, listValue } from '../rpl/objects';
 import type { AngleMode, NumberFormat } from '../settings';
 import { add, multiply, negate } from '../units/arithmetic';
 import { isQuantity, realValue, type Quantity, type Value } from '../value';
-import { eachItem } from './eachItem';
 import { expression, list, name, real } from './readers';
+import { eachItem } from './shared/eachItem';
 
 // How the commands of the ALG menu read their arguments, and treat objects that are not plain expressions.
 

@@ -14,8 +14,8 @@ import { quantityOf, unitOfQuantity, withMagnitude } from '../units/quantity';
 import type { Unit } from '../units/unit';
 import type { Quantity, Value } from '../value';
 import { defineFunction, defineTask, valueOf, type Command } from './declare';
-import { eachItem } from './eachItem';
 import { anything, quantity, wholeReal } from './readers';
+import { eachItem } from './shared/eachItem';
 
 function integer(value: Value): bigint {
   const number = wholeReal(value);

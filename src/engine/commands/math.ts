@@ -1,6 +1,6 @@
 import { raiseDouble } from '../numbers/powers';
 import { Real } from '../numbers/real';
-import { join } from '../rpl/join';
+import { join } from '../rpl/values/join';
 import {
   absolute,
   add,

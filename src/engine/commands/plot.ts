@@ -2,13 +2,13 @@ import { fail } from '../errors';
 import { EQ, plottable } from '../plot/equation';
 import { withLocalValues } from '../plot/localValues';
 import { rangeOf } from '../plot/range';
-import { withinLimits } from '../rpl/extent';
+import { withinLimits } from '../rpl/values/extent';
 import type { PlotSetup } from '../state';
 import type { Value } from '../value';
 import { defineCommand, defineTask, type Command, type Machine, type Task } from './declare';
-import { areSame } from './order';
 import { anything, name, real } from './readers';
-import { workedOut } from './workedOut';
+import { areSame } from './shared/comparison';
+import { workedOut } from './shared/workedOut';
 
 const setUp = (machine: Machine, changes: Partial<PlotSetup>): void =>
   machine.change({ plot: { ...machine.registers.plot, ...changes } });

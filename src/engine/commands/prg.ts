@@ -3,7 +3,7 @@ import { stringValue } from '../rpl/objects';
 import type { Value } from '../value';
 import { defineCommand, type Command, type Machine, type Task } from './declare';
 import { anything, string, truth } from './readers';
-import { truthOf } from './workedOut';
+import { truthOf } from './shared/workedOut';
 
 /** What the key of each structure word types. One that opens a structure types the whole of it. */
 export const STRUCTURE_TEXT: ReadonlyMap<string, string> = new Map([

@@ -1,9 +1,9 @@
 import { fail } from '../errors';
 import type { Expr, NameExpr } from '../expr';
 import { settled, type Real } from '../numbers/real';
-import { itemCount } from '../rpl/lists';
 import { exprOf, isName, unlabelled } from '../rpl/objects';
 import { isConstant } from '../rpl/operators';
+import { itemCount } from '../rpl/values/lists';
 import { plainNumber } from '../units/arithmetic';
 import { isQuantity, type ListValue, type Quantity, type Value } from '../value';
 import type { Reader } from './declare';

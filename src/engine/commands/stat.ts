@@ -1,9 +1,9 @@
 import { fail } from '../errors';
 import type { Job } from '../job';
+import { reduced } from '../listJobs';
 import { sqrt } from '../numbers/powers';
 import { ONE, checked, minus, over, plus, times, type Real } from '../numbers/real';
 import { correlation, covariance, fittedLine, mean, median, type Basis } from '../numbers/statistics';
-import { reduced } from '../sorted';
 import { add, compare, magnitudeIn, multiply } from '../units/arithmetic';
 import { quantityOf, unitOfQuantity, withMagnitude } from '../units/quantity';
 import { differenceUnit } from '../units/sums';

@@ -1,13 +1,13 @@
 import type { Expr, NameExpr } from '../expr';
 import { finish } from '../job';
 import { ONE } from '../numbers/real';
-import { withinLimits } from '../rpl/extent';
-import { withItem } from '../rpl/lists';
 import { algebraicValue, isName, listValue, nameValue } from '../rpl/objects';
+import { withinLimits } from '../rpl/values/extent';
+import { withItem } from '../rpl/values/lists';
 import { realValue, type Value } from '../value';
-import { contentsOf } from './contents';
 import { defineCommand, type Command, type Machine, type Task } from './declare';
 import { anything, indexIn, listObject, name, quantity, reference } from './readers';
+import { contentsOf } from './shared/contents';
 
 type Example = Command['example'];
 

@@ -1,4 +1,4 @@
-import { standardSpelling } from '../rpl/spellings';
+import { standardSpelling } from '../rpl/syntax/spellings';
 import { ALG_COMMANDS } from './alg';
 import { BUILD_COMMANDS } from './build';
 import type { Command } from './declare';

@@ -1,11 +1,11 @@
-import { compareStrings } from '../rpl/characters';
 import { isName } from '../rpl/objects';
 import { isConstant } from '../rpl/operators';
+import { compareStrings } from '../rpl/values/strings';
 import { compare } from '../units/arithmetic';
 import { isQuantity, type Value } from '../value';
 import { defineCommand, defineFunction, type Command, type Machine } from './declare';
-import { areEqual, areSame } from './order';
 import { anything, quantity, truth, wholeBetween } from './readers';
+import { areEqual, areSame } from './shared/comparison';
 
 type Example = Command['example'];
 

@@ -1,6 +1,6 @@
 import { STRUCTURE_TEXT } from '../commands/prg';
 import { attempt } from '../errors';
-import { tokensOf } from '../rpl/tokens';
+import { tokensOf } from '../rpl/syntax/tokens';
 
 /** What the cursor stands in. `deferred` is a program, list or structure, where a key types its word. */
 export type Place = 'line' | 'deferred' | 'algebraic' | 'string';

@@ -1,6 +1,6 @@
 import { fail } from '../errors';
 import type { Job } from '../job';
-import { reduced, sorted } from '../sorted';
+import { reduced, sorted } from '../listJobs';
 import { sqrt } from './powers';
 import { ZERO, checked, negated, uncheckedMinus, type Real } from './real';
 

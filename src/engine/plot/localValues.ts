@@ -1,7 +1,7 @@
-import { findLocal, localOf, type Scope } from '../rpl/locals';
+import { withValuesPutIn } from '../rpl/algebraics/substitution';
 import { algebraicValue, listValue } from '../rpl/objects';
 import type { Instruction } from '../rpl/program';
-import { withValuesPutIn } from '../rpl/substitution';
+import { findLocal, localOf, type Scope } from '../rpl/runtime/locals';
 import type { Value } from '../value';
 
 function inCode(code: readonly Instruction[], kept: readonly string[], scope: Scope): Instruction[] {

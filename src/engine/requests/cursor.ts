@@ -1,7 +1,7 @@
 import { fail, type Reading, type Span } from '../errors';
 import type { Settings } from '../settings';
 import type { RequestHint } from './hints';
-import { endToken, type Token } from './tokens';
+import { endToken, type Token } from './lexer/tokens';
 import type { Role } from './words/roles';
 
 export interface ReadOptions {

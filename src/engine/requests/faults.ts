@@ -1,10 +1,10 @@
 import { LOCALES, type Locale } from '../settings';
 import { clipped, fold, suggestionFor, type Suggestion } from '../text';
 import { NAMED_UNITS } from '../units/catalog';
-import { startsNumber } from './amount';
 import type { Cursor } from './cursor';
-import type { Token } from './tokens';
-import { isEveryday, NO_MEANING } from './vocabulary';
+import type { Token } from './lexer/tokens';
+import { isEveryday, NO_MEANING } from './lexer/vocabulary';
+import { startsNumber } from './numbers/amount';
 import { CARDINALS, DENOMINATOR_WORDS, SCALES, SOUNDALIKES } from './words/numbers';
 import { ROLE_WORDS } from './words/roles';
 

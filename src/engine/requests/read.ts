@@ -6,10 +6,10 @@ import { quantityOf } from '../units/quantity';
 import type { Quantity } from '../value';
 import { Cursor, type ReadOptions } from './cursor';
 import { refuseUnknownWords } from './faults';
-import { worked, type Operand } from './operand';
+import { tokenize } from './lexer/tokens';
 import { readSentence, trimmed, type Target } from './sentence';
-import { workOut } from './sum';
-import { tokenize } from './tokens';
+import { worked, type Operand } from './sums/operand';
+import { workOut } from './sums/sum';
 import { ROLE_COMMANDS } from './words/roles';
 
 export type Request =

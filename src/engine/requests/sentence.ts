@@ -1,11 +1,11 @@
 import { FOOT, INCH } from '../tape/marks';
 import { sameDims, TIME } from '../units/dims';
 import type { Unit } from '../units/unit';
-import { startsNumber } from './amount';
 import type { Cursor } from './cursor';
 import { refuseHere } from './faults';
-import { plays, type Token } from './tokens';
-import { isArticle, isLengthWord, readUnit } from './unitPhrase';
+import { plays, type Token } from './lexer/tokens';
+import { isArticle, isLengthWord, readUnit } from './measures/unitPhrase';
+import { startsNumber } from './numbers/amount';
 import { withoutVerb } from './verbs';
 import type { Role } from './words/roles';
 

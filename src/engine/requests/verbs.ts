@@ -1,5 +1,5 @@
-import { plays, tokenize, type Token } from './tokens';
-import { isArticle } from './unitPhrase';
+import { plays, tokenize, type Token } from './lexer/tokens';
+import { isArticle } from './measures/unitPhrase';
 import type { Role } from './words/roles';
 
 interface Verb {

@@ -4,8 +4,8 @@ import type { Host } from '../outcome';
 import type { Settings } from '../settings';
 import type { Memory } from '../state';
 import type { Quantity, Value } from '../value';
-import type { Globals } from './globals';
-import type { Stack } from './stack';
+import type { Globals } from './runtime/globals';
+import type { Stack } from './runtime/stack';
 
 /**
  * Work that can pause and can have the machine evaluate something. Every `Job` is one. It yields nothing to pause,

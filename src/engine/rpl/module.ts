@@ -5,9 +5,9 @@ import type { ProgramValue } from '../value';
 import { nameFault, type NameFault } from './names';
 import { parseObject } from './parse';
 import { sourceOf } from './source';
-import { standardSpelling } from './spellings';
-import { stringSource, stringWriter, unescaped } from './strings';
-import { SPACE, tokensOf, type Token } from './tokens';
+import { standardSpelling } from './syntax/spellings';
+import { stringSource, stringWriter, unescaped } from './syntax/stringLiterals';
+import { SPACE, tokensOf, type Token } from './syntax/tokens';
 
 export interface ModuleProgram {
   readonly name: string;

@@ -3,17 +3,17 @@ import { failPastLimit } from '../errors';
 import { finish, type Job } from '../job';
 import { LIMITS } from '../limits';
 import type { AlgebraicValue, ListValue, ProgramValue, Quantity, Value } from '../value';
-import { ListBuilder, withinLimits } from './extent';
-import { NUMBER, quantityLiteral } from './literals';
 import { isLocalName, nameFault } from './names';
 import { algebraicValue, nameValue, stringValue } from './objects';
 import { isConstant } from './operators';
 import { parsingExpr } from './parseAlgebraic';
 import { commandValue, type Binding, type Instruction, type ProgramBody, type Word } from './program';
-import { standardSpelling } from './spellings';
-import { unescaped } from './strings';
-import { isStructureWord, Structures } from './structures';
-import { deeper, failSyntax, tokenAfter, TOKENS_PER_SLICE, tokensOf, type Token } from './tokens';
+import { NUMBER, quantityLiteral } from './syntax/literals';
+import { standardSpelling } from './syntax/spellings';
+import { unescaped } from './syntax/stringLiterals';
+import { isStructureWord, Structures } from './syntax/structures';
+import { deeper, failSyntax, tokenAfter, TOKENS_PER_SLICE, tokensOf, type Token } from './syntax/tokens';
+import { ListBuilder, withinLimits } from './values/extent';
 
 const QUANTITY = new RegExp(`^([-+]?${NUMBER})(?:_(.+))?$`);
 

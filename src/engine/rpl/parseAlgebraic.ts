@@ -1,11 +1,11 @@
 import { findCommand } from '../commands/table';
 import { callExpr, isCall, nameExpr, type Expr } from '../expr';
 import { finish, type Job } from '../job';
-import { algebraicTokensOf, type AlgebraicToken } from './algebraicTokens';
 import { isLocalName } from './names';
 import { BINDING, INFIX, isConstant } from './operators';
-import { deeper, failSyntax, TOKENS_PER_SLICE } from './tokens';
-import type { Surroundings } from './unitInAlgebraic';
+import { algebraicTokensOf, type AlgebraicToken } from './syntax/algebraicTokens';
+import { deeper, failSyntax, TOKENS_PER_SLICE } from './syntax/tokens';
+import type { Surroundings } from './syntax/unitInAlgebraic';
 
 /** An operator that waits for its last operand. */
 interface Waiting {

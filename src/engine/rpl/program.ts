@@ -1,7 +1,7 @@
 import type { Command } from '../commands/declare';
 import type { Span } from '../errors';
 import type { AlgebraicValue, ProgramValue, Value } from '../value';
-import type { Scope } from './locals';
+import type { Scope } from './runtime/locals';
 
 /**
  * What a structure's word does. `mark` does nothing, `unless` jumps on a false test, `trap` and `untrap` enclose what

@@ -3,11 +3,11 @@ import { fail } from '../errors';
 import type { Job } from '../job';
 import type { Host } from '../outcome';
 import type { Memory } from '../state';
-import { Interpreter } from './interpreter';
 import type { Machine, Task } from './machine';
 import { parsingLine } from './parse';
 import { commandValue, type ProgramBody } from './program';
-import { ProgramFrame } from './programFrame';
+import { Interpreter } from './runtime/interpreter';
+import { ProgramFrame } from './runtime/programFrame';
 import { findVariable } from './variables';
 
 export interface RunResult {

@@ -3,11 +3,11 @@ import { formatReal, realSource } from '../numbers/format';
 import type { Real } from '../numbers/real';
 import type { NumberFormat } from '../settings';
 import type { UnitValue, Value } from '../value';
-import { foldExpr } from './foldExpr';
-import { layOut } from './layout';
+import { foldExpr } from './algebraics/foldExpr';
 import { isName } from './objects';
 import { partsOf } from './program';
-import { stringSource } from './strings';
+import { layOut } from './syntax/algebraicLayout';
+import { stringSource } from './syntax/stringLiterals';
 
 type NumberWriter = (magnitude: Real) => string;
 

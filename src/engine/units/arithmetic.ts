@@ -6,7 +6,7 @@ import { converted, inBaseUnits } from './conversion';
 import { NO_DIMS, sameDims, type Dims } from './dims';
 import { finishProduct, finishQuotient, refuseReading } from './products';
 import { quantityOf, unitOfQuantity, withMagnitude } from './quantity';
-import { unitPower, type RaisePower } from './roots';
+import { unitPower, type RaisePower } from './resultUnit/powerUnit';
 import { isUnscaled } from './scale';
 import { sum } from './sums';
 import type { Unit } from './unit';

@@ -4,8 +4,8 @@ import type { Quantity } from '../value';
 import { findNamedUnit, namedUnit } from './catalog';
 import { TIME } from './dims';
 import { measures, type Factor } from './factors';
-import { productUnit, type Direction } from './productUnit';
 import { quantityOf } from './quantity';
+import { productUnit, type Direction } from './resultUnit/productUnit';
 import { isUnscaled, rescaleBy, scaledBy, type Scale } from './scale';
 import { compoundUnit, cachedByPair, type Unit } from './unit';
 

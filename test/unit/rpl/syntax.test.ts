@@ -2,12 +2,12 @@ import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { attempt } from '../../../src/engine/errors';
 import { callExpr, nameExpr, numberExpr, type Expr } from '../../../src/engine/expr';
-import { extentAfter } from '../../../src/engine/rpl/extent';
 import { nameFault } from '../../../src/engine/rpl/names';
 import { algebraicValue, exprOf, listValue, stringValue } from '../../../src/engine/rpl/objects';
 import { parseLine, parseObject } from '../../../src/engine/rpl/parse';
 import { parseExpr } from '../../../src/engine/rpl/parseAlgebraic';
 import { exprSource, sourceOf } from '../../../src/engine/rpl/source';
+import { extentAfter } from '../../../src/engine/rpl/values/extent';
 import { failureOf, stackOf } from './support';
 
 const SEEDED = { seed: 48, numRuns: 1000 };

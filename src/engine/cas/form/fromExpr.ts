@@ -1,7 +1,7 @@
 import { fail } from '../../errors';
 import type { CallExpr, Expr } from '../../expr';
-import { foldExpr } from '../../rpl/foldExpr';
-import { localOf } from '../../rpl/locals';
+import { foldExpr } from '../../rpl/algebraics/foldExpr';
+import { localOf } from '../../rpl/runtime/locals';
 import { exprSource } from '../../rpl/source';
 import type { AngleMode } from '../../settings';
 import * as Q from '../rational';
