@@ -5,8 +5,11 @@ import { afterCursor, beforeCursor, rewrite } from './entry';
 import type { KeyAction } from './keys';
 import { unitAfterPress } from './unitKey';
 
+/** A digit starts the next part, as in `5'3"`, unless it is a power or the 2 of `inH2O`. */
+const REST_OF_UNIT = String.raw`(?:[^\s\d]|(?<=H|\^-?)\d)*`;
+const START_OF_UNIT = String.raw`(?:[\p{L}°′″'"]|(?<= )1/[\p{L}(])`;
 /** A unit or mark at the end of the text, with the digit before it. */
-const LAST_UNIT = /([\d.]) ?([\p{L}°′″'"]\S*|(?<= )1\/[\p{L}(]\S*)$/u;
+const LAST_UNIT = new RegExp(String.raw`([\d.]) ?(${START_OF_UNIT}${REST_OF_UNIT})$`, 'u');
 const LAST_DECIMALS = /\.\d*$/;
 const LAST_EXPONENT = /\d[Ee][-+]?\d*$/;
 

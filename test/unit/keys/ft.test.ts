@@ -69,6 +69,10 @@ describe('the FT keypad', () => {
     ['2*(3+4|)', '±', '2*(3+-4)'],
     ['6|2', 'ft', '6 ft 2'],
     ['-5|3', '⌫', '-3'],
+    [`5'3"|`, 'in', "5'3 in"],
+    ['2ft+3in|', '⌫', '2ft+3'],
+    ['5 inH2O|', '⌫', '5'],
+    ['5 kg*m^2/s|', 'ft', '5 ft'],
   ])('in %s, %s leaves %s', (text, ids, entry) => {
     expect(screen([typed(text), ...keys(ids)]).entry).toBe(entry);
   });
