@@ -14,7 +14,7 @@ import { describeProblem } from '../src/i18n/problems';
 
 const PATIENCE_MS = 5_000;
 
-export interface Request extends Partial<Pick<Settings, 'mode' | 'angle' | 'locale' | 'digits'>> {
+interface Request extends Partial<Pick<Settings, 'mode' | 'angle' | 'locale' | 'digits'>> {
   readonly input: readonly string[];
   readonly denominator?: Denominator;
 }
@@ -27,7 +27,7 @@ interface Level {
   readonly dims?: readonly number[];
 }
 
-export interface Reply {
+interface Reply {
   readonly stack: readonly Level[];
   readonly tape: string | null;
   readonly rows: readonly string[];

@@ -14,7 +14,7 @@ import { markText } from '../i18n/values';
 const TYPED = 'text:';
 const PLACEHOLDER = /\{((?:cut )?\d+)\}/;
 
-export interface ScriptStep {
+interface ScriptStep {
   /** Key ids, command names, units, whole numbers such as `12.5`, and `text:…` for the system keyboard. */
   readonly keys: readonly string[];
   /** `{1}` is level 1 once these keys are pressed, and `{cut 1}` the same as a tape reads it. */

@@ -6,7 +6,7 @@ export interface NumberExpr {
   readonly text: string;
 }
 
-export interface QuantityExpr {
+interface QuantityExpr {
   readonly type: 'quantity';
   readonly quantity: UnitValue;
 }

@@ -22,8 +22,9 @@ const wordFor = (value: number, locale: Locale): string | undefined =>
 
 function english(value: number): string {
   for (const [scale, name] of ENGLISH_SCALES) {
-    if (value >= scale)
+    if (value >= scale) {
       return phrase(english(Math.floor(value / scale)), name, value % scale > 0 && english(value % scale));
+    }
   }
   return wordFor(value, 'en') ?? `${english(value - (value % 10))}-${english(value % 10)}`;
 }

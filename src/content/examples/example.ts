@@ -8,7 +8,7 @@ export const CATEGORIES = ['construction', 'engineering', 'physics', 'course', '
 
 export type Category = (typeof CATEGORIES)[number];
 
-export interface ExampleSymbol {
+interface ExampleSymbol {
   readonly sym: string;
   readonly meaning: Translated;
   /** RPL for the figure that the problem gives, or for a constant. A result has none. */

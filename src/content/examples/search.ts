@@ -2,7 +2,7 @@ import { fold } from '../../engine/text';
 import type { Locale } from '../../engine/settings';
 import type { Category, Example } from './example';
 
-export interface Searchable {
+interface Searchable {
   readonly example: Example;
   readonly title: string;
   /** The title, problem, symbols and program name. */

@@ -19,7 +19,7 @@ import text from './text.json';
 import trig from './trig.json';
 import unit from './unit.json';
 
-export interface CommandHelp extends Translated {
+interface CommandHelp extends Translated {
   /** What it takes and gives, deepest level first: `x y → z`. */
   readonly stack: string;
   /** The same in Spanish, where it has words. */

@@ -91,8 +91,9 @@ function bodyOf<Last, Result>({ takes, run }: { takes: Readers; run: (...args: n
   const [first, second] = takes;
   // Spelt out for the usual counts, because a spread call costs as much as an addition.
   if (takes.length === 1) return (values, settings, last) => body(first(values[0], settings), last);
-  if (takes.length === 2)
+  if (takes.length === 2) {
     return (values, settings, last) => body(first(values[0], settings), second(values[1], settings), last);
+  }
   return (values, settings, last) => body(...takes.map((read, place) => read(values[place], settings)), last);
 }
 

@@ -17,8 +17,9 @@ function* enterRequest(turn: Turn): Job<void> {
   turn.begin({ type: 'entered', text: entry.text });
   const request = readEntry(entry, settings);
   if (request.type === 'command') yield* runByName(request.name, turn);
-  if (request.type === 'value')
+  if (request.type === 'value') {
     turn.push({ type: request.workedOut ? 'workedOut' : 'entered', text: entry.text }, request.value);
+  }
 }
 
 /** A quantity, an algebraic, a string, a program with none inside it, or a list's brace. */

@@ -20,7 +20,7 @@ export type KeyAction =
   /** Undo, or a screen to open: not the engine's to act on. */
   | { readonly type: 'app' };
 
-export type KeyTone = 'digit' | 'function' | 'operator' | 'highlight' | 'tape' | 'plain';
+type KeyTone = 'digit' | 'function' | 'operator' | 'highlight' | 'tape' | 'plain';
 
 export interface Key {
   readonly id: string;

@@ -12,8 +12,9 @@ export const functionsIn = (equation: Value): readonly Value[] =>
 /** Refuses all but an algebraic, a program, a constant or a list of them. */
 export function plottable(equation: Value): Value {
   const functions = functionsIn(equation);
-  if (functions.some(({ kind }) => kind === 'string' || kind === 'list'))
+  if (functions.some(({ kind }) => kind === 'string' || kind === 'list')) {
     fail('badArgumentType', { code: 'notPlottable' });
+  }
   if (functions.length === 0) fail('invalidDimension', { code: 'notPlottable' });
   if (functions.length > MOST_FUNCTIONS) fail('invalidDimension', { code: 'tooManyCurves', most: MOST_FUNCTIONS });
   return equation;

@@ -9,8 +9,9 @@ function inCode(code: readonly Instruction[], kept: readonly string[], scope: Sc
   return code.map((instruction) => {
     const { op, start, end } = instruction;
     if (op === 'push') return { ...instruction, value: withLocalValues(instruction.value, own, scope) };
-    if (op === 'bind')
+    if (op === 'bind') {
       return { ...instruction, value: withLocalValues(instruction.value, [...own, ...instruction.names], scope) };
+    }
     const value = op === 'name' && !own.includes(instruction.word) && findLocal(scope, instruction.word)?.value;
     return value ? { op: 'push', start, end, value } : instruction;
   });

@@ -94,8 +94,9 @@ function* plotWith(equation: Value, machine: Machine): Task<Plot> {
 
   const yRange = setup.yRange ?? rangeAround(heights);
   const curves: Curve[] = [];
-  for (const { curve, sampler, samples } of sampled)
+  for (const { curve, sampler, samples } of sampled) {
     curves.push({ of: curve, strokes: yield* trace(sampler, samples, yRange) });
+  }
   return { curves, xRange: setup.xRange, yRange, variable, unit: unit ? unit.label : '' };
 }
 

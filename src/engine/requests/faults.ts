@@ -76,7 +76,8 @@ export function refuseHere(cursor: Cursor): never {
   const misheard = after.meaning.unit && SOUNDALIKES.get(token.key);
   if (misheard) suggest(cursor, token, misheard);
   if (startsNumber(token) && startsNumber(before)) refuseSecondNumber(cursor, before, token);
-  if (token.meaning.unit && !before.meaning.unit && !startsNumber(before))
+  if (token.meaning.unit && !before.meaning.unit && !startsNumber(before)) {
     cursor.refuse({ code: 'numberMissing' }, token);
+  }
   return cursor.refuse({ code: 'strayWord', word: clipped(cursor.quote(token)) }, token);
 }

@@ -17,7 +17,7 @@ export interface Target {
 }
 
 /** A request without the words around it: the sum, and what to convert it to. */
-export interface Sentence {
+interface Sentence {
   readonly sum: readonly Token[];
   readonly target?: Target;
 }

@@ -9,7 +9,7 @@ import { standardSpelling } from './syntax/spellings';
 import { stringSource, stringWriter, unescaped } from './syntax/stringLiterals';
 import { SPACE, tokensOf, type Token } from './syntax/tokens';
 
-export interface ModuleProgram {
+interface ModuleProgram {
   readonly name: string;
   /** With its author's line breaks and comments. */
   readonly text: string;

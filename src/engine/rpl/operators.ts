@@ -38,7 +38,7 @@ export const asTest = (expr: Expr): Expr =>
   isCall(expr, '=') ? fail('badArgumentType', { code: 'equationAsTest' }) : expr;
 
 /** `x MOD y`, `NOT x`, `x!`, `SIN(x)` and `π`. */
-export type AlgebraicForm = 'infix' | 'prefix' | 'postfix' | 'call' | 'bare';
+type AlgebraicForm = 'infix' | 'prefix' | 'postfix' | 'call' | 'bare';
 
 /** How a command is written inside an algebraic, or `null` where it can't stand in one. */
 export function algebraicForm({ name, takes, inAlgebraic }: Command): AlgebraicForm | null {

@@ -5,7 +5,7 @@ import type { Quantity } from '../value';
 import { quantityOf } from './quantity';
 import { parseUnit } from './unit';
 
-export interface Constant {
+interface Constant {
   readonly name: string;
   readonly aliases: readonly string[];
   readonly symbol: string;

@@ -12,7 +12,7 @@ export interface Input<Argument> {
 }
 
 /** A line of the input form. */
-export interface FormInput {
+interface FormInput {
   readonly name: BuildLabel;
   fits(value: Value, settings?: Settings): boolean;
 }

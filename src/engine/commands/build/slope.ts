@@ -14,7 +14,7 @@ import type { Input } from './declare';
 import { refuseType, refuseValue, under, upTo } from './inputs';
 import { degrees } from './results';
 
-export interface Slope {
+interface Slope {
   /** Rise ÷ run. */
   readonly ratio: Real;
   /** The length along the slope for each length of run. */

@@ -11,8 +11,9 @@ import { isQuantity, type Quantity, type Value } from '../../value';
 function matches(left: Value, right: Value, quantitiesMatch: (x: Quantity, y: Quantity) => boolean): boolean {
   if (isQuantity(left) && isQuantity(right)) return quantitiesMatch(left, right);
   if (left.kind === 'string' && right.kind === 'string') return left.text === right.text;
-  if (left.kind !== 'list' || right.kind !== 'list')
+  if (left.kind !== 'list' || right.kind !== 'list') {
     return left.kind === right.kind && sourceOf(left) === sourceOf(right);
+  }
   return (
     itemCount(left) === itemCount(right) &&
     left.items.every(

@@ -105,8 +105,9 @@ function teachUnits(root: Branch): void {
   for (const named of NAMED_UNITS) {
     for (const locale of LOCALES) teachUnitWords(root, named, locale);
     for (const symbol of isEveryday(named) ? [named.symbol, ...named.spellings] : []) {
-      if (symbol.length > 1)
+      if (symbol.length > 1) {
         byLetters.set(fold(symbol), (byLetters.get(fold(symbol)) ?? new Set<NamedUnit>()).add(named));
+      }
     }
   }
   for (const [letters, [named, ...others]] of byLetters) {

@@ -167,8 +167,9 @@ export function readOperand(cursor: Cursor, nesting: Nesting): Operand {
   let operand = withPower(cursor, readPrimary(cursor, nesting), nesting);
   if (operand.value.kind === 'real') operand = afterNumber(cursor, operand, nesting);
   const { value } = operand;
-  if (unitOfQuantity(value).offset && cursor.skip('belowZero'))
+  if (unitOfQuantity(value).offset && cursor.skip('belowZero')) {
     return worked(cursor.spanFrom(operand), () => negate(value));
+  }
   while (cursor.has('remark')) cursor.take();
   return operand;
 }

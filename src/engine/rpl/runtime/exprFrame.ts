@@ -140,9 +140,9 @@ export class ExprFrame implements Frame {
   private applyCommand(command: Command, call: CallExpr, operands: readonly Operand[]): void {
     const quoted = command.inAlgebraic?.quoted;
     if (call.name === '=') this.equate(operands);
-    else if (operands.some(({ kind }, place) => kind === 'algebraic' && !quoted?.includes(place)))
+    else if (operands.some(({ kind }, place) => kind === 'algebraic' && !quoted?.includes(place))) {
       this.leaveUnworked(call);
-    else this.run(command, operands);
+    } else this.run(command, operands);
   }
 
   private equate(sides: readonly Operand[]): void {

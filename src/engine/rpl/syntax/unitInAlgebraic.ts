@@ -72,8 +72,9 @@ function longestUnit(text: string, start: number, { isVariable }: Surroundings):
       if (
         text[after] === '(' ||
         !readsAsUnit(text.slice(Math.max(start, after - LONGEST_ENDING), after), power, symbols)
-      )
+      ) {
         break;
+      }
       const name = symbols.find(isVariable);
       if (name) doubt ??= { name, start: from, end: after };
     }

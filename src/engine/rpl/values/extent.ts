@@ -112,8 +112,9 @@ function check({ length, depth }: Extent): void {
 function nodesLeft(expr: Expr, nodes: number, depth: number): number {
   if (expr.type !== 'call') return leafSource(expr).length <= SMALL.leafLength ? nodes - 1 : -1;
   let left = depth < SMALL.depth ? nodes - 1 : -1;
-  for (let place = 0; place < expr.args.length && left >= 0; place++)
+  for (let place = 0; place < expr.args.length && left >= 0; place++) {
     left = nodesLeft(expr.args[place], left, depth + 1);
+  }
   return left;
 }
 
