@@ -1,7 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { refusal, rpl } from '../../support/engine';
-
-const gives = (cases) => test.each(cases)('%s gives %s', (line, stack) => expect(rpl(line).join(' ')).toBe(stack));
+import { gives } from '../../support/tables';
 
 const refuses = (message, lines) =>
   test.each(lines)(`%s is "${message}"`, (line) => expect(refusal(line, { mode: 'rpl' })).toContain(message));

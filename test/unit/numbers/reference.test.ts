@@ -1,17 +1,14 @@
 import { Decimal } from 'decimal.js';
-import { readFileSync } from 'node:fs';
 import { expect, test } from 'vitest';
 import { findCommand } from '../../../src/engine/commands/table';
 import { attempt } from '../../../src/engine/errors';
 import { parseReal } from '../../../src/engine/numbers/real';
 import { DEFAULT_SETTINGS } from '../../../src/engine/settings';
 import { realValue } from '../../../src/engine/value';
+import { readTsv } from '../../support/tables';
 
 // reference.py writes the table, from mpmath.
-const rows = readFileSync(new URL('reference.tsv', import.meta.url), 'utf8')
-  .trim()
-  .split('\n')
-  .map((line) => line.split('\t'));
+const rows = readTsv(new URL('reference.tsv', import.meta.url));
 
 /** The tails must be the true value rounded to 12 digits. The rest must be right well into their guard digits. */
 function isRight(name, got, expected) {

@@ -1,11 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { CONSTANTS } from '../../../src/engine/units/constants';
 import { refusal, rpl } from '../../support/engine';
-
-const gives = (cases) =>
-  test.each(cases)('%s is %s', (line, result) => {
-    expect(rpl(line).join(' ')).toBe(result);
-  });
+import { gives } from '../../support/tables';
 
 const refuses = (cases) =>
   test.each(cases)('%s is refused: %s', (line, message) => {

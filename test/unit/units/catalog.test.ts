@@ -1,4 +1,3 @@
-import { readFileSync } from 'node:fs';
 import * as fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { findNamedUnit, NAMED_UNITS, namedUnit } from '../../../src/engine/units/catalog';
@@ -6,13 +5,10 @@ import { BASE_SYMBOLS } from '../../../src/engine/units/dims';
 import { dimsOfFactors } from '../../../src/engine/units/factors';
 import { sizeOf } from '../../../src/engine/units/scale';
 import { parseUnit } from '../../../src/engine/units/unit';
+import { readTsv } from '../../support/tables';
 import { anyUnit, messageOf, SEEDED } from './support';
 
-const figures = readFileSync(new URL('gnu-units.tsv', import.meta.url), 'utf8')
-  .trim()
-  .split('\n')
-  .slice(1)
-  .map((line) => line.split('\t'));
+const figures = readTsv(new URL('gnu-units.tsv', import.meta.url)).slice(1);
 
 describe('against GNU units', () => {
   test('every unit without a prefix has a figure', () => {
