@@ -60,3 +60,15 @@ test('the workspace shares the stack and the variables, and leaves home in its o
   await app.press('side ×');
   await expect(app.level(1)).toHaveText('27 ft³');
 });
+
+test('the tape and the unit column keep their places while the number of a second length is keyed', async ({ app }) => {
+  await app.switchTo('RPL');
+  await app.type('2_ft');
+  await app.press('7');
+  await expect(app.unitRows).toHaveCount(0);
+  await expect(app.unitColumn).toBeVisible();
+  await expect(app.tape).toHaveText('');
+
+  await app.press('ENTER');
+  await expect(app.unitColumn).toBeHidden();
+});

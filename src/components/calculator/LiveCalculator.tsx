@@ -37,9 +37,7 @@ export function LiveCalculator({ avoidsKeyboard, children }: LiveCalculatorProps
   const closeDialog = (): void => setDialog(null);
 
   useEffect(() => {
-    if (!isFocused || dialog) return;
-    controls.focusField();
-    return controls.blurField;
+    if (isFocused && !dialog) return controls.listen();
   }, [isFocused, dialog, controls]);
 
   useEffect(() => {

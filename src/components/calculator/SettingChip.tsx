@@ -1,6 +1,7 @@
-import { memo, type ReactElement, type ReactNode } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { FittedText, radius, size, space, Touchable, useTheme, type ColorName } from '../ui';
+import { KeyRing } from './Ring';
 
 const WIDTH = size.touch - space.sm;
 
@@ -9,18 +10,19 @@ interface SettingChipProps {
   name: string;
   color: ColorName;
   onPress: (() => void) | undefined;
-  children?: ReactNode;
+  /** The key that a picture would ring it for. */
+  keyId: string;
 }
 
 /** A small outline that shows a setting and changes it. */
 export const SettingChip = memo(function SettingChip(props: SettingChipProps): ReactElement {
-  const { label, name, color, onPress, children } = props;
+  const { label, name, color, onPress, keyId } = props;
   const { colors } = useTheme();
   return (
     <Touchable aria-label={name} onPress={onPress} style={styles.target}>
       <View style={[styles.chip, { borderColor: colors[color] }]}>
         <FittedText text={label} variant="tag" color={color} width={WIDTH} scale={0.9} maxFontSizeMultiplier={1.1} />
-        {children}
+        <KeyRing id={keyId} />
       </View>
     </Touchable>
   );

@@ -19,8 +19,9 @@ export interface Controls {
   editLevel(level: number): void;
   /** The entry line hands over the field that a hardware keyboard types into. */
   attachField(field: TextInput | null): void;
+  /** Lets the field have the focus, until the function that it gives is called. */
+  listen(): () => void;
   focusField(): void;
-  blurField(): void;
 }
 
 /** How the last step went. */

@@ -20,6 +20,7 @@ interface Wiring {
 
 export function createControls({ dispatch, getState, navigation, openDialog }: Wiring): Controls {
   let field: TextInput | null = null;
+  let listening = false;
 
   function showLevel(route: 'Value' | 'ConstructionKeyboard', level: number): void {
     // By the end of a run, something else may stand on that level.
@@ -54,10 +55,17 @@ export function createControls({ dispatch, getState, navigation, openDialog }: W
     attachField(attached) {
       field = attached;
     },
-    focusField() {
-      if (navigation.isFocused()) field?.focus();
+    listen() {
+      listening = true;
+      controls.focusField();
+      return () => {
+        listening = false;
+        field?.blur();
+      };
     },
-    blurField: () => field?.blur(),
+    focusField() {
+      if (listening && navigation.isFocused()) field?.focus();
+    },
   };
   return controls;
 }

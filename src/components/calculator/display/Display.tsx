@@ -1,9 +1,9 @@
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { shownQuantity } from '../../../engine/keys/preview';
+import { fromEnd } from '../../../engine/paged';
 import type { CalcState } from '../../../engine/state';
 import { tapeReadout } from '../../../engine/tape/readout';
-import { unitColumn } from '../../../engine/units/column';
 import { calculatorStrings } from '../../../i18n/screens/calculator';
 import type { Preferences } from '../../../store/slices/preferences';
 import { useStrings, useTheme } from '../../ui';
@@ -19,8 +19,7 @@ import { UnitColumnView } from '../units/UnitColumnView';
 import { Stack } from './Stack';
 import { StorageNotice } from './StorageNotice';
 
-/** More would not be legible in the narrow column, which rounds to these. The Converter shows them all. */
-const COLUMN_DIGITS = 12;
+const ONE_NUMBER = /^-?[\d.]\S*$/;
 
 interface DisplayProps {
   state: CalcState;
@@ -43,18 +42,19 @@ export function Display({ state, status, unitOrders, layout, bare = false }: Dis
     () => (bare ? null : shownQuantity({ stack, entry, form, settings })),
     [bare, stack, entry, form, settings],
   );
-  const column = useMemo(() => {
-    const [digits, places] = [settings.digits, settings.places].map((count) => Math.min(count, COLUMN_DIGITS));
-    return quantity && unitColumn(quantity, { ...settings, digits, places }, unitOrders);
-  }, [quantity, settings, unitOrders]);
-  const readout = quantity && tapeReadout(quantity, settings);
+  const readout = useMemo(() => quantity && tapeReadout(quantity, settings), [quantity, settings]);
   const inches = readout?.inches ?? null;
+
+  // In RPL the panes come and go. A number that has no unit yet leaves them as level 1 has them, so nothing jumps.
+  const awaitsUnit = quantity?.kind !== 'unit' && ONE_NUMBER.test(entry.text);
+  const placed = awaitsUnit && !bare ? fromEnd(stack, 1) : quantity;
+  const placedTape = useMemo(() => (placed ? tapeReadout(placed, settings) : null), [placed, settings]);
 
   const keepsPlaces = settings.mode === 'ft' && !bare;
   const showsStack = !form && !choosingMenu;
-  const showsColumn = showsStack && (keepsPlaces || column !== null);
-  const showsStrip = keepsPlaces ? !choosingMenu : showsStack && inches !== null;
-  const showsReadout = showsStack && (keepsPlaces || readout !== null);
+  const showsColumn = showsStack && (keepsPlaces || placed?.kind === 'unit');
+  const showsStrip = keepsPlaces ? !choosingMenu : showsStack && typeof placedTape?.inches === 'number';
+  const showsReadout = showsStack && (keepsPlaces || placedTape !== null);
   const panesHeight = displayHeight - 1 - (showsStrip ? barHeight : 0);
   const pane = { settings, scale, width: displayWidth - (showsColumn ? columnWidth : 0) };
 
@@ -88,12 +88,32 @@ export function Display({ state, status, unitOrders, layout, bare = false }: Dis
           </View>
           {showsReadout && <Readout readout={readout} height={barHeight} {...pane} />}
         </View>
-        {showsColumn && <UnitColumnView column={column} width={columnWidth} height={panesHeight} scale={scale} />}
+        {!bare && (
+          <UnitColumnView
+            quantity={quantity}
+            settings={settings}
+            orders={unitOrders}
+            shown={showsColumn}
+            width={columnWidth}
+            height={panesHeight}
+            scale={scale}
+          />
+        )}
       </View>
       {status?.problem?.readings?.length ? (
         <Readings problem={status.problem} height={barHeight} />
       ) : (
-        showsStrip && <Strip state={state} inches={inches} width={displayWidth} height={barHeight} scale={scale} />
+        showsStrip && (
+          <Strip
+            stack={stack}
+            hasKeys={settings.mode === 'ft'}
+            entering={entry.text !== '' || form !== null}
+            inches={inches}
+            width={displayWidth}
+            height={barHeight}
+            scale={scale}
+          />
+        )
       )}
     </View>
   );

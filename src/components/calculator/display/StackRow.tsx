@@ -1,15 +1,28 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { memo, useMemo, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Settings } from '../../../engine/settings';
 import { isQuantity, type Value } from '../../../engine/value';
 import { buildLabel, spokenValue } from '../../../i18n/values';
 import { calculatorStrings } from '../../../i18n/screens/calculator';
-import { FittedText, Icon, KeySurface, size, space, typography, useStrings, widthInEms } from '../../ui';
+import { FittedText, Icon, size, space, Touchable, typography, useStrings, widthInEms } from '../../ui';
 import { useControls } from '../controls';
 import { ValueText } from './ValueText';
 
 const SMALL_TYPE = 0.9;
+
+interface SmallTextProps {
+  text: string;
+  variant: 'tag' | 'caption';
+  width: number;
+  scale: number;
+}
+
+const SmallText = memo(function SmallText({ scale, ...text }: SmallTextProps): ReactElement {
+  return (
+    <FittedText {...text} color="dim" scale={scale * SMALL_TYPE} maxFontSizeMultiplier={1} minimumFontScale={0.9} />
+  );
+});
 
 interface StackRowProps {
   level: number;
@@ -24,10 +37,7 @@ export const StackRow = memo(function StackRow(props: StackRowProps): ReactEleme
   const { level, value, settings, width, minHeight, scale } = props;
   const controls = useControls();
   const strings = useStrings(calculatorStrings);
-  const gestures = useMemo(
-    () => controls && { onPress: () => controls.openLevel(level), onHold: () => controls.editLevel(level) },
-    [controls, level],
-  );
+  const edit = (): void => controls?.editLevel(level);
 
   const isTop = level === 1;
   const label = value?.label ? buildLabel(value.label, settings.locale) : '';
@@ -37,17 +47,18 @@ export const StackRow = memo(function StackRow(props: StackRowProps): ReactEleme
   const levelWidth = smallWidth(String(level));
   const labelWidth = Math.min(smallWidth(label), width * 0.34);
   const taken = levelWidth + (label ? labelWidth + space.sm : 0) + (isMarks ? size.smallIcon : 0);
-  const small = { color: 'dim', scale: scale * SMALL_TYPE, maxFontSizeMultiplier: 1, minimumFontScale: 0.9 } as const;
 
   return (
-    <KeySurface
-      {...(value && gestures)}
+    <Touchable
+      onPress={value && controls && (() => controls.openLevel(level))}
+      onLongPress={edit}
       aria-label={value && controls && `${strings.level(level)}: ${spokenValue(value, settings)}`}
-      holdName={value && isQuantity(value) ? strings.edit : strings.open}
+      accessibilityActions={[{ name: 'hold', label: value && isQuantity(value) ? strings.edit : strings.open }]}
+      onAccessibilityAction={edit}
       style={[styles.row, { minHeight }]}
     >
-      <FittedText {...small} text={String(level)} variant={isTop ? 'tag' : 'caption'} width={levelWidth} />
-      {label !== '' && <FittedText {...small} text={label} variant="caption" width={labelWidth} />}
+      <SmallText scale={scale} text={String(level)} variant={isTop ? 'tag' : 'caption'} width={levelWidth} />
+      {label !== '' && <SmallText scale={scale} text={label} variant="caption" width={labelWidth} />}
       <View testID={controls && `stack-${level}`} style={styles.value}>
         {value && (
           <ValueText
@@ -60,7 +71,7 @@ export const StackRow = memo(function StackRow(props: StackRowProps): ReactEleme
         )}
         {isMarks && <Icon icon={ChevronRight} color="dim" size={size.smallIcon} />}
       </View>
-    </KeySurface>
+    </Touchable>
   );
 });
 

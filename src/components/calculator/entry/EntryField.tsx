@@ -75,7 +75,7 @@ export function EntryField(props: EntryFieldProps): ReactElement {
       disableFullscreenUI
       disableKeyboardShortcuts={!typing}
       cursorColor={colors.mark}
-      maxFontSizeMultiplier={1.3}
+      maxFontSizeMultiplier={entry.text ? 1.3 : 1}
       onChangeText={change}
       onSelectionChange={({ nativeEvent: { selection } }) => moveCursor(selection.start, selection.end)}
       onSubmitEditing={enter}

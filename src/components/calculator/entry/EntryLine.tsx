@@ -1,6 +1,6 @@
 import Keyboard from 'lucide-react-native/icons/keyboard';
 import KeyboardOff from 'lucide-react-native/icons/keyboard-off';
-import { memo, useState, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { AngleMode, Settings } from '../../../engine/settings';
 import type { Entry } from '../../../engine/state';
@@ -12,6 +12,7 @@ import { SettingChip } from '../SettingChip';
 import { EntryField } from './EntryField';
 import { EntryText } from './EntryText';
 import { Running } from './Running';
+import { useTyping } from './useTyping';
 
 const TOGGLE_WIDTH = 32;
 
@@ -40,9 +41,8 @@ const Buttons = memo(function Buttons({ angle, typing, setTyping }: ButtonsProps
         name={strings.angleMode[angle]}
         color="dim"
         onPress={useKeyPress('angle')}
-      >
-        <KeyRing id="angle" />
-      </SettingChip>
+        keyId="angle"
+      />
     </>
   );
 });
@@ -65,7 +65,7 @@ export function EntryLine(props: EntryLineProps): ReactElement {
   const { colors } = useTheme();
   const controls = useControls();
   const strings = useStrings(calculatorStrings);
-  const [typing, setTyping] = useState(startTyping);
+  const [typing, setTyping] = useTyping(startTyping);
   const running = status?.running ?? false;
   const placeholder = props.placeholder ?? strings.placeholder[mode];
   const fault = status?.problem?.span;
@@ -88,7 +88,10 @@ export function EntryLine(props: EntryLineProps): ReactElement {
           color={status?.errorText ? 'mark' : 'ink'}
           numberOfLines={6}
           maxFontSizeMultiplier={1.2}
-          style={styles.note}
+          style={[
+            styles.note,
+            { fontSize: typography.caption.fontSize * scale, lineHeight: typography.caption.lineHeight * scale },
+          ]}
         >
           {note}
         </Text>

@@ -7,6 +7,12 @@ import { FittedText, fonts, useTheme } from '../../ui';
 /** Of a longer line, only this many characters on either side of the fault or the cursor are drawn. */
 const REACH = 70;
 
+// Both cut at a space where there is one, since a part of a number reads as another number.
+const lastWords = (text: string): string =>
+  text.length > REACH ? `… ${text.slice(-REACH).replace(/^\S*\s/, '')}` : text;
+const firstWords = (text: string): string =>
+  text.length > REACH ? `${text.slice(0, REACH).replace(/\s\S*$/, '')} …` : text;
+
 interface EntryTextProps {
   entry: Entry;
   fault: Range | undefined;
@@ -20,9 +26,9 @@ export function EntryText({ entry: { text, cursor }, fault, mono, width, scale }
   const { colors } = useTheme();
   const { start, end } = fault ?? { start: cursor, end: cursor };
   const stop = Math.min(end, start + REACH);
-  const before = (start > REACH ? '… ' : '') + text.slice(Math.max(0, start - REACH), start);
+  const before = lastWords(text.slice(0, start));
   const marked = text.slice(start, stop);
-  const after = text.slice(stop, stop + REACH) + (stop + REACH < text.length ? ' …' : '');
+  const after = firstWords(text.slice(stop));
   return (
     <FittedText
       text={`${before}${marked}${after} `}

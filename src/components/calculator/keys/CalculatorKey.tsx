@@ -44,7 +44,7 @@ export function CalculatorKey({ id, width, height, tone, flush, ...cap }: Calcul
       icon={ICONS.get(id)}
       italic={key.action.type === 'name'}
       onPress={useKeyPress(id)}
-      width={width - space.xs}
+      width={width - (tone === 'bare' ? space.sm : space.xs)}
       style={[{ width, height }, flush && { borderRadius: 0 }]}
     >
       <KeyRing id={id} inside={flush} />

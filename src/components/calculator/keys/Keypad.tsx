@@ -40,9 +40,10 @@ export const Keypad = memo(function Keypad({ mode, primeKeys, grid }: KeypadProp
       </View>
       {KEYPADS[mode].map((ids, row) => (
         <View key={row} style={[styles.row, { gap }]}>
-          {ids.map((id) => (
+          {/* Keyed by place, so that a change of mode relabels the keys and builds none. */}
+          {ids.map((id, place) => (
             <CalculatorKey
-              key={id}
+              key={place}
               id={id}
               {...keySize}
               {...holds.get(id)}

@@ -56,7 +56,7 @@ function Page({ page, width, height, scale }: Bar & { page: MenuPage; scale: num
     <>
       {page.keys.map((id, index) => (
         <SoftKey
-          key={id}
+          key={index}
           id={id}
           tone="bare"
           flush

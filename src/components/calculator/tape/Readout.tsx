@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Settings } from '../../../engine/settings';
 import type { TapeReadout } from '../../../engine/tape/readout';
@@ -6,7 +6,6 @@ import { calculatorStrings } from '../../../i18n/screens/calculator';
 import { spokenTape } from '../../../i18n/spoken';
 import { FittedText, size, space, Text, Touchable, useStrings, useTheme } from '../../ui';
 import { useControls } from '../controls';
-import { KeyRing } from '../Ring';
 import { SettingChip } from '../SettingChip';
 
 const ABOUT_WIDTH = 12;
@@ -19,7 +18,7 @@ interface ReadoutProps {
   scale: number;
 }
 
-export function Readout({ readout, settings, width, height, scale }: ReadoutProps): ReactElement {
+export const Readout = memo(function Readout({ readout, settings, width, height, scale }: ReadoutProps): ReactElement {
   const { fractionDenominator, inchesOnly, locale } = settings;
   const { colors } = useTheme();
   const controls = useControls();
@@ -32,9 +31,8 @@ export function Readout({ readout, settings, width, height, scale }: ReadoutProp
         name={`${strings.denominator}: 1/${fractionDenominator}`}
         color="onTape"
         onPress={controls?.pickDenominator}
-      >
-        <KeyRing id={`tape:${fractionDenominator}`} />
-      </SettingChip>
+        keyId={`tape:${fractionDenominator}`}
+      />
       <View testID={controls && 'tape'} style={styles.place}>
         {readout && (
           <Touchable
@@ -63,7 +61,7 @@ export function Readout({ readout, settings, width, height, scale }: ReadoutProp
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', paddingLeft: space.xs, paddingRight: space.md },

@@ -28,24 +28,21 @@ const FractionKeys = memo(function FractionKeys({ width, height, scale }: Bar): 
 });
 
 interface StripProps extends Bar {
-  state: CalcState;
+  stack: CalcState['stack'];
+  hasKeys: boolean;
+  entering: boolean;
   /** Where to mark the blade, if there is a length to draw. */
   inches: number | null;
 }
 
 /** The blade, which in FT turns into fraction keys during an entry, on a tap, and when there is no length. */
-export function Strip({ state, inches, ...bar }: StripProps): ReactElement {
+export const Strip = memo(function Strip({ stack, hasKeys, entering, inches, ...bar }: StripProps): ReactElement {
   const { colors } = useTheme();
   const controls = useControls();
   const ringedKey = useContext(RingedKeyContext);
   const strings = useStrings(calculatorStrings);
   const [tappedAt, setTappedAt] = useState<CalcState['stack']>();
-  const hasKeys = state.settings.mode === 'ft';
-  const wantsKeys =
-    state.entry.text !== '' ||
-    state.form !== null ||
-    tappedAt === state.stack ||
-    FRACTION_KEYS.includes(ringedKey ?? '');
+  const wantsKeys = entering || tappedAt === stack || FRACTION_KEYS.includes(ringedKey ?? '');
   const showsBlade = inches !== null && !(hasKeys && wantsKeys);
 
   return (
@@ -53,7 +50,7 @@ export function Strip({ state, inches, ...bar }: StripProps): ReactElement {
       {showsBlade && (
         <Touchable
           aria-label={strings.showFractions}
-          onPress={controls && hasKeys ? () => setTappedAt(state.stack) : undefined}
+          onPress={controls && hasKeys ? () => setTappedAt(stack) : undefined}
         >
           <Blade inches={inches} width={bar.width} height={bar.height} />
         </Touchable>
@@ -66,7 +63,7 @@ export function Strip({ state, inches, ...bar }: StripProps): ReactElement {
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   fractions: { flexDirection: 'row', gap: 1, paddingTop: 1 },

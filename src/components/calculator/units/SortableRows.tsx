@@ -9,7 +9,7 @@ import {
   type ReactNode,
   type Ref,
 } from 'react';
-import { View } from 'react-native';
+import { Platform, View, type StyleProp, type ViewStyle } from 'react-native';
 import Sortable, { type SortableGridProps } from 'react-native-sortables';
 import type { ColumnRow, UnitColumn } from '../../../engine/units/column';
 import { COLUMN_ROWS } from '../../../engine/units/dimensions';
@@ -21,10 +21,13 @@ import { useUnitActions } from './useUnitActions';
 
 const FIRST_PLACES = Array.from({ length: COLUMN_ROWS }, (_, place) => String(place));
 
+/** iOS reports a double tap by `onAccessibilityTap`, and would list this action under its English name. */
+const ACTIVATE = Platform.OS === 'android' ? [{ name: 'activate' }] : [];
+
 interface Rows {
   column: UnitColumn | null;
-  /** With no row, it draws a blank of the same height. */
-  renderRow: (row?: ColumnRow) => ReactNode;
+  renderRow: (row: ColumnRow) => ReactNode;
+  rowStyle?: (row: ColumnRow) => StyleProp<ViewStyle>;
 }
 
 const RowsContext = createContext<(Rows & { places: readonly string[] }) | null>(null);
@@ -37,23 +40,28 @@ function Row({ place, tapRef }: { place: string; tapRef: Ref<() => void> }): Rea
   const column = rows?.column;
   const index = rows?.places.indexOf(place) ?? 0;
   const row = column?.rows[index];
-  useImperativeHandle(tapRef, () => () => row && convert(row));
-  if (!column || !row) return rows?.renderRow();
+  useImperativeHandle(tapRef, () => () => row?.value && convert(row));
+  if (!column || !row) return null;
 
+  const isBlank = row.value === '';
   return (
     <View
-      accessible
+      accessible={!isBlank}
+      aria-hidden={isBlank}
+      aria-disabled={isBlank}
       role="button"
       aria-label={`${row.value} ${spokenUnit(parseUnit(row.unit), locale, row.value !== '1')}`}
       accessibilityActions={[
-        { name: 'activate' },
+        ...ACTIVATE,
         { name: 'up', label: strings.moveUp },
         { name: 'down', label: strings.moveDown },
       ]}
+      onAccessibilityTap={() => convert(row)}
       onAccessibilityAction={({ nativeEvent: { actionName } }) => {
         if (actionName === 'activate') convert(row);
         else move(column, index, actionName === 'up' ? Math.max(0, index - 1) : index + 1);
       }}
+      style={rows.rowStyle?.(row)}
     >
       {rows.renderRow(row)}
     </View>
