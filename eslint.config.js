@@ -47,5 +47,8 @@ module.exports = defineConfig([
   },
   { files: ['src/{store,services,content,i18n}/**/*.{ts,tsx}'], rules: forbid(layers('components')) },
   { files: ['src/components/**/*.{ts,tsx}'], rules: forbid(arithmetic) },
-  { files: ['src/components/navigation/Navigator.tsx'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
+  {
+    files: ['src/components/navigation/Navigator.tsx', 'bench/screen/page/index.tsx'],
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
 ]);
