@@ -1,4 +1,4 @@
-import Decimal from 'decimal.js';
+import { Decimal } from 'decimal.js';
 import { parse } from 'mathjs/number';
 import { expect } from 'vitest';
 
