@@ -23,7 +23,7 @@ function valueOf(tree, names, angle) {
   const functions = {
     LN: Math.log,
     LOG: Math.log10,
-    XROOT: (n, x) => (n % 2 ? Math.sign(x) * Math.abs(x) ** (1 / n) : x ** (1 / n)),
+    XROOT: (n, x) => (Math.abs(n % 2) === 1 ? Math.sign(x) * Math.abs(x) ** (1 / n) : x ** (1 / n)),
   };
   for (const name of ['exp', 'abs', 'sign', 'sqrt']) functions[name.toUpperCase()] = Math[name];
   for (const name of ['sin', 'cos', 'tan']) {

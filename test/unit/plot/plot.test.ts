@@ -34,6 +34,8 @@ describe('the curve', () => {
     ["« → t 't^3' » 'F' STO 'F(x)+1' -1 1 PLOT", (x) => x ** 3 + 1],
     ["'IFTE(x<0,-x,x^2)' -1 1 PLOT", (x) => (x < 0 ? -x : x * x)],
     ["'Σ(k=1,3,x^k)' -1 1 PLOT", (x) => x + x ** 2 + x ** 3],
+    ["40 → L « 'x*(L-2*x)' 0 20 PLOT »", (x) => x * (40 - 2 * x)],
+    ['40 → L « « x L * » 0 20 PLOT »', (x) => 40 * x],
     ['5 -1 1 PLOT', () => 5],
   ])('%s is one stroke through the right points', (line, expected) => {
     const { curves, xRange } = plotted(line);

@@ -28,6 +28,8 @@ test.each([
   ['N*2^(-t/h)', { N: '5_g', t: '3_h', h: '100_min' }],
   ['√(2*h/g)+h/c', { h: '40_m', g: '9.8_m/s^2', c: '340_m/s' }],
   ['b*√(d^2-b^2)', { b: '2_m', d: '3_m' }],
+  ['T*(V/W)^(k-1)', { T: '300_K', V: '2_l', W: '500_cm^3', k: '1.4' }],
+  ['((a+b)/(a-b))^5', { a: '3_m', b: '2_ft' }],
   ['1-1/r^(k-1)', { r: '8', k: '1.4' }],
   ['h/2+c^2/(8*h)', { h: '1_ft', c: '2_m' }],
   ['x*TAN(a)-g*x^2/(2*v^2*COS(a)^2)', { x: '10_m', a: '0.7', g: '9.8_m/s^2', v: '20_m/s' }],
@@ -80,4 +82,9 @@ test.each([
 
 test('a lone branch gives no number for positive figures that have no solution', () => {
   expect(refusal("'y=a+√(x)' 'x' SOLVE { y 1 a 3 } |", { mode: 'rpl' })).toContain('not real');
+});
+
+test('like powers of two volumes stay a ratio, which can have any exponent', () => {
+  const line = "'T*V^(k-1)=U*W^(k-1)' 'V' SOLVE { T 100_K U 400_K W 1_m^3 k 1.4 } |";
+  expect(run(line)).toEqual(["{ 'V=32_m^3' }"]);
 });

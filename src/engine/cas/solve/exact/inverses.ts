@@ -4,9 +4,21 @@ import { logarithm } from '../../form/logarithm';
 import { absoluteValue, power, raise, realRoot } from '../../form/power';
 import { divide, invert, product } from '../../form/product';
 import { isNegative } from '../../form/sign';
-import { atomOf, isCallTo, isZero, keyOf, negate, partsOf, scale, subtract, whole, ZERO } from '../../form/sum';
-import type { Factor, Sum } from '../../form/sum';
-import { asTerm, fromTerm, keeping } from '../../form/term';
+import {
+  asRational,
+  atomOf,
+  containsAtom,
+  isCallTo,
+  isZero,
+  keyOf,
+  negate,
+  scale,
+  subtract,
+  whole,
+  ZERO,
+} from '../../form/sum';
+import type { Sum } from '../../form/sum';
+import { asTerm } from '../../form/term';
 import { HALF_TURN } from '../../form/trigonometry';
 import * as Q from '../../rational';
 
@@ -38,15 +50,17 @@ function exponentGiving(target: Sum, base: Sum): Sum {
 /** The n-th root of a·bⁿ is written b·a^(1/n), in which b may have a unit. */
 function baseGiving(target: Sum, exponent: Sum): Sum {
   if (isZero(target)) return ZERO;
-  const isLikePower = ({ atom }: Factor): boolean => isCallTo(atom, '^') && keyOf(atom.args[1]) === keyOf(exponent);
-  const term = asTerm(target);
-  const bases = term.factors.filter(isLikePower).map((factor) => power(partsOf(factor.atom)[0], factor.exponent));
-  const rest = fromTerm(keeping(term, (factor) => !isLikePower(factor)));
+  for (const { atom, exponent: side } of asTerm(target).factors) {
+    if (!isCallTo(atom, '^')) continue;
+    const [base, own] = atom.args;
+    const turn = [Q.ONE, Q.MINUS_ONE].find((sign) => asRational(subtract(scale(own, side), scale(exponent, sign))));
+    const rest = turn && divide(target, power(raise(base, exponent), turn));
+    if (rest && !containsAtom(rest, ({ key }) => key === atom.key)) {
+      return product([power(base, turn), baseGiving(rest, exponent)]);
+    }
+  }
   // A name may turn out to be odd, and then a negative number has a root too.
-  return product([
-    ...bases,
-    atomOf(exponent).type === 'name' ? realRoot(rest, exponent) : raise(rest, invert(exponent)),
-  ]);
+  return atomOf(exponent).type === 'name' ? realRoot(target, exponent) : raise(target, invert(exponent));
 }
 
 /** By function, and then by the place of the argument. */

@@ -74,7 +74,7 @@ export function* kernelEquals(kernel: Atom, target: Sum, solver: Solver): Job<Ro
 }
 
 /** The numbers whose power is the target. */
-function* basesOf(target: Sum, exponent: Rational, unknown: Unknown): Job<Sum[]> {
+export function* basesOf(target: Sum, exponent: Rational, unknown: Unknown): Job<Sum[]> {
   if (Q.isOne(exponent)) return [target];
   if (Q.isOdd(exponent)) return [unsplitRoot(target, exponent)];
   if (yield* isBelowZero(target, unknown)) return [];

@@ -12,7 +12,7 @@ import { byCommonBase, byHyperbolicDefinitions } from './exponentials';
 import { byOneKernel, kernelEquals } from './kernel';
 import { byJoiningLogarithms, bySplittingLogarithms, byTakingLogarithms } from './logarithms';
 import { commonUnit, factored, type Method, type Solver } from './method';
-import { byCommonPower } from './powers';
+import { byCommonPower, byTakingRoots } from './powers';
 import { byRemovingRadical } from './radicals';
 import { byCommonAngle, byEqualAngles } from './trigonometry';
 
@@ -50,7 +50,8 @@ export class ExactSolver implements Solver {
     if (!unknown.isIn(sum)) return yield* this.zerosOfConstant(sum);
     if (sum.length === 1) return yield* this.zerosOfProduct(sum[0]);
     const direct = yield* tryMethod(byOneKernel(sum, this));
-    if (direct.result) return direct.result;
+    const roots = direct.result ?? (yield* tryMethod(byTakingRoots(sum, this))).result;
+    if (roots) return roots;
 
     if (++this.steps > MOST_STEPS) unknown.failToIsolate();
     yield;
