@@ -15,7 +15,7 @@ async function exportedPdf(app: App) {
 }
 
 test('Export PDF shares the narration, with what was typed kept as text', async ({ app }) => {
-  const sum = /Added 6\.5 ft to 5\.5 m: 7\.4812 m, in met(re|er)s because they came first\./;
+  const sum = 'Added 6.5 ft to 5.5 m: 7.4812 m, in meters because they came first.';
   await app.press('5 . 5 m ENTER 6 . 5 ft + 3 kg +');
   await app.switchTo('RPL');
   await app.type('<< "<b>bold</b> &amp;" >> EVAL');
