@@ -4,7 +4,7 @@ import { fold } from '../../engine/text';
 import { DEFAULT_SETTINGS, type Locale, type NumberFormat } from '../../engine/settings';
 import { convert } from '../../engine/units/arithmetic';
 import { siBaseUnit } from '../../engine/units/baseUnits';
-import { NAMED_UNITS } from '../../engine/units/catalog';
+import { namedUnits } from '../../engine/units/catalog';
 import { unitColumn } from '../../engine/units/column';
 import { CONSTANTS } from '../../engine/units/constants';
 import { COLUMN_DIMENSIONS } from '../../engine/units/dimensions';
@@ -49,13 +49,15 @@ function commandSections(locale: Locale): Section[] {
 }
 
 function unitSections(locale: Locale): Section[] {
-  const units = NAMED_UNITS.filter(({ prefix }) => prefix === '').map(({ symbol, spellings, words }) => {
-    const unit = parseUnit(symbol);
-    const one = quantityOf(ONE, unit);
-    const sizes = new Set([one, convert(one, siBaseUnit(unit))].map((size) => formatQuantity(size, FORMAT)));
-    const dimension = unitColumn(one, FORMAT)?.dimension ?? null;
-    return { names: [symbol, ...spellings], words: words[locale], size: [...sizes].join(' = '), dimension };
-  });
+  const units = namedUnits()
+    .filter(({ prefix }) => prefix === '')
+    .map(({ symbol, spellings, words }) => {
+      const unit = parseUnit(symbol);
+      const one = quantityOf(ONE, unit);
+      const sizes = new Set([one, convert(one, siBaseUnit(unit))].map((size) => formatQuantity(size, FORMAT)));
+      const dimension = unitColumn(one, FORMAT)?.dimension ?? null;
+      return { names: [symbol, ...spellings], words: words[locale], size: [...sizes].join(' = '), dimension };
+    });
   return [...COLUMN_DIMENSIONS.map(({ id }) => id), null].flatMap((id) => {
     const title = id ? menuName(id, locale) : manualStrings[locale].otherUnits;
     const data = units

@@ -1,6 +1,6 @@
 import { LOCALES, type Locale } from '../settings';
 import { clipped, fold, suggestionFor, type Suggestion } from '../text';
-import { NAMED_UNITS } from '../units/catalog';
+import { namedUnits } from '../units/catalog';
 import type { Cursor } from './cursor';
 import type { Token } from './lexer/tokens';
 import { isEveryday, NO_MEANING } from './lexer/vocabulary';
@@ -10,7 +10,7 @@ import { ROLE_WORDS } from './words/roles';
 
 /** Lengths come first, so that of two words equally near, "feat" finds "feet". */
 function suggestibleWords(locale: Locale): string[] {
-  const units = NAMED_UNITS.filter(isEveryday);
+  const units = namedUnits().filter(isEveryday);
   const tapeUnits = units.filter(({ symbol }) => ['ft', 'in', 'yd', 'm', 'cm', 'mm'].includes(symbol));
   const numbers = [...CARDINALS[locale], ...SCALES[locale], ...DENOMINATOR_WORDS[locale]];
   const operators = [ROLE_WORDS.plus, ROLE_WORDS.minus, ROLE_WORDS.times];

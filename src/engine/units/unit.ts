@@ -1,7 +1,7 @@
 import { fail } from '../errors';
 import { MAX_EXPONENT, type Real } from '../numbers/real';
 import { clipped, suggestionFor, type Suggestion } from '../text';
-import { findNamedUnit, NAMED_UNITS, namedUnit } from './catalog';
+import { findNamedUnit, namedUnit, namedUnits } from './catalog';
 import type { Dims } from './dims';
 import { angleOfFactors, dimsOfFactors, gathered, scaleOfFactors, type Factor, type NamedUnit } from './factors';
 import type { Scale } from './scale';
@@ -59,7 +59,7 @@ export const unitOf = (factors: readonly Factor[]): Unit =>
   loneOffset(factors) ? intern(factors) : compoundUnit(factors);
 
 function nearestSymbol(written: string): string | undefined {
-  const known = NAMED_UNITS.flatMap(({ symbol, words }) =>
+  const known = namedUnits().flatMap(({ symbol, words }) =>
     [symbol, ...words.en, ...words.es].map((name): Suggestion => [name.toLowerCase(), symbol]),
   );
   return suggestionFor(written.toLowerCase(), known, written.length > 3 ? 1 : 0);

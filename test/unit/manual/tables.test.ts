@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { REFERENCE_TABLES } from '../../../src/content/manual/tables';
 import { LOCALES } from '../../../src/engine/settings';
-import { NAMED_UNITS } from '../../../src/engine/units/catalog';
+import { namedUnits } from '../../../src/engine/units/catalog';
 
 const rowsOf = (table, locale) =>
   REFERENCE_TABLES[table](locale).flatMap(({ title, data }) => data.map((row) => ({ ...row, title })));
@@ -10,7 +10,7 @@ describe.each(LOCALES)('the reference tables in %s', (locale) => {
   test.each([
     ['commands', 267],
     ['constants', 42],
-    ['units', NAMED_UNITS.filter(({ prefix }) => !prefix).length],
+    ['units', namedUnits().filter(({ prefix }) => !prefix).length],
   ])('describe each of the %s once', (table, count) => {
     const rows = rowsOf(table, locale);
     expect(rows).toHaveLength(count);

@@ -5,7 +5,7 @@ import { DEFAULT_SETTINGS, LOCALES, NOTATIONS } from '../../../src/engine/settin
 import { INCH } from '../../../src/engine/tape/marks';
 import { tapeReadout } from '../../../src/engine/tape/readout';
 import { magnitudeIn } from '../../../src/engine/units/arithmetic';
-import { NAMED_UNITS } from '../../../src/engine/units/catalog';
+import { namedUnits } from '../../../src/engine/units/catalog';
 import { unitColumn } from '../../../src/engine/units/column';
 import { COLUMN_DIMENSIONS } from '../../../src/engine/units/dimensions';
 import { formatQuantity } from '../../../src/engine/units/format';
@@ -27,7 +27,7 @@ test('the tape reads back at every 64th up to 100 ft', { timeout: 120_000 }, () 
 });
 
 test.each(LOCALES)('every unit that the app writes reads back (%s)', (locale) => {
-  const texts = NAMED_UNITS.map(({ symbol }) => `2.5${symbol === '°' ? '' : ' '}${symbol}`);
+  const texts = namedUnits().map(({ symbol }) => `2.5${symbol === '°' ? '' : ' '}${symbol}`);
   expect(texts.filter((text) => shown(text, locale, false) !== text)).toEqual([]);
 });
 
@@ -39,19 +39,21 @@ function pasted(text: string) {
 }
 
 test('pasted, only the symbols that people type for a trade unit read otherwise', () => {
-  const others = NAMED_UNITS.map(({ symbol }) => symbol).filter(
-    (symbol) => unitOfQuantity(pasted(`2 ${symbol}`)).source !== symbol,
-  );
+  const others = namedUnits()
+    .map(({ symbol }) => symbol)
+    .filter((symbol) => unitOfQuantity(pasted(`2 ${symbol}`)).source !== symbol);
   expect(others).toEqual(['Mm', 'PA', 'PT', 'QT']);
 });
 
 test('every unit reads by its words', () => {
-  const misread = NAMED_UNITS.filter(({ symbol }) => symbol !== 'c').flatMap(({ words, symbol }) =>
-    [...words.en, ...words.es].filter((word) => {
-      const { result } = tryToRead(`7 ${word}`);
-      return result?.type !== 'value' || !settled(magnitudeIn(result.value, parseUnit(symbol))).equals(7);
-    }),
-  );
+  const misread = namedUnits()
+    .filter(({ symbol }) => symbol !== 'c')
+    .flatMap(({ words, symbol }) =>
+      [...words.en, ...words.es].filter((word) => {
+        const { result } = tryToRead(`7 ${word}`);
+        return result?.type !== 'value' || !settled(magnitudeIn(result.value, parseUnit(symbol))).equals(7);
+      }),
+    );
   expect(misread).toEqual([]);
 });
 

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { findNamedUnit, NAMED_UNITS, namedUnit } from '../../../src/engine/units/catalog';
+import { findNamedUnit, namedUnit, namedUnits } from '../../../src/engine/units/catalog';
 import { BASE_SYMBOLS } from '../../../src/engine/units/dims';
 import { dimsOfFactors } from '../../../src/engine/units/factors';
 import { sizeOf } from '../../../src/engine/units/scale';
@@ -12,7 +12,9 @@ const figures = readTsv(new URL('gnu-units.tsv', import.meta.url)).slice(1);
 
 describe('against GNU units', () => {
   test('every unit without a prefix has a figure', () => {
-    const plain = NAMED_UNITS.filter(({ prefix }) => !prefix).map(({ symbol }) => symbol);
+    const plain = namedUnits()
+      .filter(({ prefix }) => !prefix)
+      .map(({ symbol }) => symbol);
     expect(new Set(figures.map(([symbol]) => symbol))).toEqual(new Set(plain));
   });
 
@@ -68,13 +70,13 @@ describe('symbols', () => {
   });
 
   test('every spelling reads as its own unit', () => {
-    for (const named of NAMED_UNITS) {
+    for (const named of namedUnits()) {
       for (const spelling of [named.symbol, ...named.spellings]) expect(parseUnit(spelling).source).toBe(named.symbol);
     }
   });
 
   test('every unit has a singular and a plural in both languages, and parts of its own dimensions', () => {
-    for (const { words, parts, dims } of NAMED_UNITS) {
+    for (const { words, parts, dims } of namedUnits()) {
       expect(Math.min(words.en.length, words.es.length)).toBeGreaterThanOrEqual(2);
       if (parts) expect(dimsOfFactors(parts)).toEqual(dims);
     }

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { attempt } from '../../../src/engine/errors';
 import { parseReal } from '../../../src/engine/numbers/real';
-import { NAMED_UNITS } from '../../../src/engine/units/catalog';
+import { namedUnits } from '../../../src/engine/units/catalog';
 import { COLUMN_DIMENSIONS } from '../../../src/engine/units/dimensions';
 import { quantityOf } from '../../../src/engine/units/quantity';
 import { NO_UNIT, parseUnit, unitOf } from '../../../src/engine/units/unit';
@@ -21,7 +21,7 @@ export function messageOf(work) {
 }
 
 const anyFactor = fc.record({
-  named: fc.constantFrom(...NAMED_UNITS.filter(({ prefix }) => ['', 'k', 'm'].includes(prefix))),
+  named: fc.constantFrom(...namedUnits().filter(({ prefix }) => ['', 'k', 'm'].includes(prefix))),
   power: fc.constantFrom(1, 1, 1, -1, -1, 2, -2, 3),
 });
 

@@ -1,7 +1,7 @@
 import { PI } from '../../numbers/real';
 import { LOCALES, type Locale } from '../../settings';
 import { fold } from '../../text';
-import { NAMED_UNITS } from '../../units/catalog';
+import { namedUnits } from '../../units/catalog';
 import { CONSTANTS } from '../../units/constants';
 import type { Factor, NamedUnit } from '../../units/factors';
 import { parseUnit } from '../../units/unit';
@@ -102,7 +102,7 @@ function teachUnits(root: Branch): void {
     teach(root, spellings, { unit: parseUnit(source).factors });
   }
   const byLetters = new Map<string, Set<NamedUnit>>();
-  for (const named of NAMED_UNITS) {
+  for (const named of namedUnits()) {
     for (const locale of LOCALES) teachUnitWords(root, named, locale);
     for (const symbol of isEveryday(named) ? [named.symbol, ...named.spellings] : []) {
       if (symbol.length > 1) {
@@ -132,7 +132,9 @@ function buildVocabulary(): Branch {
 }
 
 /** Both languages at once, since crews mix them. It is built on first use, to keep it out of the app's start. */
-let vocabulary: Branch | undefined;
+let built: Branch | undefined;
+
+export const vocabulary = (): Branch => (built ??= buildVocabulary());
 
 export interface Phrase {
   readonly meaning: Meaning;
@@ -142,7 +144,7 @@ export interface Phrase {
 
 /** The longest phrase that starts at a piece. */
 export function phraseAt(pieces: readonly Piece[], first: number): Phrase {
-  let branch = (vocabulary ??= buildVocabulary()).next?.get(pieces[first].key);
+  let branch = vocabulary().next?.get(pieces[first].key);
   const found = { meaning: branch?.meaning ?? NO_MEANING, last: first };
   for (let at = first + 1; branch?.next && at < pieces.length; at++) {
     if (isHyphenInPhrase(pieces, at)) continue;

@@ -130,7 +130,6 @@ export function namedUnit(symbol: string): NamedUnit {
   return named;
 }
 
-/** Plain units first, then the prefixed ones. */
-export const NAMED_UNITS: readonly NamedUnit[] = entries
-  .filter((entry) => entryBySymbol.get(entry.symbols[0]) === entry)
-  .map(build);
+/** Plain units first, then the prefixed ones. The first call builds them all, which start-up should not wait for. */
+export const namedUnits = (): NamedUnit[] =>
+  entries.filter((entry) => entryBySymbol.get(entry.symbols[0]) === entry).map(build);
