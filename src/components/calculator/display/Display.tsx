@@ -63,7 +63,14 @@ export function Display({ state, status, unitOrders, layout, bare = false }: Dis
       <View style={styles.panes}>
         <View style={{ width: pane.width }}>
           {controls && showsStack && <StorageNotice />}
-          {showsStack && <Stack stack={stack} height={panesHeight - (showsReadout ? 2 : 1) * barHeight} {...pane} />}
+          {showsStack && (
+            <Stack
+              stack={stack}
+              hasError={Boolean(status?.problem)}
+              height={panesHeight - (showsReadout ? 2 : 1) * barHeight}
+              {...pane}
+            />
+          )}
           {choosingMenu && (
             <MenuList mode={settings.mode} current={state.menus[settings.mode].id} width={pane.width} scale={scale} />
           )}

@@ -16,13 +16,15 @@ const levelAt = (_: unknown, index: number): number => index + 1;
 interface StackProps {
   stack: Paged<Value>;
   settings: Settings;
+  /** An error in the entry line takes the room that the welcome needs. */
+  hasError: boolean;
   width: number;
   /** While the entry line is at rest. A whole number of rows is spread over it. */
   height: number;
   scale: number;
 }
 
-export const Stack = memo(function Stack({ stack, height, ...row }: StackProps): ReactElement {
+export const Stack = memo(function Stack({ stack, hasError, height, ...row }: StackProps): ReactElement {
   const controls = useControls();
   const strings = useStrings(calculatorStrings);
   const list = useRef<VirtualizedList<number>>(null);
@@ -69,7 +71,7 @@ export const Stack = memo(function Stack({ stack, height, ...row }: StackProps):
           scrolled.current = nativeEvent.contentOffset.y > 0;
         }}
       />
-      {stack.length === 0 && (
+      {stack.length === 0 && !hasError && (
         <View style={styles.welcome}>
           <Text variant="caption" color="dim" align="center" maxFontSizeMultiplier={1.3}>
             {strings.welcome}

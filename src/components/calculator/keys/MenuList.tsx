@@ -35,7 +35,12 @@ export function MenuList({ mode, current, width, scale }: MenuListProps): ReactE
 
   function cell(id: string): ReactElement {
     const chosen = id === current;
-    const text = { color: chosen ? 'onOperator' : 'ink', align: 'center', width: cellWidth - space.xs } as const;
+    const text = {
+      color: chosen ? 'onOperator' : 'ink',
+      align: 'center',
+      width: cellWidth - space.xs,
+      maxFontSizeMultiplier: 1.1,
+    } as const;
     const hasCode = commands.includes(id);
     return (
       <Touchable

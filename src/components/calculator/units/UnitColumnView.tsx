@@ -34,7 +34,7 @@ const Cell = memo(function Cell({ font, stacked, align = 'right', ...text }: Cel
       variant="caption"
       align={align}
       minimumFontScale={LEAST_SHARE}
-      maxFontSizeMultiplier={stacked ? 1 : 1.3}
+      maxFontSizeMultiplier={stacked ? 1 : 1.1}
       style={{ fontFamily: fonts[font], width: text.width }}
     />
   );
