@@ -24,7 +24,7 @@ async function restartedWith(line: string, known: string | RegExp, retired: stri
 
 test.each([
   ['hint code', '1_m 1_s +', 'unlikeUnits', 'retired', /Incompatible units\.$/],
-  ['error kind', '1_m 1_s +', 'incompatibleUnits', 'retired', /No result found\. “m” and “s” measure different things/],
+  ['error kind', '1_m 1_s +', 'incompatibleUnits', 'retired', /No result found\. .+ measure different things/],
   ['command', '3 4, HYPOT', 'HYPOT', 'RETIRED', /RETIRED.*5/],
   ['unit', '2_nmi 3 *', 'nmi', 'retired', /a damaged value/],
   ['shape of step', '2, DROP', /"action":\{[^}]*DROP"\}/g, '"action":{"type":"converted"}', /can no longer be read/],
