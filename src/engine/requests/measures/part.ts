@@ -4,7 +4,14 @@ import { FOOT, INCH } from '../../tape/marks';
 import { parseUnit, type Unit } from '../../units/unit';
 import type { Cursor } from '../cursor';
 import { amountOf, readAmount, startsNumber, type Amount } from '../numbers/amount';
-import { fractionOf, fractionText, isProper, isTapeFraction, readSpokenFraction, type Fraction } from '../numbers/fractions';
+import {
+  fractionOf,
+  fractionText,
+  isProper,
+  isTapeFraction,
+  readSpokenFraction,
+  type Fraction,
+} from '../numbers/fractions';
 import { isMark, readUnit, takesArticle } from './unitPhrase';
 
 /** One number of a measure, with its unit if it was given one. */
