@@ -7,5 +7,5 @@ module.exports = {
   scheme,
   userInterfaceStyle,
   platforms: ['ios', 'android', 'web'],
-  web: { favicon: '../assets/splash-icon.png' },
+  web: { favicon: require.resolve('../assets/splash-icon.png') },
 };

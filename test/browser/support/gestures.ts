@@ -31,6 +31,8 @@ export async function hold(target: Locator) {
 
 /** Holds one thing until it lifts, then carries it onto another. */
 export async function drag(source: Locator, target: Locator) {
+  // Waits until the rows have been laid out and stand still.
+  for (const row of [target, source]) await row.hover({ trial: true });
   const from = await centreOf(source);
   const to = await centreOf(target);
   await touch(source.page(), from, { restMs: HOLD_MS, right: to.x - from.x, down: to.y - from.y });
