@@ -16,7 +16,7 @@ const FRACTION_BITS = 100;
 const LARGEST_SQUARE_COEFFICIENT = 36;
 const LARGEST_LINEAR_COEFFICIENT = 100;
 
-export const areEqual = (a: Formula, b: Formula): boolean => signOf(subtract(a, b)) === 0;
+const areEqual = (a: Formula, b: Formula): boolean => signOf(subtract(a, b)) === 0;
 
 /** The fraction that a constant is, if any. Its continued fraction suggests one, which is then tested at length. */
 export function asFraction(number: Formula): Rational | undefined {
