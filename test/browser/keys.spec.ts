@@ -77,3 +77,8 @@ test('the touch that opens a screen presses nothing on it', async ({ app, page }
   await app.back();
   await expect(app.level(1)).toHaveText('16');
 });
+
+test('holding the menu’s arrow turns back, so the take-offs on its last page are one touch away', async ({ app }) => {
+  await hold(app.byId('next'));
+  await expect(app.key('BAGS')).toBeVisible();
+});

@@ -16,7 +16,7 @@ export type KeyAction =
   | { readonly type: 'menu'; readonly id: string }
   | { readonly type: 'mode'; readonly mode: Mode }
   | { readonly type: 'tape'; readonly denominator: Denominator }
-  | { readonly type: 'slash' | 'sign' | 'backspace' | 'enter' | 'cancel' | 'menus' | 'next' | 'angle' }
+  | { readonly type: 'slash' | 'sign' | 'backspace' | 'enter' | 'cancel' | 'menus' | 'next' | 'previous' | 'angle' }
   /** Undo, or a screen to open: not the engine's to act on. */
   | { readonly type: 'app' };
 
@@ -70,6 +70,7 @@ const FIXED_KEYS: ReadonlyMap<string, Key> = new Map(
     key('HIST', 'function', { type: 'app' }),
     key('menus', 'plain', { type: 'menus' }),
     key('next', 'plain', { type: 'next' }),
+    key('previous', 'plain', { type: 'previous' }),
     key('angle', 'plain', { type: 'angle' }),
     key('cancel', 'plain', { type: 'cancel' }),
     ...MODES.map((mode) => key(`mode:${mode}`, 'plain', { type: 'mode', mode }, mode.toUpperCase())),

@@ -68,7 +68,7 @@ export function openMenu(state: CalcState, id: string, page: number = 0): CalcSt
   return { ...state, choosingMenu: false, menus: { ...state.menus, [state.settings.mode]: { id, page } } };
 }
 
-export function turnPage(state: CalcState): CalcState {
+export function turnPage(state: CalcState, pages: 1 | -1): CalcState {
   const { id, page, pageCount } = menuPage(state.menus[state.settings.mode], state.variables);
-  return openMenu(state, id, (page + 1) % pageCount);
+  return openMenu(state, id, (page + pages + pageCount) % pageCount);
 }

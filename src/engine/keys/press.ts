@@ -118,7 +118,8 @@ export function* press(id: string, turn: Turn): Job<void> {
     case 'menu':
       return turn.update(openMenu(state, action.id));
     case 'next':
-      return turn.update(turnPage(state));
+    case 'previous':
+      return turn.update(turnPage(state, action.type === 'next' ? 1 : -1));
     case 'angle':
       return turn.update({ settings: { ...state.settings, angle: state.settings.angle === 'deg' ? 'rad' : 'deg' } });
     case 'tape':

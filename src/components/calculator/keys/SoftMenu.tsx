@@ -44,6 +44,7 @@ interface Bar {
 function Page({ page, width, height, scale }: Bar & { page: MenuPage; scale: number }): ReactElement {
   const locale = useLocale();
   const turnPage = useKeyPress('next');
+  const turnBack = useKeyPress('previous');
   const hasMore = page.pageCount > 1;
   const room = width - (hasMore ? NEXT_WIDTH * scale : 0);
   const shares = page.keys.map((id) => Math.max(LEAST_KEY_EMS, widthInEms(keyFor(id).label)) + 1);
@@ -66,7 +67,14 @@ function Page({ page, width, height, scale }: Bar & { page: MenuPage; scale: num
         />
       ))}
       {hasMore && (
-        <KeySurface testID="next" aria-label={keyName('next', locale)} onPress={turnPage} style={styles.next}>
+        <KeySurface
+          testID="next"
+          aria-label={keyName('next', locale)}
+          onPress={turnPage}
+          onHold={turnBack}
+          holdName={keyName('previous', locale)}
+          style={styles.next}
+        >
           <Icon icon={ChevronRight} size={size.smallIcon * scale} />
           <FittedText
             text={place}
