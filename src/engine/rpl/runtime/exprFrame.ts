@@ -152,7 +152,9 @@ export class ExprFrame implements Frame {
 
   private applyToObjects(command: FunctionCommand, operands: readonly Operand[]): void {
     const staysExact = operands.some(({ kind }) => kind === 'algebraic');
-    const args = operands.map((each) => (staysExact && each.from ? algebraicValue(formOf(each)) : plainValue(each)));
+    const args = operands.map((each) =>
+      staysExact && each.exactForm ? algebraicValue(formOf(each)) : plainValue(each),
+    );
     const value = applyAtOnce(command, args, this.machine.settings);
     if (value) this.operands.push(value);
     else this.run(command, args);
