@@ -24,7 +24,7 @@ const SmallText = memo(function SmallText({ scale, ...text }: SmallTextProps): R
   );
 });
 
-interface StackRowProps {
+export interface StackRowProps {
   level: number;
   value: Value | undefined;
   settings: Settings;
