@@ -12,7 +12,7 @@ import { Provider } from 'react-redux';
 import { PersistGate } from 'redux-persist/integration/react';
 import { CrashScreen } from './components/navigation/CrashScreen';
 import { Navigator } from './components/navigation/Navigator';
-import { LocaleContext, ServicesContext, useTheme } from './components/ui';
+import { LocaleContext, ServicesContext, ThemeContext, useSystemTheme } from './components/ui';
 import { fontFiles } from './components/ui/fontFiles';
 import { LOCALES, type Locale } from './engine/settings';
 import type { KeyValueStore, Services } from './services/services';
@@ -44,7 +44,7 @@ function Screens(): ReactElement {
 }
 
 export function App({ services }: { services: Services }): ReactElement {
-  const { colors } = useTheme();
+  const theme = useSystemTheme();
   const [fontsLoaded, fontError] = useFonts(fontFiles);
   const { store, persistor } = storeOn(services.storage);
 
@@ -55,13 +55,15 @@ export function App({ services }: { services: Services }): ReactElement {
 
   return (
     <GestureHandlerRootView>
-      <SafeAreaProvider style={{ backgroundColor: colors.background }}>
+      <SafeAreaProvider style={{ backgroundColor: theme.colors.background }}>
         <StatusBar />
-        <ServicesContext value={services}>
-          <Provider store={store}>
-            <PersistGate persistor={persistor}>{(fontsLoaded || fontError) && <Screens />}</PersistGate>
-          </Provider>
-        </ServicesContext>
+        <ThemeContext value={theme}>
+          <ServicesContext value={services}>
+            <Provider store={store}>
+              <PersistGate persistor={persistor}>{(fontsLoaded || fontError) && <Screens />}</PersistGate>
+            </Provider>
+          </ServicesContext>
+        </ThemeContext>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

@@ -24,7 +24,7 @@ export { ServicesContext, useServices } from './services';
 export { Text } from './Text';
 export { LITERAL_INPUT, TextField } from './TextField';
 export { widthInEms } from './textFit';
-export { figures, fonts, radius, size, space, typography, useTheme } from './theme';
+export { figures, fonts, radius, size, space, ThemeContext, typography, useSystemTheme, useTheme } from './theme';
 export type { ColorName } from './theme';
 export { TitleBar } from './TitleBar';
 export { ToastProvider, useToast } from './Toast';

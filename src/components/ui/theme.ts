@@ -1,4 +1,5 @@
-import { Platform, useColorScheme, type TextStyle } from 'react-native';
+import { createContext, useContext } from 'react';
+import { Platform, StyleSheet, useColorScheme, type TextStyle } from 'react-native';
 
 const light = {
   background: '#F3F1EC',
@@ -86,8 +87,21 @@ export const figures: TextStyle = {
 interface Theme {
   readonly dark: boolean;
   readonly colors: Colors;
+  /** A ready text style for each color, since a style made while drawing is worked out anew each time. */
+  readonly inks: Readonly<Record<string, TextStyle>>;
 }
 
-const themes = { light: { dark: false, colors: light }, dark: { dark: true, colors: dark } };
+const inksOf = (colors: Colors): Theme['inks'] =>
+  StyleSheet.create(Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])));
 
-export const useTheme = (): Theme => themes[useColorScheme() === 'dark' ? 'dark' : 'light'];
+const themes = {
+  light: { dark: false, colors: light, inks: inksOf(light) },
+  dark: { dark: true, colors: dark, inks: inksOf(dark) },
+};
+
+export const ThemeContext = createContext<Theme>(themes.light);
+
+export const useTheme = (): Theme => useContext(ThemeContext);
+
+/** For the root alone, so that no text has to ask the system or listen to it. */
+export const useSystemTheme = (): Theme => themes[useColorScheme() === 'dark' ? 'dark' : 'light'];
