@@ -13,12 +13,11 @@ import {
   eachExpression,
   namesAndValues,
   polynomialAt,
-  sideOfEquation,
   sidesOf,
   withFractions,
 } from './algebraValues';
 import { defineCommand, defineTask, type Command, type Machine, type Task } from './declare';
-import { anything, expression, list, name, wholeBetween } from './readers';
+import { anything, expression, list, name, sideOfEquation, wholeBetween } from './readers';
 import { eachItem } from './shared/eachItem';
 import { workedOut } from './shared/workedOut';
 import { INTEGRAL_COMMAND, ROOT_COMMAND, SOLVE_COMMAND } from './solvers';

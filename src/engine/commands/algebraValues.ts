@@ -42,11 +42,6 @@ export function areBranches(items: readonly Value[]): boolean {
   return names.length > 1 && names.every((each) => each && each === names[0]);
 }
 
-export function sideOfEquation(value: Value): Expr {
-  const expr = expression(value);
-  return isCall(expr, '=') ? fail('badArgumentValue', { code: 'alreadyAnEquation' }) : expr;
-}
-
 function* changed(item: Value, change: (expr: Expr) => Job<Expr>): Job<Value> {
   const expr = expression(item);
   if (isCall(expr, '='))

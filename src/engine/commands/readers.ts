@@ -1,5 +1,5 @@
 import { fail } from '../errors';
-import type { Expr, NameExpr } from '../expr';
+import { isCall, type Expr, type NameExpr } from '../expr';
 import { settled, type Real } from '../numbers/real';
 import { exprOf, isName, unlabelled } from '../rpl/objects';
 import { isConstant } from '../rpl/operators';
@@ -70,3 +70,8 @@ export function reference(value: Value): NameExpr {
 }
 
 export const name = (value: Value): string => reference(value).name;
+
+export function sideOfEquation(value: Value): Expr {
+  const expr = expression(value);
+  return isCall(expr, '=') ? fail('badArgumentValue', { code: 'alreadyAnEquation' }) : expr;
+}

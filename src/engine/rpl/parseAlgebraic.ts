@@ -79,6 +79,7 @@ class AlgebraicParser {
       const name = written === '-' ? '+' : written;
       const binding = INFIX.get(name) ?? 0;
       const chains = name === '+' || name === '*';
+      if (name === '=' && waiting[0]?.name === '=') this.failAtNext();
       let last = waiting.at(-1);
       while (last && last.binding >= binding && !(last.name === name && (chains || name === '^'))) {
         operand = callExpr(last.name, [...last.args, operand]);
@@ -86,7 +87,6 @@ class AlgebraicParser {
         last = waiting.at(-1);
       }
       if (binding === 0) return operand;
-      if (name === '=' && isCall(operand, '=')) this.failAtNext();
 
       this.position++;
       if (chains && last?.name === name) last.args.push(operand);

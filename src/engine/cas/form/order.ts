@@ -37,7 +37,10 @@ function ranked(term: Term): Ranked {
     const { atom, exponent } = term.factors[i];
     const tier = tierOf(atom);
     if (atom.type === 'unit' || (tier === TIERS.constant && !Q.isWhole(exponent))) continue;
-    const degree = Q.toNumber(isCallTo(atom, '^') ? Q.multiply(exponent, atom.args[1][0].coefficient) : exponent);
+    // The solver checks a root in an unreduced power, whose exponent may be 0 and so have no term.
+    const degree = Q.toNumber(
+      isCallTo(atom, '^') ? Q.multiply(exponent, atom.args[1][0]?.coefficient ?? Q.ZERO) : exponent,
+    );
     degrees[tier] += degree;
     inOrder &&= powers.length === 0 || powers[powers.length - 1].tier <= tier;
     powers.push({ tier, key: atom.key, degree });

@@ -1,5 +1,5 @@
 import type { Command, FunctionCommand } from '../../commands/declare';
-import { indexIn, quantity, truth } from '../../commands/readers';
+import { indexIn, quantity, sideOfEquation, truth } from '../../commands/readers';
 import { fail, type Problem } from '../../errors';
 import { callExpr, type CallExpr, type Expr, type NameExpr } from '../../expr';
 import type { Job } from '../../job';
@@ -9,7 +9,7 @@ import type { AlgebraicValue, Value } from '../../value';
 import { standingFor, formOf, plainValue, resultOf, type Operand } from '../algebraics/operands';
 import { knownSteps, layingOut, type Application, type Choice, type Step } from '../algebraics/postfix';
 import { withValuesPutIn } from '../algebraics/substitution';
-import { algebraicValue, exprOf, unlabelled } from '../objects';
+import { algebraicValue, unlabelled } from '../objects';
 import { asTest, isConstant } from '../operators';
 import { namedInputs } from '../program';
 import { withinLimits } from '../values/extent';
@@ -147,7 +147,7 @@ export class ExprFrame implements Frame {
 
   private equate(sides: readonly Operand[]): void {
     if (this.evaluation.numeric) this.operands.push(subtract(quantity(sides[0]), quantity(sides[1])));
-    else this.operands.push(algebraicValue(callExpr('=', sides.map(exprOf))));
+    else this.operands.push(algebraicValue(callExpr('=', sides.map(sideOfEquation))));
   }
 
   private applyToObjects(command: FunctionCommand, operands: readonly Operand[]): void {

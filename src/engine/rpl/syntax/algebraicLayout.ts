@@ -29,7 +29,7 @@ export function needsBrackets(call: CallExpr, place: number): boolean {
   // Otherwise the unit would swallow the factor or exponent after it.
   if (endsInUnit(operand)) return outer >= BINDING.product;
   if (outer === BINDING.power) return place === 0 ? inner <= outer : inner < BINDING.sign;
-  return place === 0 ? inner < outer : inner <= outer;
+  return place === 0 && outer !== BINDING.equation ? inner < outer : inner <= outer;
 }
 
 /** `-(a*b)` needs its parentheses at the start of a sum, and not after another term. */
