@@ -6,7 +6,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { keyFor } from '../../../engine/keys/keys';
 import { menuPage, menuPages, type MenuPage } from '../../../engine/keys/menus';
 import type { MenuPlace, Variable } from '../../../engine/state';
-import { keyName, menuName } from '../../../i18n/keys';
+import { keyName, menuLabel, menuName } from '../../../i18n/keys';
 import { calculatorStrings } from '../../../i18n/screens/calculator';
 import { FittedText, Icon, KeySurface, size, space, useLocale, useStrings, useTheme, widthInEms } from '../../ui';
 import { useControls, useKeyPress } from '../controls';
@@ -107,7 +107,7 @@ export const SoftMenu = memo(function SoftMenu(props: SoftMenuProps): ReactEleme
   const strings = useStrings(calculatorStrings);
   const page = menuPage(place, variables);
   const name = menuName(page.id, locale);
-  const label = page.id === page.id.toUpperCase() ? page.id : name;
+  const label = menuLabel(page.id, locale);
   const pickerWidth = whole ? width / 2 : PICKER_WIDTH * scale * (label.length > 6 ? 1.3 : 1);
 
   return (
